@@ -1,0 +1,43 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const screenFeatures = ['preview', 'camera', 'artwork', 'recents', 'shop', 'settings', 'demo-case'].map(
+  (name) => `./features/${name}`,
+);
+
+// A folder imports only from the layers after its own.
+const layers = [
+  ['./app'],
+  screenFeatures,
+  ['./features/cast'],
+  ['./features/nfc'],
+  ['./features/imaging'],
+  ['./features/devices'],
+  ['./components', './services', './hooks'],
+  ['./constants', './utils'],
+];
+
+const zones = [
+  ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+  ...screenFeatures.map((target) => ({ target, from: screenFeatures.filter((other) => other !== target) })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  { files: ['**/*.{ts,tsx}'], ignores: ['**/*.test.*'], rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    // These run in Node and on bare Hermes.
+    files: [
+      'features/cast/caster.ts',
+      'features/devices/models.ts',
+      'features/imaging/{crop,dither,frame}.ts',
+      'features/imaging/png/**',
+      'features/nfc/{protocol,stand-in}/**',
+      'features/nfc/transport.ts',
+    ],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }] },
+  },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

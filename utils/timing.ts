@@ -1,0 +1,34 @@
+export class AbortedError extends Error {}
+export class DeadlineError extends Error {}
+
+/** Settles as `work` does, unless `limitMs` pass or `signal` aborts first. A late result is dropped. */
+export function within<T>(limitMs: number, work: Promise<T>, signal?: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const settle =
+      <V>(finish: (value: V) => void) =>
+      (value: V) => {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', abort);
+        finish(value);
+      };
+    const fail = settle(reject);
+    const abort = () => fail(new AbortedError());
+    const timer = setTimeout(() => fail(new DeadlineError()), limitMs);
+    signal?.addEventListener('abort', abort);
+    work.then(settle(resolve), fail);
+    if (signal?.aborted) abort();
+  });
+}
+
+/** Waits for `event`, but for no longer than `limitMs`. Throws if `signal` aborts. */
+export async function waitUpTo(limitMs: number, event: Promise<unknown>, signal?: AbortSignal): Promise<void> {
+  try {
+    await within(limitMs, event, signal);
+  } catch (error) {
+    if (!(error instanceof DeadlineError)) throw error;
+  }
+}
+
+export function pause(ms: number, signal?: AbortSignal): Promise<void> {
+  return waitUpTo(ms, new Promise(() => {}), signal);
+}
