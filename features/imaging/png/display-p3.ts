@@ -1,0 +1,51 @@
+import { unzlibSync } from 'fflate';
+import { fromLinear, toLinear } from '../srgb';
+import { viewOf, type PngParts } from './chunks';
+
+const CICP_P3 = 12;
+const ICC_RED_TAG = 0x7258595a;
+/** The X of the red primary in an ICC profile: 0.436 for sRGB. */
+const P3_RED_X = 0.515;
+
+/** iPhones draw in Display P3. Read as sRGB, those numbers give dull colours and impure inks. */
+export function isDisplayP3({ cICP, iCCP }: PngParts['chunks']): boolean {
+  if (cICP) return cICP[0] === CICP_P3;
+  if (!iCCP) return false;
+  const profile = viewOf(unzlibSync(iCCP.subarray(iCCP.indexOf(0) + 2)));
+  for (let tag = 0; tag < profile.getUint32(128); tag++) {
+    const entry = 132 + tag * 12;
+    if (profile.getUint32(entry) !== ICC_RED_TAG) continue;
+    return Math.abs(profile.getInt32(profile.getUint32(entry + 4) + 8) / 65536 - P3_RED_X) < 0.01;
+  }
+  return false;
+}
+
+const INPUT_STEPS = 4096;
+const OUTPUT_STEPS = 8192;
+let tables: { light: number[]; level: Uint8Array } | undefined;
+
+/** Converts a row of 8-bit or 16-bit Display P3 samples into the colour channels of `rgba`. */
+export function convertP3Row(row: Uint8Array, pixelBytes: number, depth: number, rgba: Uint8Array): void {
+  tables ??= {
+    light: Array.from({ length: INPUT_STEPS }, (_, step) => toLinear(step / (INPUT_STEPS - 1))),
+    level: Uint8Array.from({ length: OUTPUT_STEPS + 1 }, (_, step) => fromLinear(step / OUTPUT_STEPS) * 255 + 0.5),
+  };
+  const { light, level } = tables;
+  const top = OUTPUT_STEPS;
+  const length = row.length;
+  // An 8-bit sample is its own low byte, which stretches it to the full range.
+  const low = depth === 16 ? 1 : 0;
+  const green = low + 1;
+  const blue = green * 2;
+  for (let at = 0, out = 0; at < length; at += pixelBytes, out += 4) {
+    const r = light[(row[at] << 4) | (row[at + low] >> 4)] * top;
+    const g = light[(row[at + green] << 4) | (row[at + green + low] >> 4)] * top;
+    const b = light[(row[at + blue] << 4) | (row[at + blue + low] >> 4)] * top;
+    const red709 = 1.22494 * r - 0.22494 * g + 0.5;
+    const green709 = 1.04206 * g - 0.04206 * r + 0.5;
+    const blue709 = 1.09827 * b - 0.01964 * r - 0.07863 * g + 0.5;
+    rgba[out] = red709 < 0 ? 0 : red709 > top ? 255 : level[red709 | 0];
+    rgba[out + 1] = green709 < 0 ? 0 : green709 > top ? 255 : level[green709 | 0];
+    rgba[out + 2] = blue709 < 0 ? 0 : blue709 > top ? 255 : level[blue709 | 0];
+  }
+}

@@ -1,0 +1,51 @@
+import type { DeviceModel, Rgb } from '@/features/devices/types';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Size {
+  left: number;
+  top: number;
+}
+
+/** 8-bit sRGB with alpha, row by row. */
+export interface Pixels extends Size {
+  data: Uint8Array | Uint8ClampedArray;
+}
+
+/** One palette index a pixel, row by row, as the owner sees it. */
+export interface InkPicture extends Size {
+  indices: Uint8Array;
+  palette: readonly Rgb[];
+}
+
+export interface Frame {
+  model: DeviceModel;
+  /** What the tag stores. */
+  bytes: Uint8Array;
+  /** Unpacked from `bytes`, so that the preview cannot differ from the cast. */
+  shown: InkPicture;
+}
+
+export interface ImageFile extends Size {
+  uri: string;
+}
+
+/** An upright working copy of bounded size. Every crop is cut from it. */
+export interface Picture extends ImageFile {
+  id: string;
+  format: 'png' | 'jpeg';
+}
+
+/** Relative to the picture, so that it carries over to any model. */
+export interface Crop {
+  /** The centre, as fractions of the picture. */
+  x: number;
+  y: number;
+  /** Zoom over a cover fit. */
+  scale: number;
+  /** Clockwise quarter turns, 0 to 3. */
+  rotation: number;
+}
