@@ -1,0 +1,111 @@
+import { createQueue } from '@/utils/queue';
+import { AbortedError, within } from '@/utils/timing';
+import NfcManager, { NfcAdapter, NfcEvents, NfcTech, type TagEvent } from 'react-native-nfc-manager';
+import { CastFailure } from '../failure';
+import type { NfcAvailability } from '../types';
+
+const COMMAND_TIMEOUT_MS = 5000;
+/** Any native call may have to wait for a command that is timing out. */
+const CALL_LIMIT_MS = COMMAND_TIMEOUT_MS + 2000;
+
+const READER_MODE = {
+  isReaderModeEnabled: true,
+  readerModeFlags:
+    NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK | NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
+  // A presence check that a busy tag misses drops the field that powers its panel.
+  readerModeDelay: 5000,
+};
+
+/**
+ * Android's one reader. We own the registration and never call `requestTechnology`: its cancel sleeps for a second
+ * and then unregisters whichever session has come next.
+ */
+export class AndroidReader {
+  onTag: ((isIsoDep: boolean) => void) | null = null;
+  private readonly queue = createQueue();
+  private isRegistered = false;
+  /** Switching NFC off and on disarms a registered reader. */
+  private isArmed = false;
+
+  constructor() {
+    NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag: TagEvent) =>
+      this.onTag?.(tag.techTypes?.includes('android.nfc.tech.IsoDep') ?? false),
+    );
+    NfcManager.setEventListener(NfcEvents.StateChanged, () => (this.isArmed = false));
+  }
+
+  async availability(): Promise<NfcAvailability> {
+    if (await within(CALL_LIMIT_MS, NfcManager.isEnabled())) return 'ready';
+    return (await within(CALL_LIMIT_MS, NfcManager.isSupported())) ? 'off' : 'missing';
+  }
+
+  async openSettings(): Promise<void> {
+    await within(CALL_LIMIT_MS, NfcManager.goToNfcSetting());
+  }
+
+  /** With `cycle`, off and on again, which makes some phones announce a tag that never left. */
+  async turnOn({ cycle }: { cycle: boolean }, signal: AbortSignal): Promise<void> {
+    if (!(await this.call(() => NfcManager.isEnabled(), signal))) {
+      this.isArmed = false;
+      throw new CastFailure('nfc-off');
+    }
+    if (cycle) this.turnOff();
+    if (this.isArmed) return;
+    await this.call(() => NfcManager.start(), signal);
+    await this.call(() => {
+      this.isRegistered = true;
+      return NfcManager.registerTagEvent(READER_MODE);
+    }, signal);
+    this.isArmed = !signal.aborted;
+  }
+
+  turnOff(): void {
+    this.isArmed = false;
+    void this.attempt(async () => {
+      if (!this.isRegistered) return;
+      this.isRegistered = false;
+      await NfcManager.unregisterTagEvent();
+    });
+  }
+
+  /** Connects to the last tag seen, with no new discovery. */
+  async connect(signal: AbortSignal): Promise<boolean> {
+    const isConnected =
+      (await this.attempt(() => NfcManager.connect([NfcTech.IsoDep]), signal)) &&
+      (await this.attempt(() => NfcManager.setTimeout(COMMAND_TIMEOUT_MS), signal));
+    // A connect that answered too late, or lost its tag at once, still holds the one slot.
+    if (!isConnected) await this.release(signal);
+    return isConnected;
+  }
+
+  async exchange(command: Uint8Array, signal: AbortSignal): Promise<Uint8Array> {
+    try {
+      return Uint8Array.from(await this.call(() => NfcManager.isoDepHandler.transceive(Array.from(command)), signal));
+    } catch (error) {
+      // A lost tag, a timeout and a stale handle all look the same.
+      throw error instanceof AbortedError ? error : new CastFailure('moved-away');
+    }
+  }
+
+  async release(signal?: AbortSignal): Promise<void> {
+    await this.attempt(() => NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 }), signal);
+  }
+
+  /** Calls run in order. One whose cast has ended is not made, or has its result dropped. */
+  private call<T>(native: () => Promise<T>, signal?: AbortSignal): Promise<T> {
+    return this.queue(async () => {
+      if (signal?.aborted) throw new AbortedError();
+      return within(CALL_LIMIT_MS, native(), signal);
+    });
+  }
+
+  private async attempt(native: () => Promise<unknown>, signal?: AbortSignal): Promise<boolean> {
+    try {
+      await this.call(native, signal);
+      return true;
+    } catch (error) {
+      if (error instanceof AbortedError) throw error;
+      return false;
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export function createPhoneLink(): null {
+  return null;
+}

@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+import { radio } from '../radio';
+import type { NfcAvailability } from '../types';
+
+/** Until the phone says otherwise, Cast Now is offered: a cast names its own failure. */
+export const useNfcStatus = create<NfcAvailability>(() => 'ready');
+
+export async function refreshNfcStatus(): Promise<void> {
+  useNfcStatus.setState(await radio.availability().catch(() => useNfcStatus.getState()), true);
+}

@@ -1,0 +1,13 @@
+import type { Frame } from '@/features/imaging/types';
+import { createPace } from '@/utils/pace';
+import { planUpload, type Packet } from './protocol/upload';
+
+const compressedPlans = new WeakMap<Frame, Promise<Packet[]>>();
+
+/** A frame is compressed once. Call this early, and no contact time goes on it. */
+export function packetsFor(frame: Frame, compression = true): Promise<Packet[]> {
+  if (!compression) return planUpload(frame.bytes, { compression });
+  const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, { compression }, createPace());
+  compressedPlans.set(frame, plan);
+  return plan;
+}
