@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+
+export interface BackendOptions {
+  contentFolder: string;
+  /** Where callers reach it, if a proxy or CDN stands in front. */
+  publicUrl?: string;
+  /** For trying the app against a bad backend. */
+  failFeeds?: boolean;
+  delayFeedsMs?: number;
+}
+
+export function optionsFromEnvironment(): BackendOptions {
+  const { CONTENT_DIR, PUBLIC_URL, FEED_FAIL, FEED_DELAY_MS } = process.env;
+  return {
+    contentFolder: CONTENT_DIR ?? join(__dirname, 'content'),
+    publicUrl: PUBLIC_URL,
+    failFeeds: FEED_FAIL === '1',
+    delayFeedsMs: Number(FEED_DELAY_MS),
+  };
+}
