@@ -38,6 +38,8 @@ export class Caster {
 
   /** Ends any session, and turns the reader off. */
   dismiss(): void {
+    if (this.away) clearTimeout(this.away.timer);
+    this.away = null;
     if (!this.job) return;
     this.job = null;
     this.current?.cancel();

@@ -1,3 +1,4 @@
+import { notify } from '@/services/notify';
 import { create } from 'zustand';
 import { radio } from '../radio';
 import type { NfcAvailability } from '../types';
@@ -7,4 +8,8 @@ export const useNfcStatus = create<NfcAvailability>(() => 'ready');
 
 export async function refreshNfcStatus(): Promise<void> {
   useNfcStatus.setState(await radio.availability().catch(() => useNfcStatus.getState()), true);
+}
+
+export function openNfcSettings(): void {
+  radio.openSettings?.().catch(() => notify.problem("Open the phone's settings and search for NFC."));
 }

@@ -1,0 +1,26 @@
+import { artworkFeed } from '@/features/artwork/stores/artwork-store';
+import { restoreDemoCase } from '@/features/demo-case/stores/demo-case-store';
+import { restoreDeviceSettings } from '@/features/devices/stores/device-store';
+import { refreshNfcStatus } from '@/features/nfc/stores/nfc-status-store';
+import { restoreRecents } from '@/features/recents/stores/recents-store';
+import { productFeed } from '@/features/shop/stores/shop-store';
+import { clearTemporary } from '@/services/files';
+import { notify } from '@/services/notify';
+import Feather from '@expo/vector-icons/Feather';
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import { loadAsync } from 'expo-font';
+
+/** All that the first screen needs. It never rejects: the app starts with whatever could be had. */
+export async function startUp(): Promise<void> {
+  void refreshNfcStatus();
+  await Promise.allSettled([
+    Promise.all([restoreRecents(), restoreDeviceSettings()]).catch(() =>
+      notify.problem('Your stored casts or settings could not be opened just now. Nothing was deleted.'),
+    ),
+    artworkFeed.restore(),
+    productFeed.restore(),
+    restoreDemoCase(new URLSearchParams(globalThis.location?.search).get('case')),
+    loadAsync({ SpaceMono_700Bold, ...Feather.font }),
+    clearTemporary(),
+  ]);
+}

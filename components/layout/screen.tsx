@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../ui/button';
+import { Text } from '../ui/text';
+
+interface ScreenProps {
+  title: string;
+  /** Given on a pushed screen, which has no tabs beneath it. */
+  onBack?(): void;
+  action?: ReactNode;
+  /** Covers the screen, and hides it from screen readers. */
+  sheet?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, onBack, action, sheet, children }: ScreenProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 overflow-hidden bg-page">
+      <View
+        className="flex-1"
+        style={{ paddingTop: top, paddingBottom: onBack ? bottom : 0, paddingLeft: left, paddingRight: right }}
+        accessibilityElementsHidden={Boolean(sheet)}
+        importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
+      >
+        <View className="min-h-14 flex-row items-center px-5 pt-1">
+          {onBack && (
+            <Button kind="plain" icon="chevron-left" iconOnly label="Back" onPress={onBack} className="-ml-4" />
+          )}
+          <Text kind={onBack ? 'heading' : 'title'} numberOfLines={1} className="flex-1">
+            {title}
+          </Text>
+          {action}
+        </View>
+        {children}
+      </View>
+      {sheet}
+    </View>
+  );
+}

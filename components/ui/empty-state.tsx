@@ -1,0 +1,34 @@
+import { useColors } from '@/hooks/use-colors';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  message: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-4 px-8 py-10">
+      <Icon name={icon} size={56} tone="line" />
+      <Text tone="muted" className="max-w-sm text-center">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Loading({ label }: { label: string }): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-3 py-10">
+      <ActivityIndicator color={useColors().muted} aria-label={label} />
+      <Text kind="note" tone="muted" aria-hidden>
+        {label}
+      </Text>
+    </View>
+  );
+}

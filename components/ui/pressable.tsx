@@ -1,0 +1,23 @@
+import { createPressable } from '@gluestack-ui/core/pressable/creator';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { forwardRef, type ReactElement } from 'react';
+import { Pressable as NativePressable, type PressableProps, type View } from 'react-native';
+
+const pressableStyle = tva({
+  base: 'min-h-11 min-w-11',
+  variants: { isPressed: { true: 'opacity-60' }, isDisabled: { true: 'opacity-40' } },
+});
+
+type RootProps = PressableProps & { states?: { active: boolean } };
+
+const Root = forwardRef<View, RootProps>(function Root({ states, className, ...props }, ref) {
+  const style = pressableStyle({ isPressed: states?.active, isDisabled: props.disabled === true, class: className });
+  return <NativePressable ref={ref} className={style} {...props} />;
+});
+
+const StatefulPressable = createPressable({ Root });
+
+/** At least 44 points square, and dimmed while pressed. */
+export function Pressable(props: PressableProps): ReactElement {
+  return <StatefulPressable role="button" {...props} />;
+}

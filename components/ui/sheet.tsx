@@ -1,0 +1,83 @@
+import { COLUMN_WIDTH, MOTION_MS, SIDE_MARGIN } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { MotiView } from 'moti';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface SheetProps {
+  label: string;
+  /** For a swipe down, the backdrop, and Android's back button. */
+  onDismiss(): void;
+  /** True while a stray touch beside the sheet must not close it. */
+  ignoresBackdrop?: boolean;
+  children: ReactNode;
+}
+
+const TIMING = { duration: MOTION_MS };
+
+/** Open for as long as it is mounted. With no closing animation to wait for, it can always reopen at once. */
+export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const dismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View role="dialog" aria-label={label} onAccessibilityEscape={onDismiss} className="absolute inset-0 items-center">
+      <MotiView
+        from={{ opacity: 0 }}
+        animate={{ opacity: 1 }}
+        transition={{ type: 'timing', ...TIMING }}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoresBackdrop ? undefined : onDismiss}
+          className="flex-1 cursor-default bg-black/50"
+        />
+      </MotiView>
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          onClose={onDismiss}
+          topInset={insets.top + 12}
+          animationConfigs={TIMING}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+        >
+          <BottomSheetScrollView>
+            <View style={{ paddingHorizontal: SIDE_MARGIN, paddingBottom: insets.bottom + 16 }}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+// The library's own parts announce themselves to screen readers as sliders.
+function Handle(): ReactElement {
+  return <View className="my-3 h-1 w-9 self-center rounded-full bg-muted" />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background, { backgroundColor: useColors().sheet }]} />;
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none' },
+  background: { borderTopLeftRadius: 20, borderTopRightRadius: 20, pointerEvents: 'none' },
+});

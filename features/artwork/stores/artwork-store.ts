@@ -1,0 +1,26 @@
+import content from '@/server/content/artwork.json';
+import { backendUrl } from '@/services/backend';
+import { createFeed, type Feed } from '@/services/feed';
+import { create } from 'zustand';
+import { artworkSchema, type ArtworkItem } from '../types';
+import { bundledImageUri } from '../utils/bundled-images';
+
+const nothingToDo = async (): Promise<void> => {};
+
+/** For a phone build with no backend. */
+function bundledFeed(): Feed<ArtworkItem> {
+  const items = content.filter(({ thumbUrl, fullUrl }) =>
+    [thumbUrl, fullUrl].every((url) => url.startsWith('artwork/')),
+  );
+  return {
+    useFeed: create(() => ({ items, status: 'fresh' })),
+    images: { localUri: async (path) => bundledImageUri(path), forget: nothingToDo, keepOnly: nothingToDo },
+    restore: nothingToDo,
+    refresh: nothingToDo,
+    clearCache: nothingToDo,
+  };
+}
+
+export const artworkFeed: Feed<ArtworkItem> = backendUrl()
+  ? createFeed('artwork', artworkSchema, (item) => [item.thumbUrl, item.fullUrl])
+  : bundledFeed();

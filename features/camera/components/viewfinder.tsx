@@ -1,0 +1,60 @@
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Pressable } from '@/components/ui/pressable';
+import type { ImageFile } from '@/features/imaging/types';
+import { notify } from '@/services/notify';
+import { CameraView, type CameraType } from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> }): ReactElement {
+  const camera = useRef<CameraView>(null);
+  const [facing, setFacing] = useState<CameraType>('back');
+  const [state, setState] = useState<'starting' | 'ready' | 'shooting' | 'broken'>('starting');
+
+  async function shoot(): Promise<void> {
+    setState('shooting');
+    const shot = await camera.current?.takePictureAsync().catch(() => undefined);
+    if (shot) await onShot(shot);
+    else notify.problem('The photo was not taken. Try again.');
+    setState('ready');
+  }
+
+  if (state === 'broken') {
+    return (
+      <EmptyState icon="camera-off" message="The camera did not start. Close any other app that is using it.">
+        <Button kind="primary" label="Retry" onPress={() => setState('starting')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <View testID="viewfinder" className="mx-5 flex-1 overflow-hidden rounded-xl bg-black">
+        <CameraView
+          ref={camera}
+          facing={facing}
+          style={{ flex: 1 }}
+          onCameraReady={() => setState('ready')}
+          onMountError={() => setState('broken')}
+        />
+      </View>
+      <View className="flex-row items-center justify-center gap-10 py-5">
+        <View className="w-11" />
+        <Pressable
+          aria-label="Take photo"
+          disabled={state !== 'ready'}
+          onPress={shoot}
+          className="rounded-full border-4 border-primary p-1"
+        >
+          <View className="h-14 w-14 rounded-full bg-primary" />
+        </Pressable>
+        <Button
+          icon="refresh-cw"
+          iconOnly
+          label={facing === 'back' ? 'Use the front camera' : 'Use the back camera'}
+          onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+        />
+      </View>
+    </>
+  );
+}

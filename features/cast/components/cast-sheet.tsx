@@ -1,0 +1,83 @@
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { InkImage } from '@/features/imaging/components/ink-image';
+import { fitInside } from '@/features/imaging/crop';
+import { radio } from '@/features/nfc/radio';
+import { openNfcSettings } from '@/features/nfc/stores/nfc-status-store';
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { DETECT_MS, isActive } from '../cast-run';
+import { useCastFeedback } from '../hooks/use-cast-feedback';
+import { caster, useCastStore } from '../stores/cast-store';
+import type { CastSession } from '../types';
+import { adjustmentNote, describeSession } from '../utils/wording';
+import { CastGauge } from './cast-gauge';
+
+const HINT_AFTER_SECONDS = 8;
+
+interface CastSheetProps {
+  /** The way on from a cast that is done. */
+  next: { label: string; onPress(): void };
+}
+
+export function CastSheet(props: CastSheetProps): ReactElement | null {
+  const session = useCastStore((store) => store.session);
+  return session && <OpenCastSheet session={session} {...props} />;
+}
+
+function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSession }): ReactElement {
+  const { state, adjusted, secondsLeft } = session;
+  const { title, advice } = describeSession(session);
+  const isSlowToFind = state === 'waiting' && secondsLeft <= DETECT_MS / 1000 - HINT_AFTER_SECONDS;
+  const hint = isSlowToFind || session.failure?.code === 'no-device' ? radio.searchHint : undefined;
+  const dismiss = () => caster.dismiss();
+  useCastFeedback(session, hint);
+
+  return (
+    <Sheet label="Cast" onDismiss={dismiss} ignoresBackdrop={isActive(session)}>
+      {/* Cancel stands well away from Cast Now and Retry, so that a double tap cannot land on it. */}
+      <View className="-mr-3 flex-row items-center justify-between">
+        <Text kind="label" tone="muted" className="shrink">
+          {radio.isDemo ? 'Casting to the Demo case' : 'Casting over NFC'}
+        </Text>
+        <Button kind="plain" label={isActive(session) ? 'Cancel' : 'Close'} onPress={dismiss} />
+      </View>
+
+      <View className="h-32 items-center justify-center">
+        <CastGauge session={session} />
+      </View>
+      <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} className="min-h-20 gap-1 pt-1">
+        <Text kind="heading" className="text-center">
+          {title}
+        </Text>
+        <Text kind="note" tone="muted" className="text-center">
+          {state === 'waiting' && hint ? hint : [advice, hint].filter(Boolean).join(' ')}
+        </Text>
+      </View>
+
+      {adjusted && (
+        <View className="mt-2 flex-row items-center justify-center gap-3">
+          <InkImage
+            picture={adjusted.shown}
+            size={fitInside(adjusted.shown, { width: 96, height: 72 })}
+            label="The adjusted picture"
+          />
+          <Text kind="label" className="shrink">
+            {adjustmentNote(session)}
+          </Text>
+        </View>
+      )}
+
+      {!isActive(session) && (
+        <View className="gap-1 pt-4">
+          <Button kind="primary" label={state === 'done' ? 'Cast again' : 'Retry'} onPress={() => caster.repeat()} />
+          {state === 'done' && <Button kind="plain" {...next} />}
+          {session.failure?.code === 'nfc-off' && radio.openSettings && (
+            <Button kind="plain" label="Open NFC settings" onPress={openNfcSettings} />
+          )}
+        </View>
+      )}
+    </Sheet>
+  );
+}

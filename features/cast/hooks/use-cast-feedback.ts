@@ -1,0 +1,51 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { isActive } from '../cast-run';
+import { useCastStore } from '../stores/cast-store';
+import type { CastSession, CastState } from '../types';
+import { adjustmentNote, describeSession } from '../utils/wording';
+
+const KEEP_AWAKE_TAG = 'cast';
+
+const HAPTICS: Partial<Record<CastState, () => Promise<void>>> = {
+  connected: () => impactAsync(ImpactFeedbackStyle.Medium),
+  done: () => notificationAsync(NotificationFeedbackType.Success),
+  failed: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+/** A phone that cannot buzz or stay awake can still cast. */
+const ignore = (): void => {};
+
+function announce(session: CastSession): void {
+  const { title, advice } = describeSession(session);
+  const note = session.state === 'transferring' ? adjustmentNote(session) : null;
+  AccessibilityInfo.announceForAccessibility([note, title, advice].filter(Boolean).join('. '));
+}
+
+/** A case faces away from its owner, so each state is also felt and heard. */
+export function useCastFeedback(session: CastSession, hint: string | undefined): void {
+  // From the store, since React may never render a state as brief as `connected`.
+  useEffect(() => {
+    const mark = (current: CastSession | null, previous: CastSession | null): void => {
+      if (!current || current.state === previous?.state) return;
+      HAPTICS[current.state]?.().catch(ignore);
+      announce(current);
+    };
+    mark(useCastStore.getState().session, null);
+    return useCastStore.subscribe((current, previous) => mark(current.session, previous.session));
+  }, []);
+
+  useEffect(() => {
+    if (hint) AccessibilityInfo.announceForAccessibility(hint);
+  }, [hint]);
+
+  const isRunning = isActive(session);
+  useEffect(() => {
+    if (!isRunning) return;
+    const awake = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    awake.catch(ignore);
+    return () => void awake.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignore);
+  }, [isRunning]);
+}

@@ -1,0 +1,5 @@
+export function enlargementFor(): number {
+  return 1;
+}
+
+export const crispStyle = { imageRendering: 'pixelated' };

@@ -1,0 +1,56 @@
+import { Button } from '@/components/ui/button';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { SIDE_MARGIN } from '@/constants/layout';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useRecentsStore } from '../stores/recents-store';
+import type { CastRecord } from '../types';
+import { describeRecord, RecordThumb } from './record-parts';
+
+const STRIP_LENGTH = 12;
+
+export function RecentsStrip({
+  onOpen,
+  onSeeAll,
+}: {
+  onOpen(record: CastRecord): void;
+  onSeeAll(): void;
+}): ReactElement {
+  const records = useRecentsStore((store) => store.records);
+  return (
+    <View>
+      <View className="-mr-3 flex-row items-center justify-between">
+        <Text kind="heading" className="shrink">
+          Recent casts
+        </Text>
+        <Button kind="plain" label="See all" onPress={onSeeAll} />
+      </View>
+      <FlatList
+        horizontal
+        data={records.slice(0, STRIP_LENGTH)}
+        keyExtractor={(record) => record.id}
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -SIDE_MARGIN }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: SIDE_MARGIN }}
+        ListEmptyComponent={
+          <Text kind="note" tone="muted">
+            Nothing cast yet
+          </Text>
+        }
+        renderItem={({ item }) => {
+          const { model, date } = describeRecord(item);
+          return (
+            <Pressable
+              aria-label={`Cast to ${model}, ${date}`}
+              onPress={() => onOpen(item)}
+              className="rounded-xl bg-card p-1"
+            >
+              <RecordThumb record={item} side={68} />
+            </Pressable>
+          );
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { newId } from '@/utils/new-id';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from './file-store';
+
+function storeIn(root: Directory): FileStore {
+  const fileAt = (path: string): File => new File(root, path);
+  const withFolder = (file: File): File => {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  };
+  return {
+    async list(folder) {
+      const directory = new Directory(root, folder);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+    exists: async (path) => fileAt(path).exists,
+    read: (path) => fileAt(path).bytes(),
+    write: async (path, content) => withFolder(fileAt(path)).write(content),
+    copyIn: (uri, path) => new File(uri).copy(withFolder(fileAt(path))),
+    rename: (path, newPath) => fileAt(path).move(fileAt(newPath)),
+    remove: async (path) => deleteIfPresent(fileAt(path)),
+    uriOf: (path) => fileAt(path).uri,
+  };
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const keptFiles: FileStore = storeIn(Paths.document);
+/** The system may empty this when storage runs low. */
+export const cachedFiles: FileStore = storeIn(Paths.cache);
+
+/** Ours, and those that the picker, the camera and the manipulator write into. */
+const TEMPORARY_FOLDERS = ['temporary', 'ImagePicker', 'Camera', 'ImageManipulator'];
+
+export async function writeTemporary(png: Uint8Array): Promise<string> {
+  const path = `${TEMPORARY_FOLDERS[0]}/${newId()}.png`;
+  await cachedFiles.write(path, png);
+  return cachedFiles.uriOf(path);
+}
+
+export function readTemporary(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
+export async function readStart(uri: string, length: number): Promise<Uint8Array> {
+  const handle = new File(uri).open();
+  try {
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Leaves alone whatever is outside the app's cache, such as a recent cast's picture or an album's original. */
+export function deleteTemporary(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+}
+
+/** For what a crash left behind. Call it before any picture is opened. */
+export async function clearTemporary(): Promise<void> {
+  for (const folder of TEMPORARY_FOLDERS) deleteIfPresent(new Directory(Paths.cache, folder));
+}
