@@ -1,0 +1,126 @@
+// Visits every screen and state at each size and theme. Set SCREENSHOTS to a folder to look at them.
+import axe from 'axe-core';
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { launch, type Owner } from './support/app';
+
+let app: Awaited<ReturnType<typeof launch>>;
+before(async () => void (app = await launch()));
+after(() => app.close());
+
+async function problemsOnScreen({ page }: Owner): Promise<string[]> {
+  await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await (window as unknown as { axe: typeof axe }).axe.run();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    const controls = [...document.querySelectorAll<HTMLElement>('[role=button],[role=tab],[role=radio],[role=switch]')];
+    const small = controls.filter(
+      (control) => control.offsetParent && Math.min(control.offsetWidth, control.offsetHeight) < 44,
+    );
+    return [
+      ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+      ...small.map((control) => `under 44 pt: ${control.ariaLabel}`),
+      ...(document.documentElement.scrollWidth > innerWidth ? ['wider than the window'] : []),
+    ];
+  });
+}
+
+const SETUPS = [
+  [320, 568, 'light'],
+  [320, 568, 'dark'],
+  [390, 844, 'light'],
+  [390, 844, 'dark'],
+  [820, 1180, 'light'],
+  [820, 1180, 'dark'],
+] as const;
+
+for (const [width, height, colorScheme] of SETUPS) {
+  test(`every screen is accessible, with a clean console, at ${width}×${height} in ${colorScheme}`, async () => {
+    const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
+    let owner = await app.open('/?case=case-3.7-color4', options);
+    const problems: string[] = [];
+    let count = 0;
+    async function look(name: string, text?: string | RegExp) {
+      if (text) await owner.sees(text);
+      await owner.page.waitForTimeout(400);
+      const path = `${process.env.SCREENSHOTS}/${width}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png`;
+      if (process.env.SCREENSHOTS) await owner.page.screenshot({ path });
+      problems.push(...(await problemsOnScreen(owner)).map((problem) => `${name}: ${problem}`));
+    }
+
+    await look('home', 'Koi Pond');
+    await owner.tap('See all');
+    await look('recents-empty', 'Nothing cast yet');
+    await owner.tap('Back');
+    await owner.tap('Camera');
+    await look('camera-denied', 'Camera permission is denied');
+    await owner.tap('Back');
+    await owner.preview();
+    await look('preview');
+    await owner.tap('Cast Now');
+    await look('transferring', 'Adjusted for');
+    await look('refreshing', /Refreshing|Done/);
+    await look('done', 'Done');
+    await owner.demo('switch', 'Remove the tag');
+    await owner.tap('Cast again');
+    await look('waiting', "Hold the phone's back");
+    await owner.demo('radio', 'A foreign tag');
+    await owner.demo('switch', 'Remove the tag');
+    await owner.tap('Hide demo controls');
+    await look('failed', 'Unsupported device');
+    await owner.tap('Close');
+    await owner.tab('Original');
+    await look('original');
+    await owner.tap(/ · /);
+    await look('models', 'Preview for');
+    await owner.tap('Mirrored or upside down?');
+    await look('test-card', 'Cast test card');
+    await owner.tap('Back');
+    await owner.chooseModel('Demo Color');
+    await owner.tab('Preview effect');
+    await owner.demo('switch', 'No NFC');
+    await owner.tap('Hide demo controls');
+    await look('no-nfc', 'has no NFC');
+    await owner.tap('Back');
+    await owner.tap('See all');
+    await look('recents', 'Case 3.7″');
+    await owner.tap('Clear all');
+    await look('clear-all', 'Clear all recent casts?');
+    await owner.tap('Cancel');
+    await owner.tap('Back');
+    await owner.pick({ name: 'empty.png', mimeType: 'image/png', buffer: Buffer.alloc(0) });
+    await look('unreadable', 'not a picture');
+    await owner.tab('Store');
+    await look('store', 'Sample sign');
+    await owner.tap(/Sample case/);
+    await look('product', 'battery-free');
+    await owner.tap('Back');
+    await owner.tab('Settings');
+    await look('settings', 'Privacy');
+    assert.deepEqual(owner.consoleProblems, []);
+
+    await owner.page.context().setOffline(true);
+    await owner.tab('Store');
+    await look('store-offline', 'You are offline');
+    await owner.tab('Home');
+    await look('home-offline', 'Showing saved artwork');
+    await owner.tap('Koi Pond');
+    await look('artwork-offline', 'could not be downloaded');
+
+    let refuse = () => {};
+    const refusal = new Promise<void>((resolve) => (refuse = resolve));
+    owner = await app.open('/', { ...options, permissions: ['camera'] }, (page) =>
+      page.route(/\/(artwork|products)$/, (route) => refusal.then(() => route.fulfill({ status: 503 }))),
+    );
+    await look('home-loading', 'Loading artwork');
+    refuse();
+    await look('home-failed', 'Artwork unavailable – retry');
+    await owner.tab('Store');
+    await look('store-failed', 'could not be loaded');
+    await owner.tab('Home');
+    await owner.tap('Camera');
+    await owner.button('Take photo').click({ trial: true });
+    await look('camera');
+    assert.deepEqual(problems, []);
+  });
+}

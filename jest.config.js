@@ -1,0 +1,25 @@
+const phoneProject = require('./test/phone-project');
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/logic/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+    },
+    ...['android', 'ios'].flatMap((platform) => [
+      {
+        displayName: `${platform} radio`,
+        preset: `jest-expo/${platform}`,
+        testMatch: [`<rootDir>/test/radio/{both,${platform}}*.test.ts`],
+        moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+        modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+      },
+      phoneProject(platform),
+    ]),
+  ],
+};
