@@ -39,5 +39,7 @@ module.exports = defineConfig([
     ],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }] },
   },
+  // Node reads its own environment; only the app's is inlined.
+  { files: ['server/**', 'scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -35,7 +35,7 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
-        <View role="main" style={theme} className="flex-1 bg-page">
+        <View role="main" style={theme} className="flex-1 bg-page web:overflow-clip">
           <StatusBar style="auto" />
           {isReady && (
             <Surround>

@@ -17,7 +17,7 @@ interface ScreenProps {
 export function Screen({ title, onBack, action, sheet, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <View className="flex-1 overflow-hidden bg-page">
+    <View className="flex-1 bg-page web:overflow-clip">
       <View
         className="flex-1"
         style={{ paddingTop: top, paddingBottom: onBack ? bottom : 0, paddingLeft: left, paddingRight: right }}

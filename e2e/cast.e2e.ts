@@ -1,0 +1,162 @@
+import { deviceModels, findModel } from '@/features/devices/models';
+import { colorAt, fromPng } from '@/test/support/raster';
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { after, before, test } from 'node:test';
+import { eventually, launch, type Owner } from './support/app';
+
+let app: Awaited<ReturnType<typeof launch>>;
+before(async () => void (app = await launch()));
+after(() => app.close());
+
+type Pixels = Awaited<ReturnType<Owner['pixels']>>;
+const isSame = (a: Pixels, b: Pixels) => a.width === b.width && Buffer.compare(a.data, b.data) === 0;
+const caseShowsPreview = (owner: Owner) =>
+  eventually(async () => assert.ok(isSame(await owner.pixels('case-screen'), await owner.pixels('preview-effect'))));
+const hasRecords = (owner: Owner, count: number) =>
+  eventually(async () => assert.equal((await owner.records()).length, count));
+
+test('check 2: the preview effect shows only the six inks', async () => {
+  const owner = await app.open();
+  await owner.preview('test/fixtures/photos/flat-art.png');
+  await owner.chooseModel('Demo Color');
+  await owner.tab('Original');
+  await owner.tab('Preview effect');
+  const { data } = await owner.pixels('preview-effect');
+  const colors = new Set<string>();
+  for (let at = 0; at < data.length; at += 4) colors.add(data.subarray(at, at + 3).join());
+  assert.deepEqual([...colors].sort(), findModel('demo-color6')!.palette.map(String).sort());
+});
+
+test('check 3 and check 5: a cast keeps one record, and Cast again is waiting at once', async () => {
+  const owner = await app.open();
+  await owner.preview();
+  await owner.tap('Cast Now');
+  for (const state of ["Hold the phone's back to the device", 'Transferring', 'Done']) await owner.sees(state);
+  await hasRecords(owner, 1);
+  await caseShowsPreview(owner);
+  await owner.tap('Cast again');
+  assert.ok(await owner.button('Cancel').isVisible());
+  await owner.button('Cast again').waitFor();
+  await hasRecords(owner, 2);
+
+  const shown = await owner.pixels('case-screen');
+  await owner.page.reload();
+  await eventually(async () => assert.ok(isSame(await owner.pixels('case-screen'), shown)));
+  await owner.tap(/^Cast to/);
+  assert.ok(isSame(await owner.pixels('preview-effect'), shown));
+});
+
+test('check 4: with no device the countdown ends in "no device"', async () => {
+  const owner = await app.open('/?case=none');
+  await owner.preview();
+  await owner.tap('Cast Now');
+  await owner.sees('no device', 45_000);
+  await owner.page.getByRole('timer', { name: '0 seconds left', exact: true }).waitFor();
+});
+
+test('check 6: removing the tag gives "moved away" and no record, and Retry works', async () => {
+  const owner = await app.open('/?case=demo-color6', { viewport: { width: 1280, height: 800 } });
+  await owner.preview();
+  await owner.tap('Cast Now');
+  await owner.sees('Transferring');
+  await owner.demo('switch', 'Remove the tag');
+  await owner.sees('Cast failed: moved away');
+  assert.deepEqual(await owner.records(), []);
+  await owner.demo('radio', 'Sign 2.9″ Mono');
+  await owner.demo('switch', 'Remove the tag');
+  await owner.cast('Retry');
+  await hasRecords(owner, 1);
+});
+
+test('check 7: a grayscale preview is adjusted for a six-color device', async () => {
+  const owner = await app.open('/?case=tile-1.54-color6');
+  await owner.preview();
+  await owner.chooseModel('Demo Gray');
+  await owner.cast();
+  await owner.sees('Adjusted for Tile 1.54″');
+  await caseShowsPreview(owner);
+});
+
+test('check 8: a saved dither is the preview, and casts back unchanged', async () => {
+  const owner = await app.open();
+  const previewed = await owner.preview();
+  const download = owner.page.waitForEvent('download');
+  await owner.tap('Save to album');
+  const buffer = readFileSync(await (await download).path());
+  assert.ok(isSame(fromPng(buffer), previewed));
+  await owner.tap('Back');
+  assert.ok(isSame(await owner.preview({ name: 'saved.png', mimeType: 'image/png', buffer }), previewed));
+});
+
+test('every model shows its preview, pixel for pixel', async () => {
+  const owner = await app.open('/', { viewport: { width: 1280, height: 900 } });
+  await owner.preview('test/fixtures/photos/flat-art.png');
+  for (const { name, widthPx } of deviceModels) {
+    await owner.demo('radio', name);
+    await owner.cast();
+    await caseShowsPreview(owner);
+    assert.equal((await owner.pixels('case-screen')).width, widthPx);
+    await owner.tap('Close');
+  }
+});
+
+const CARD = [
+  [0, 0, 0],
+  [204, 22, 0],
+  [254, 195, 0],
+  [255, 255, 255],
+];
+const corners = (pixels: Pixels) =>
+  [
+    [20, 20],
+    [380, 20],
+    [20, 280],
+    [380, 280],
+  ].map(([x, y]) => colorAt(pixels, x, y).slice(0, 3));
+
+test('the wheel, a drag and a quarter turn change the dither as they change the picture', async () => {
+  const owner = await app.open();
+  await owner.preview('test/fixtures/awkward/card.png');
+  const centre = await owner.frameCentre();
+  const showsCorners = (expected: number[][]) =>
+    eventually(async () => assert.deepEqual(corners(await owner.pixels('preview-effect')), expected));
+  await owner.tap('Rotate a quarter turn');
+  await showsCorners([CARD[2], CARD[0], CARD[3], CARD[1]]);
+  await owner.page.mouse.move(centre.x, centre.y);
+  await owner.page.mouse.wheel(0, -1000);
+  await owner.page.waitForTimeout(500);
+  await owner.drag({ x: centre.x + 150, y: centre.y - 110 }, -300, 220);
+  await showsCorners([CARD[0], CARD[0], CARD[0], CARD[0]]);
+});
+
+test('awkward files give the right picture, or a clear message', async () => {
+  const owner = await app.open();
+  const open = async (name: string) => {
+    const pixels = await owner.preview(`test/fixtures/awkward/${name}`);
+    await owner.tap('Back');
+    return pixels;
+  };
+  for (const name of ['empty.png', 'text-named.jpg']) {
+    await owner.pick(`test/fixtures/awkward/${name}`);
+    await owner.sees('not a picture that the app can read');
+    await owner.page.getByRole('alert').waitFor({ state: 'hidden' });
+  }
+  for (const name of [
+    '.png',
+    '.webp',
+    '-48mp.png',
+    '-exif-2.jpg',
+    '-exif-6.jpg',
+    '-jpeg-named.png',
+    '-transparent.png',
+  ]) {
+    assert.deepEqual(corners(await open(`card${name}`)), CARD, name);
+  }
+  assert.ok((await open('one-black-pixel.png')).data.every((level, at) => at % 4 === 3 || level === 0));
+
+  const stripes = await open('fine-stripes.png');
+  const bands = new Array(40).fill(0);
+  for (let at = 0; at < 400 * 300; at++) bands[Math.floor((at % 400) / 10)] += stripes.data[at * 4 + 1] / 3000;
+  assert.ok(Math.min(...bands) > 30 && Math.max(...bands) - Math.min(...bands) < 12, String(bands));
+});

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { eventually, launch } from './support/app';
+
+let app: Awaited<ReturnType<typeof launch>>;
+before(async () => void (app = await launch()));
+after(() => app.close());
+
+test('check 1: a denied camera explains, and offers settings', async () => {
+  const owner = await app.open();
+  await owner.tap('Camera');
+  await owner.sees('Camera permission is denied');
+  await owner.tap('Open settings');
+  assert.deepEqual(owner.consoleProblems, []);
+});
+
+test('check 9: a swiped cast stays deleted after a restart, and takes its files', async () => {
+  const owner = await app.open('/?case=sign-2.9-bw');
+  await owner.preview();
+  await owner.cast();
+  await owner.cast('Cast again');
+  await owner.tap('Back to Home');
+  await owner.tap('See all');
+  await eventually(async () => assert.equal(await owner.button(/^Cast to/).count(), 2));
+  const row = (await owner
+    .button(/^Cast to/)
+    .first()
+    .boundingBox())!;
+  await owner.drag({ x: row.x + row.width - 10, y: row.y + row.height / 2 }, -250, 0);
+  // The list, the shared picture and one thumbnail.
+  await eventually(async () =>
+    assert.equal(Object.keys(await owner.keptFiles()).filter((path) => path.startsWith('recents/')).length, 3),
+  );
+  await owner.page.reload();
+  await owner.button(/^Cast to/).waitFor();
+  assert.equal((await owner.records()).length, 1);
+});
+
+test('check 10: offline, Home shows the cached artwork and Album works', async () => {
+  const owner = await app.open();
+  await owner.tap('Koi Pond');
+  await owner.pixels('preview-effect');
+  await owner.page.route(/\/(artwork|products|images\/.*)$/, (route) => route.abort());
+  await owner.page.reload();
+  await owner.sees('Showing saved artwork');
+  await owner.page.context().setOffline(true);
+  await owner.button('Koi Pond').locator('img').waitFor({ state: 'attached' });
+  await owner.tap('Koi Pond');
+  await owner.pixels('preview-effect');
+  await owner.tap('Back');
+  assert.equal((await owner.preview()).width, 400);
+});
+
+test('check 11: Buy opens the checkout, but not offline or out of stock', async () => {
+  const owner = await app.open();
+  const context = owner.page.context();
+  await context.route('https://example.com/**', (route) => route.fulfill({ body: 'checkout' }));
+  await owner.tab('Store');
+  await owner.tap(/Sample badge/);
+  assert.ok(await owner.button('Buy').isDisabled());
+  await owner.tap('Back');
+  await owner.tap(/Sample case/);
+  const opened = context.waitForEvent('page');
+  await owner.tap('Buy');
+  await (await opened).waitForURL('https://example.com/checkout/sample-case');
+  await context.setOffline(true);
+  await eventually(async () => assert.ok(await owner.button('Buy').isDisabled()));
+});
+
+test('a bad feed item is skipped, and feed text stays text', async () => {
+  const title = '<b>bold</b>';
+  const owner = await app.open('/', {}, (page) =>
+    page.route('**/artwork', async (route) => {
+      const [first, second] = await (await route.fetch()).json();
+      await route.fulfill({ json: [{ ...first, fullUrl: 'file:///secret' }, null, { ...second, title }] });
+    }),
+  );
+  await owner.sees(title);
+  assert.equal(await owner.button('Koi Pond').count(), 0);
+});
+
+test('the whole journey sends only body-less GETs for our own content', async () => {
+  const requests: string[] = [];
+  const owner = await app.open('/?case=sign-2.9-bw', { permissions: ['camera'] }, async (page) =>
+    page.on('request', (request) => requests.push(`${request.method()} ${request.url()}${request.postData() ?? ''}`)),
+  );
+  await owner.preview();
+  await owner.cast();
+  await owner.tap('Back to Home');
+  await owner.tap('Camera');
+  await owner.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await owner.tap('Take photo');
+  await owner.cast();
+  await owner.tap('Back to Home');
+  await owner.tap('Koi Pond');
+  await owner.cast();
+  await owner.tap('Back to Home');
+  await owner.tab('Store');
+  await owner.sees('Sample sign');
+  await owner.tab('Settings');
+  await owner.tap('Clear artwork cache');
+  await owner.sees('Artwork cache cleared');
+  assert.deepEqual(
+    (await owner.records()).map((record) => record.sourceType),
+    ['artwork', 'camera', 'album'],
+  );
+
+  const ours = new RegExp(
+    `^GET ${app.server.url}/(\\?case=[\\w.-]+|artwork|products|favicon.ico|(_expo|assets)/[^?]+|images/[\\w/.-]+\\?v=[\\d-]+)$`,
+  );
+  assert.ok(requests.includes(`GET ${app.server.url}/products`));
+  assert.deepEqual(
+    requests.filter((request) => !/^GET (blob|data):/.test(request) && !ours.test(request)),
+    [],
+  );
+});
