@@ -1,6 +1,6 @@
 import { newId } from '@/utils/new-id';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from './file-store';
+import { putWhole, type FileStore } from './file-store';
 
 function storeIn(root: Directory): FileStore {
   const fileAt = (path: string): File => new File(root, path);
@@ -36,7 +36,7 @@ const TEMPORARY_FOLDERS = ['temporary', 'ImagePicker', 'Camera', 'ImageManipulat
 
 export async function writeTemporary(png: Uint8Array): Promise<string> {
   const path = `${TEMPORARY_FOLDERS[0]}/${newId()}.png`;
-  await cachedFiles.write(path, png);
+  await putWhole(cachedFiles, path, (draft) => cachedFiles.write(draft, png));
   return cachedFiles.uriOf(path);
 }
 

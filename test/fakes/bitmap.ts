@@ -1,0 +1,35 @@
+import type { Pixels } from '@/features/imaging/types';
+import { decode } from 'jpeg-js';
+import { fromPng } from '../support/raster';
+import { contentOf } from './file-system';
+
+/** The native objects that have not been released. */
+export const held = new Set<object>();
+
+export function decodeFile(uri: string): Pixels {
+  const bytes = contentOf(uri);
+  return bytes[0] === 0xff ? decode(bytes, { useTArray: true }) : fromPng(bytes);
+}
+
+export class NativeImage {
+  constructor(protected content: Pixels) {
+    held.add(this);
+  }
+
+  get pixels(): Pixels {
+    if (!held.has(this)) throw new Error('Cannot use a shared object that was already released');
+    return this.content;
+  }
+
+  get width(): number {
+    return this.pixels.width;
+  }
+
+  get height(): number {
+    return this.pixels.height;
+  }
+
+  release(): void {
+    held.delete(this);
+  }
+}

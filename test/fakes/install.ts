@@ -1,0 +1,5 @@
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+jest.mock('expo-image', () => jest.requireActual('./image'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./image-manipulator'));
+jest.mock('expo-image-picker', () => jest.requireActual('./image-picker'));
+jest.mock('expo-media-library', () => jest.requireActual('./media-library'));
