@@ -1,0 +1,148 @@
+import { createBackend } from '@/server/backend';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+let root, contentFolder, app, log;
+
+beforeEach(() => {
+  root = mkdtempSync(join(tmpdir(), 'backend-'));
+  contentFolder = join(root, 'content');
+  cpSync(join(__dirname, '../../server/content'), contentFolder, { recursive: true });
+  app = createBackend({ contentFolder });
+  log = jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  log.mockRestore();
+  rmSync(root, { recursive: true });
+});
+
+const read = (path) => readFileSync(join(contentFolder, path));
+const write = (path, content) => writeFileSync(join(contentFolder, path), content);
+const entries = (feed) => JSON.parse(read(`${feed}.json`).toString());
+const list = async (feed) => (await app.request(`/${feed}`)).json();
+const ids = (items) => items.map((item) => item.id);
+const withSecond = (fields) => (items) => JSON.stringify(items.with(1, { ...items[1], ...fields }));
+
+test.each([
+  ['artwork', ['thumbUrl', 'fullUrl']],
+  ['products', ['imageUrl']],
+])('/%s lists every item, and serves each image', async (feed, fields) => {
+  const items = await list(feed);
+  expect(items.length).toBeGreaterThan(1);
+  expect(items).toHaveLength(entries(feed).length);
+  for (const entry of entries(feed)) {
+    const item = items.find(({ id }) => id === entry.id);
+    expect(item).toEqual({ ...entry, ...Object.fromEntries(fields.map((field) => [field, expect.any(String)])) });
+    for (const field of fields) {
+      const image = await app.request(item[field]);
+      expect(image.headers.get('Content-Type')).toMatch(/^image\//);
+      expect(image.headers.get('Cache-Control')).toContain('immutable');
+      expect(Buffer.from(await image.arrayBuffer()).equals(read(entry[field]))).toBe(true);
+    }
+  }
+});
+
+test('artwork comes in its `order`, and products in the order of the file', async () => {
+  const artwork = entries('artwork').slice(0, 3);
+  write('artwork.json', JSON.stringify(artwork.map((item, index) => ({ ...item, order: [10, -1, 9][index] }))));
+  expect(ids(await list('artwork'))).toEqual(ids([artwork[1], artwork[2], artwork[0]]));
+
+  const products = entries('products').reverse();
+  write('products.json', JSON.stringify(products));
+  expect(ids(await list('products'))).toEqual(ids(products));
+});
+
+test.each([
+  ['artwork', 'title'],
+  ['products', 'name'],
+])('/%s answers 304 until an edit, which shows at once', async (feed, field) => {
+  const headers = { 'If-None-Match': (await app.request(`/${feed}`)).headers.get('ETag') };
+  const unchanged = await app.request(`/${feed}`, { headers });
+  expect([unchanged.status, await unchanged.text()]).toEqual([304, '']);
+
+  write(`${feed}.json`, withSecond({ [field]: 'Été 夏' })(entries(feed)));
+  const edited = await app.request(`/${feed}`, { headers });
+  expect(edited.status).toBe(200);
+  expect(await edited.json()).toContainEqual(expect.objectContaining({ [field]: 'Été 夏' }));
+});
+
+test('a replaced image gets a new address, and its old one is no longer cached for good', async () => {
+  const [before] = await list('products');
+  write(entries('products')[0].imageUrl, 'other pixels');
+  const [after] = await list('products');
+  expect(after.imageUrl).not.toBe(before.imageUrl);
+  expect(await (await app.request(after.imageUrl)).text()).toBe('other pixels');
+  expect((await app.request(before.imageUrl)).headers.get('Cache-Control')).toBe('no-cache');
+});
+
+test.each(['été 夏.png', 'no #1?.PNG', '100%.png'])('an image may be named %s', async (name) => {
+  write(name, 'pixels');
+  write('products.json', withSecond({ imageUrl: name })(entries('products')));
+  expect(await (await app.request((await list('products'))[1].imageUrl)).text()).toBe('pixels');
+});
+
+test('the public address goes before local images, and a full address is kept', async () => {
+  app = createBackend({ contentFolder, publicUrl: 'https://cdn.example.com/ink/' });
+  write('products.json', withSecond({ imageUrl: 'https://example.com/a.png' })(entries('products')));
+  const [local, remote] = await list('products');
+  expect(local.imageUrl).toMatch(/^https:\/\/cdn\.example\.com\/ink\/images\/products\//);
+  expect(remote.imageUrl).toBe('https://example.com/a.png');
+});
+
+test('a file saved with a byte order mark and CRLF reads the same', async () => {
+  const before = await list('artwork');
+  write('artwork.json', `\uFEFF${read('artwork.json').toString().replaceAll('\n', '\r\n')}`);
+  expect(await list('artwork')).toEqual(before);
+});
+
+test.each([
+  ['a stray comma', 'artwork', () => '[{},]', /artwork\.json: .*JSON/],
+  ['no list', 'artwork', () => '{}', /artwork\.json: .*expected array/],
+  [
+    'Latin-1 text',
+    'artwork',
+    (items) => Buffer.from(withSecond({ title: 'Été' })(items), 'latin1'),
+    /artwork\.json: .*utf-8/,
+  ],
+  ['no title', 'artwork', withSecond({ title: undefined }), /artwork\.json, item 2: .*title/],
+  ['a missing image', 'artwork', withSecond({ fullUrl: 'gone.png' }), /item 2: .*"gone\.png"/],
+  ['a repeated id', 'artwork', (items) => JSON.stringify([items[0], items[0]]), /item 2: the id ".+" is used twice/],
+  ['a price in major units', 'products', withSecond({ priceMinor: 49.5 }), /products\.json, item 2: .*priceMinor/],
+  ['a currency sign', 'products', withSecond({ currency: '$' }), /item 2: .*ISO 4217/],
+  ['an http checkout', 'products', withSecond({ checkoutUrl: 'http://example.com/' }), /item 2: .*https.*checkoutUrl/],
+])('an edit with %s gives 500 and one log line, until it is mended', async (_, feed, edit, cause) => {
+  const original = read(`${feed}.json`);
+  write(`${feed}.json`, edit(entries(feed)));
+  const response = await app.request(`/${feed}`);
+  expect([response.status, response.headers.get('Cache-Control')]).toEqual([500, 'no-store']);
+  expect(await response.text()).not.toContain('.json');
+  expect(log.mock.calls).toEqual([[expect.stringMatching(cause)]]);
+  expect(log.mock.calls[0][0]).not.toContain('\n');
+  expect((await app.request(feed === 'artwork' ? '/products' : '/artwork')).status).toBe(200);
+
+  write(`${feed}.json`, original);
+  expect((await app.request(`/${feed}`)).status).toBe(200);
+});
+
+test.each(['POST', 'PUT', 'PATCH', 'DELETE'])('%s is not served', async (method) => {
+  for (const path of ['/artwork', '/products', `/images/${entries('products')[0].imageUrl}`]) {
+    expect((await app.request(path, { method })).status).toBe(404);
+    expect((await app.request(path)).status).toBe(200);
+  }
+});
+
+test.each(['gone.png', 'artwork.json', '..%2Foutside.png'])('/images/%s is not found', async (path) => {
+  writeFileSync(join(root, 'outside.png'), 'pixels');
+  expect((await app.request(`/images/${path}`)).status).toBe(404);
+});
+
+test('a web app on another origin may read the feeds', async () => {
+  const response = await app.request('/artwork', { headers: { Origin: 'http://localhost:8081' } });
+  expect(response.headers.get('Access-Control-Allow-Origin')).toBe('*');
+});
+
+test('it can be set to fail', async () => {
+  expect((await createBackend({ contentFolder, failFeeds: true }).request('/artwork')).status).toBe(503);
+});
