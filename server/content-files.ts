@@ -9,7 +9,7 @@ const IMAGE_TYPES: Partial<Record<string, string>> = {
   '.webp': 'image/webp',
 };
 
-export interface ContentImage {
+interface ContentImage {
   file: string;
   type: string;
   /** Changes when the file does, so that its address can be cached for good. */
@@ -25,7 +25,7 @@ export async function findImage(folder: string, path: string): Promise<ContentIm
   return found?.isFile() ? { file, type, version: `${found.size}-${Math.floor(found.mtimeMs)}` } : null;
 }
 
-export interface FeedFile<T> {
+interface FeedFile<T> {
   name: string;
   schema: z.ZodType<T>;
   /** Each holds a path in the content folder, or a full address. */

@@ -17,7 +17,7 @@ interface DocumentOptions<T> {
   onSetAside?(): void;
 }
 
-export interface StoredDocument<T> {
+interface StoredDocument<T> {
   load(): Promise<T>;
   /** Changes run in order, each on what the last one stored. `tidy` runs after the write, or its failure. */
   update(change: (stored: T) => T | Promise<T>, tidy?: (stored: T) => Promise<void>): Promise<T>;

@@ -1,4 +1,4 @@
-export type Queue = <T>(task: () => Promise<T>) => Promise<T>;
+type Queue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one at a time, in order. A failure reaches its own caller and holds up nobody. */
 export function createQueue(): Queue {

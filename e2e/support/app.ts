@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
 
-export const PHOTO = 'test/fixtures/photos/coffee.png';
+const PHOTO = 'test/fixtures/photos/coffee.png';
 
 function findChromium(): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
@@ -19,7 +19,7 @@ function findChromium(): string {
 }
 
 /** A copy of dist/, run from another folder. */
-export async function startServer(env: Record<string, string> = {}) {
+async function startServer(env: Record<string, string> = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'e-ink-dist-'));
   cpSync('dist', folder, { recursive: true });
   const child = spawn(process.execPath, [join(folder, 'server.js')], {

@@ -6,7 +6,7 @@ import { hasFourColorMarker, type Reply } from './protocol/replies';
 import { MAX_RAW_BYTES } from './protocol/upload';
 import type { DetectedTag } from './types';
 
-export type Ask = (command: Uint8Array, options?: { retries?: number }) => Promise<Reply>;
+type Ask = (command: Uint8Array, options?: { retries?: number }) => Promise<Reply>;
 
 /** From a tag's device info to its model, unlocked and ready for an upload. */
 export async function identify(infoReply: Reply, ask: Ask): Promise<DetectedTag> {

@@ -12,7 +12,7 @@ export interface Drawing {
   body: string;
 }
 
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 export const portrait = (...parts: string[]): Drawing => ({ width: 800, height: 1200, body: parts.join('') });
 export const landscape = (...parts: string[]): Drawing => ({ width: 1200, height: 900, body: parts.join('') });

@@ -12,7 +12,7 @@ const settingsSchema = z.object({
   chosenModelId: z.string().nullable(),
   corrections: z.record(z.string(), z.object({ flipX: z.boolean(), flipY: z.boolean() })),
 });
-export type DeviceSettings = z.infer<typeof settingsSchema>;
+type DeviceSettings = z.infer<typeof settingsSchema>;
 
 const empty: DeviceSettings = { lastModelId: null, chosenModelId: null, corrections: {} };
 const stored = openDocument({

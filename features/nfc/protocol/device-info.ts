@@ -7,7 +7,7 @@ const SERIAL_RECORD = 0xc0;
 const FEATURES_RECORD = 0xd1;
 const ONE_PLANE = 0x20;
 
-export interface DeviceInfo {
+interface DeviceInfo {
   model: DeviceModel | undefined;
   /** The panel record in hex, which an owner can report to have the device added. */
   panelCode: string;

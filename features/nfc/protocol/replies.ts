@@ -1,4 +1,4 @@
-export type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'refused';
+type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'refused';
 
 export interface Reply {
   status: Status;
