@@ -160,3 +160,38 @@ test('awkward files give the right picture, or a clear message', async () => {
   for (let at = 0; at < 400 * 300; at++) bands[Math.floor((at % 400) / 10)] += stripes.data[at * 4 + 1] / 3000;
   assert.ok(Math.min(...bands) > 30 && Math.max(...bands) - Math.min(...bands) < 12, String(bands));
 });
+
+test('a pinch zooms in on the point between the fingers', async () => {
+  const owner = await app.open('/', { hasTouch: true });
+  await owner.preview('test/fixtures/awkward/card.png');
+  const { x, y } = await owner.frameCentre();
+  const devtools = await owner.page.context().newCDPSession(owner.page);
+  const fingers = (gap: number) => [-1, 1].map((side, id) => ({ id, x: x + 85 + side * gap, y: y - 65 }));
+  // One pinch of this size zooms less than the three times that hide the other quarters.
+  for (let pinch = 0; pinch < 2; pinch++) {
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(8) });
+    for (let gap = 10; gap <= 84; gap += 2)
+      await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  await eventually(async () => assert.deepEqual(corners(await owner.pixels('preview-effect')), Array(4).fill(CARD[1])));
+});
+
+test('a correction from the test card is remembered, flips the cast and leaves the preview upright', async () => {
+  const owner = await app.open();
+  await owner.preview('test/fixtures/awkward/card.png');
+  await owner.tap(/Any device/);
+  await owner.tap('Mirrored or upside down?');
+  await owner.cast('Cast test card');
+  await owner.tap('Choose what it shows');
+  await owner.page.getByRole('radio', { name: 'Mirrored' }).click();
+  await eventually(async () => assert.match(JSON.stringify(await owner.keptFiles()), /flipX\\":true/));
+  assert.deepEqual(await owner.records(), []);
+
+  await owner.page.reload();
+  assert.deepEqual(corners(await owner.preview('test/fixtures/awkward/card.png')), CARD);
+  await owner.cast();
+  await eventually(async () =>
+    assert.deepEqual(corners(await owner.pixels('case-screen')), [CARD[1], CARD[0], CARD[3], CARD[2]]),
+  );
+});

@@ -114,3 +114,19 @@ test('the whole journey sends only body-less GETs for our own content', async ()
     [],
   );
 });
+
+test('every artwork shows its thumbnail', async () => {
+  const owner = await app.open('/', { viewport: { width: 820, height: 1600 } });
+  const thumbnails = owner.page.getByTestId('artwork-grid').locator('img');
+  const countLoaded = () =>
+    thumbnails.evaluateAll((images: HTMLImageElement[]) => images.filter((image) => image.naturalWidth > 0).length);
+  const feed = await (await fetch(`${app.server.url}/artwork`)).json();
+  await eventually(async () => assert.equal(await countLoaded(), feed.length));
+});
+
+test('a feed slower than 10 seconds gives way to "Artwork unavailable – retry"', async () => {
+  const owner = await app.open('/', {}, (page) => page.route('**/artwork', () => {}, { times: 1 }));
+  await owner.sees('Artwork unavailable – retry');
+  await owner.tap('Artwork unavailable – retry');
+  await owner.sees('Koi Pond');
+});

@@ -3,11 +3,14 @@ import { dragged, magnification, visibleRect, zoomed } from '@/features/imaging/
 import type { Crop, Frame, Picture, Size } from '@/features/imaging/types';
 import { Image } from 'expo-image';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useWheelZoom } from '../hooks/use-wheel-zoom';
+
+/** Phones give a pinch's focus within the view, and browsers within the window. */
+const IS_FOCUS_IN_WINDOW = Platform.OS === 'web';
 
 const STEP_ACTIONS = {
   zoomIn: { label: 'Zoom in', factor: 1.25, dx: 0, dy: 0 },
@@ -31,6 +34,7 @@ interface CropFrameProps {
 
 export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffectError }: CropFrameProps): ReactElement {
   const frameRef = useRef<View>(null);
+  const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const source = { width: picture.width, height: picture.height };
   const effectCrop = effect?.crop;
 
@@ -55,7 +59,14 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
       .onEnd(end),
     Gesture.Pinch()
       .withTestId('crop-pinch')
-      .onChange((event) => zoom(event.scaleChange, { x: event.focalX, y: event.focalY }))
+      .onTouchesDown(({ changedTouches: [touch] }) => {
+        if (IS_FOCUS_IN_WINDOW && touch)
+          pinchOrigin.set({ x: touch.absoluteX - touch.x, y: touch.absoluteY - touch.y });
+      })
+      .onChange((event) => {
+        const origin = pinchOrigin.get();
+        zoom(event.scaleChange, { x: event.focalX - origin.x, y: event.focalY - origin.y });
+      })
       .onEnd(end),
   );
   useWheelZoom(frameRef, zoom, end);
