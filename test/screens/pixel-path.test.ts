@@ -20,7 +20,7 @@ import { disk, Paths, putInCache } from '../fakes/file-system';
 import { diskCache } from '../fakes/image';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
-import { fromPng, paint, readPng, toPng } from '../support/raster';
+import { colorAt, fromPng, paint, readPng, toPng } from '../support/raster';
 
 jest.mock('@/services/notify', () => ({ notify: { success: jest.fn(), problem: jest.fn() } }));
 
@@ -101,6 +101,16 @@ describe('from a photo to a frame', () => {
     expect(picture).toMatchObject({ format: 'jpeg', width: 1200, height: 900 });
     expect(hex(disk.files.get(picture.uri).subarray(0, 3))).toBe('ffd8ff');
     expect((await openPng(pixels)).format).toBe('png');
+  });
+
+  test('halves a PNG over 8 MP by averaging, so fine stripes do not alias', async () => {
+    const picture = await openPng(paint(3401, 2400, (x) => defaultModel.palette[x % 2]));
+    expect(picture).toMatchObject({ width: 1700, height: 1200 });
+    expect(colorAt(decodeFile(picture.uri), 425, 600)).toEqual([128, 128, 128, 255]);
+  });
+
+  test('reduces a panorama that is too long for one texture', async () => {
+    expect(await openPng(quarters(16_400, 40))).toMatchObject({ width: 8200, height: 20 });
   });
 
   test('leaves nothing but the working copy, and releases every bitmap', async () => {
