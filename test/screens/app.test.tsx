@@ -1,47 +1,20 @@
+import { openPreview, press, RED, redPhoto, resetPhone } from './owner';
+
 import { App } from '@/app/app';
 import { setDemoCase, useDemoCaseStore } from '@/features/demo-case/stores/demo-case-store';
 import { defaultModel } from '@/features/devices/models';
 import { useRecentsStore } from '@/features/recents/stores/recents-store';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { setUpTests } from 'react-native-reanimated';
 import { disk, Paths } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
-import { paint, toPng } from '../support/raster';
 
 jest.mock('@/features/nfc/radio', () => {
   process.env.EXPO_PUBLIC_DEMO_CASE = '1';
   return jest.requireActual('@/features/nfc/radio');
 });
 jest.mock('@/features/nfc/links/phone-link', () => ({}));
-// Only Metro has `require.context`.
-jest.mock('@/features/artwork/utils/bundled-images', () => ({ bundledImageUri: (path) => `asset:///${path}` }));
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-// The test renderer has no native views to find.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-camera', () => {
-  const deny = async () => ({ status: 'denied' });
-  return { Camera: { getCameraPermissionsAsync: deny, requestCameraPermissionsAsync: deny } };
-});
-
-setUpTests();
-configure({ asyncUtilTimeout: 30_000 });
-
-const RED = 3;
-const redPhoto = { width: 80, height: 60, bytes: toPng(paint(80, 60, () => defaultModel.palette[RED])) };
-
-async function press(label) {
-  const target = await screen.findByText(label);
-  await act(async () => void fireEvent.press(target));
-}
 
 /** A change of tab ends on a timer. */
 async function openTab(label) {
@@ -51,17 +24,8 @@ async function openTab(label) {
   jest.useRealTimers();
 }
 
-async function openPreview() {
-  picker.choice = redPhoto;
-  await press('Album');
-  const layout = { x: 0, y: 0, width: 350, height: 400 };
-  fireEvent(await screen.findByTestId('crop-stage'), 'layout', { nativeEvent: { layout } });
-  await waitFor(() => expect(screen.queryByLabelText('Preparing the preview')).toBeNull());
-}
-
 beforeEach(async () => {
-  disk.reset();
-  album.reset();
+  resetPhone();
   setDemoCase({ device: defaultModel.modelId });
   jest.mocked(openSettings).mockClear();
   render(<App />);
