@@ -5,16 +5,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const root = join(__dirname, '../..');
-let manifest, infoPlist, entitlements;
+let manifest, gradleProperties, infoPlist, entitlements;
+
+function runExpo(...command) {
+  const options = { cwd: root, env: expoEnvironment, encoding: 'utf8' } as const;
+  return JSON.parse(execFileSync(process.execPath, [...command, '--json'], options));
+}
 
 beforeAll(() => {
-  const output = execFileSync(process.execPath, [EXPO_CLI, 'config', '--type', 'introspect', '--json'], {
-    cwd: root,
-    env: expoEnvironment,
-    encoding: 'utf8',
-  });
-  const { android, ios } = JSON.parse(output)._internal.modResults;
+  const { android, ios } = runExpo(EXPO_CLI, 'config', '--type', 'introspect')._internal.modResults;
   ({ manifest } = android.manifest);
+  ({ gradleProperties } = android);
   ({ infoPlist, entitlements } = ios);
 });
 
@@ -46,6 +47,13 @@ describe('Android', () => {
   test('a phone without NFC can install it', () => {
     expect(manifest['uses-feature']).toBeUndefined();
     expect(libraryManifests()).not.toMatch(/<uses-feature(?![^>]*required="false")[^>]*nfc/);
+  });
+
+  test("the camera is built without Google's barcode scanner, which its ready-made binary would bring", () => {
+    const scanner = gradleProperties.find(({ key }) => key === 'expo.camera.barcode-scanner-enabled');
+    expect(scanner.value).toBe('false');
+    const { configuration } = runExpo(require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'android');
+    expect(configuration.buildFromSource).toEqual(['expo-camera']);
   });
 
   test('pictures stay out of backups, and no update service is called', () => {
