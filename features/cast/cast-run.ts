@@ -1,5 +1,5 @@
 import { CancelledByOwner, CastFailure, StartOver } from '@/features/nfc/failure';
-import { COMMAND_MS } from '@/features/nfc/transport';
+import { COMMAND_MS } from '@/features/nfc/protocol/commands';
 import type { CastTransport, Ending } from '@/features/nfc/types';
 import { packetsFor } from '@/features/nfc/upload-plan';
 import { AbortedError } from '@/utils/timing';

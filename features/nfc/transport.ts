@@ -1,7 +1,7 @@
 import { DeadlineError, pause, within } from '@/utils/timing';
 import { CastFailure, isFailure, StartOver } from './failure';
 import { identify } from './identify';
-import { ASK_BUSY, DEVICE_INFO, REFRESH_ANSWER_AT_END, REFRESH_ANSWER_AT_ONCE } from './protocol/commands';
+import { ASK_BUSY, COMMAND_MS, DEVICE_INFO, REFRESH_ANSWER_AT_END, REFRESH_ANSWER_AT_ONCE } from './protocol/commands';
 import { panelActivity, parseReply, type Reply } from './protocol/replies';
 import type { Packet } from './protocol/upload';
 import type { CastTransport, DetectedTag, Ending, RadioChannel } from './types';
@@ -10,8 +10,6 @@ const RETRIES = 3;
 const UPLOAD_RESTARTS = 3;
 const SESSION_RENEWALS = 2;
 const POLL_MS = 200;
-/** As published for an iPhone. */
-export const COMMAND_MS = 35;
 /** Added to a model's refresh time when judging whether it fits in a session. */
 const REFRESH_MARGIN_MS = 3000;
 
