@@ -1,10 +1,11 @@
 import { createQueue } from '@/utils/queue';
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
-import { putWhole, type FileStore } from './file-store';
+import { putWhole, removeAllBut, type FileStore } from './file-store';
 
 /** docs/stored-data.md describes this format. Raise it only together with a migration. */
 const FORMAT = 1;
+const SET_ASIDE = 'set-aside';
 const NUMBERED = /^(\d+)\.json$/;
 
 interface DocumentOptions<T> {
@@ -21,6 +22,8 @@ interface StoredDocument<T> {
   load(): Promise<T>;
   /** Changes run in order, each on what the last one stored. `tidy` runs after the write, or its failure. */
   update(change: (stored: T) => T | Promise<T>, tidy?: (stored: T) => Promise<void>): Promise<T>;
+  /** Deletes the copies of whatever could not be opened. */
+  dropSetAside(): Promise<void>;
 }
 
 /**
@@ -46,7 +49,7 @@ export function openDocument<T>({ files, folder, schema, empty, onSetAside }: Do
   }
 
   async function setAside(): Promise<void> {
-    const target = `set-aside/${folder}-${Date.now()}`;
+    const target = `${SET_ASIDE}/${folder}-${Date.now()}`;
     for (const name of await files.list(folder))
       await files.copyIn(files.uriOf(`${folder}/${name}`), `${target}/${name}`);
   }
@@ -77,6 +80,7 @@ export function openDocument<T>({ files, folder, schema, empty, onSetAside }: Do
 
   return {
     load: () => queue(read),
+    dropSetAside: () => queue(() => removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`))),
     update: (change, tidy) =>
       queue(async () => {
         const stored = await read();

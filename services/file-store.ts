@@ -1,6 +1,6 @@
 /** Files by path, relative to a root that may move: the app's folder on iOS changes with every update. */
 export interface FileStore {
-  /** The names in a folder, or none if it is missing. */
+  /** The files under a folder, by their paths within it, or none if it is missing. */
   list(folder: string): Promise<string[]>;
   exists(path: string): Promise<boolean>;
   read(path: string): Promise<Uint8Array>;

@@ -1,5 +1,5 @@
 import { newId } from '@/utils/new-id';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { putWhole, type FileStore } from './file-store';
 
 function storeIn(root: Directory): FileStore {
@@ -11,7 +11,7 @@ function storeIn(root: Directory): FileStore {
   return {
     async list(folder) {
       const directory = new Directory(root, folder);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+      return directory.exists ? pathsIn(directory) : [];
     },
     exists: async (path) => fileAt(path).exists,
     read: (path) => fileAt(path).bytes(),
@@ -21,6 +21,12 @@ function storeIn(root: Directory): FileStore {
     remove: async (path) => deleteIfPresent(fileAt(path)),
     uriOf: (path) => fileAt(path).uri,
   };
+}
+
+function pathsIn(directory: Directory): string[] {
+  return directory
+    .list()
+    .flatMap((entry) => (entry instanceof File ? entry.name : pathsIn(entry).map((path) => `${entry.name}/${path}`)));
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -45,7 +51,7 @@ export function readTemporary(uri: string): Promise<Uint8Array> {
 }
 
 export async function readStart(uri: string, length: number): Promise<Uint8Array> {
-  const handle = new File(uri).open();
+  const handle = new File(uri).open(FileMode.ReadOnly);
   try {
     return handle.readBytes(length);
   } finally {

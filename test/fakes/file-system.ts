@@ -131,4 +131,6 @@ export class File {
   }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export const Paths = { document: new Directory(DOCUMENT), cache: new Directory(CACHE) };

@@ -69,8 +69,9 @@ export function deleteRecord(id: string): Promise<void> {
   return change((records) => records.filter((record) => record.id !== id));
 }
 
-export function clearRecords(): Promise<void> {
-  return change(() => []);
+export async function clearRecords(): Promise<void> {
+  await change(() => []);
+  await stored.dropSetAside();
 }
 
 export function pictureOf({ imagePath, imageWidthPx, imageHeightPx }: CastRecord): Picture {
