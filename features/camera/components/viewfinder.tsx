@@ -33,6 +33,7 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
         <CameraView
           ref={camera}
           facing={facing}
+          responsiveOrientationWhenOrientationLocked
           style={{ flex: 1 }}
           onCameraReady={() => setState('ready')}
           onMountError={() => setState('broken')}
