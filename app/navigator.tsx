@@ -1,5 +1,6 @@
 import { TabStrip } from '@/components/layout/tab-strip';
 import { useColors } from '@/hooks/use-colors';
+import { notify } from '@/services/notify';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -33,7 +34,8 @@ export function Navigator(): ReactElement {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: useColors().page } };
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    // A message is about the screen that raised it.
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={notify.clear}>
       {/* From iOS 26 a drag anywhere goes back, which would fight with moving the picture. */}
       <Stack.Navigator screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />

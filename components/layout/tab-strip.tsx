@@ -1,11 +1,10 @@
-import { MOTION_MS } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { MotiView } from 'moti';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../ui/icon';
+import { Motion } from '../ui/motion';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
@@ -22,9 +21,8 @@ export function TabStrip({
   return (
     <View className="border-t border-card bg-page" style={{ paddingBottom: insets.bottom }}>
       {size && (
-        <MotiView
-          animate={{ translateX: (size.width / state.routes.length) * (state.index + 0.5) - MARKER_WIDTH / 2 }}
-          transition={{ type: 'timing', duration: MOTION_MS }}
+        <Motion
+          to={{ translateX: (size.width / state.routes.length) * (state.index + 0.5) - MARKER_WIDTH / 2 }}
           style={{ position: 'absolute', top: -1, left: 0, width: MARKER_WIDTH, height: 2, backgroundColor }}
         />
       )}

@@ -24,9 +24,9 @@ export function EmptyState({ icon, message, children }: EmptyStateProps): ReactE
 
 export function Loading({ label }: { label: string }): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-3 py-10">
-      <ActivityIndicator color={useColors().muted} aria-label={label} />
-      <Text kind="note" tone="muted" aria-hidden>
+    <View accessible role="progressbar" aria-label={label} className="grow items-center justify-center gap-3 py-10">
+      <ActivityIndicator color={useColors().muted} aria-hidden />
+      <Text kind="note" tone="muted">
         {label}
       </Text>
     </View>

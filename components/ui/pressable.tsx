@@ -1,7 +1,7 @@
 import { createPressable } from '@gluestack-ui/core/pressable/creator';
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { forwardRef, type ReactElement } from 'react';
-import { Pressable as NativePressable, type PressableProps, type View } from 'react-native';
+import { Pressable as NativePressable, Platform, type PressableProps, type View } from 'react-native';
 
 const pressableStyle = tva({
   base: 'min-h-11 min-w-11',
@@ -18,6 +18,7 @@ const Root = forwardRef<View, RootProps>(function Root({ states, className, ...p
 const StatefulPressable = createPressable({ Root });
 
 /** At least 44 points square, and dimmed while pressed. */
-export function Pressable(props: PressableProps): ReactElement {
-  return <StatefulPressable role="button" {...props} />;
+export function Pressable({ role = 'button', ...props }: PressableProps): ReactElement {
+  // iOS has no trait for a tab, so VoiceOver would not say that it can be tapped.
+  return <StatefulPressable role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role} {...props} />;
 }

@@ -1,10 +1,10 @@
 import { COLUMN_WIDTH, MOTION_MS, SIDE_MARGIN } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { MotiView } from 'moti';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Motion } from './motion';
 
 interface SheetProps {
   label: string;
@@ -32,20 +32,22 @@ export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProp
   }, []);
 
   return (
-    <View role="dialog" aria-label={label} onAccessibilityEscape={onDismiss} className="absolute inset-0 items-center">
-      <MotiView
-        from={{ opacity: 0 }}
-        animate={{ opacity: 1 }}
-        transition={{ type: 'timing', ...TIMING }}
-        style={StyleSheet.absoluteFill}
-      >
+    <View
+      role="dialog"
+      aria-label={label}
+      // A phone flattens a view that draws nothing, and VoiceOver's escape gesture would then miss it.
+      collapsable={false}
+      onAccessibilityEscape={onDismiss}
+      className="absolute inset-0 items-center"
+    >
+      <Motion from={{ opacity: 0 }} to={{ opacity: 1 }} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={ignoresBackdrop ? undefined : onDismiss}
           className="flex-1 cursor-default bg-black/50"
         />
-      </MotiView>
+      </Motion>
       <View style={styles.column}>
         <BottomSheet
           accessible={false}

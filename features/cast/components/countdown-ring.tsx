@@ -11,8 +11,9 @@ const CIRCUMFERENCE = 2 * Math.PI * ring.r;
 
 export function CountdownRing({ seconds, totalSeconds }: { seconds: number; totalSeconds: number }): ReactElement {
   const colors = useColors();
+  const label = `${seconds} ${seconds === 1 ? 'second' : 'seconds'} left`;
   return (
-    <View accessible role="timer" aria-label={`${seconds} seconds left`} className="items-center justify-center">
+    <View accessible role="timer" aria-label={label} className="items-center justify-center">
       <Svg width={SIZE} height={SIZE} style={{ transform: [{ rotate: '-90deg' }] }}>
         <Circle {...ring} stroke={colors.line} />
         <Circle

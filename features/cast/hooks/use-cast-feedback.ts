@@ -1,7 +1,7 @@
+import { announce } from '@/services/announce';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { isActive } from '../cast-run';
 import { useCastStore } from '../stores/cast-store';
 import type { CastSession, CastState } from '../types';
@@ -18,10 +18,10 @@ const HAPTICS: Partial<Record<CastState, () => Promise<void>>> = {
 /** A phone that cannot buzz or stay awake can still cast. */
 const ignore = (): void => {};
 
-function announce(session: CastSession): void {
+function announceState(session: CastSession): void {
   const { title, advice } = describeSession(session);
   const note = session.state === 'transferring' ? adjustmentNote(session) : null;
-  AccessibilityInfo.announceForAccessibility([note, title, advice].filter(Boolean).join('. '));
+  announce([note, title, advice].filter(Boolean).join('. '));
 }
 
 /** A case faces away from its owner, so each state is also felt and heard. */
@@ -31,14 +31,14 @@ export function useCastFeedback(session: CastSession, hint: string | undefined):
     const mark = (current: CastSession | null, previous: CastSession | null): void => {
       if (!current || current.state === previous?.state) return;
       HAPTICS[current.state]?.().catch(ignore);
-      announce(current);
+      announceState(current);
     };
     mark(useCastStore.getState().session, null);
     return useCastStore.subscribe((current, previous) => mark(current.session, previous.session));
   }, []);
 
   useEffect(() => {
-    if (hint) AccessibilityInfo.announceForAccessibility(hint);
+    if (hint) announce(hint);
   }, [hint]);
 
   const isRunning = isActive(session);

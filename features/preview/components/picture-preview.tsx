@@ -140,8 +140,13 @@ export function PicturePreview({
                 onEffectError={fail}
               />
               {view === 'effect' && !frame && !hasFailed && (
-                <View className="absolute right-3 top-3 rounded-full bg-page p-1.5">
-                  <ActivityIndicator size="small" color={colors.body} aria-label="Preparing the preview" />
+                <View
+                  accessible
+                  role="progressbar"
+                  aria-label="Preparing the preview"
+                  className="absolute right-3 top-3 rounded-full bg-page p-1.5"
+                >
+                  <ActivityIndicator size="small" color={colors.body} aria-hidden />
                 </View>
               )}
             </View>

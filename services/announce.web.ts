@@ -1,0 +1,2 @@
+/** A browser's screen reader follows the live regions instead. */
+export function announce(): void {}
