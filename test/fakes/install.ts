@@ -1,3 +1,4 @@
+jest.mock('expo-camera', () => jest.requireActual('./camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
 jest.mock('expo-image', () => jest.requireActual('./image'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./image-manipulator'));

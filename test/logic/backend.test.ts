@@ -1,4 +1,5 @@
 import { createBackend } from '@/server/backend';
+import { optionsFromEnvironment } from '@/server/options';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -143,6 +144,21 @@ test('a web app on another origin may read the feeds', async () => {
   expect(response.headers.get('Access-Control-Allow-Origin')).toBe('*');
 });
 
-test('it can be set to fail', async () => {
-  expect((await createBackend({ contentFolder, failFeeds: true }).request('/artwork')).status).toBe(503);
+describe('the environment', () => {
+  const requestWith = (variables) => {
+    const environment = jest.replaceProperty(process, 'env', { CONTENT_DIR: contentFolder, ...variables });
+    const options = optionsFromEnvironment();
+    environment.restore();
+    return createBackend(options).request('/artwork');
+  };
+
+  test('can set the feeds to fail', async () => {
+    expect((await requestWith({ FEED_FAIL: '1' })).status).toBe(503);
+  });
+
+  test('can delay them', async () => {
+    const start = performance.now();
+    expect((await requestWith({ FEED_DELAY_MS: '400' })).status).toBe(200);
+    expect(performance.now() - start).toBeGreaterThan(390);
+  });
 });

@@ -1,0 +1,130 @@
+import { backend } from './backend';
+import { advance, cast, hasRecords, layOutPreview, openPreview, press, records, restartApp, startApp } from './owner';
+
+import { artworkFeed } from '@/features/artwork/stores/artwork-store';
+import { productFeed } from '@/features/shop/stores/shop-store';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { connection } from '../fakes/connection';
+import { contentOf, disk, Paths } from '../fakes/file-system';
+import { placeDevice } from './phone-nfc';
+
+const RETRY_ARTWORK = 'Artwork unavailable – retry';
+const cached = (folder) => disk.urisIn(`${Paths.cache.uri}${folder}/`);
+const setConnected = (isOn) => act(async () => connection.set(isOn));
+
+function forgetFeeds() {
+  for (const { useFeed } of [artworkFeed, productFeed]) useFeed.setState({ items: null, status: 'loading' });
+}
+
+async function restartOffline() {
+  await advance(100);
+  await setConnected(false);
+  await act(async () => forgetFeeds());
+  await restartApp();
+}
+
+async function thumbnailOf(title) {
+  const card = await screen.findByLabelText(title);
+  return waitFor(() => contentOf(within(card).UNSAFE_getByType('ExpoImage').props.source.uri));
+}
+
+beforeEach(() => {
+  forgetFeeds();
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+});
+
+test('check 10: offline, Home shows the cached artwork and Album works', async () => {
+  await startApp();
+  const thumbnail = await thumbnailOf('Koi Pond');
+  await restartOffline();
+  await screen.findByText('You are offline. Showing saved artwork.');
+  expect(await thumbnailOf('Koi Pond')).toBe(thumbnail);
+  expect((await openPreview()).width).toBe(400);
+});
+
+test('check 11: Buy opens the checkout of its product, unless that is out of stock', async () => {
+  await startApp();
+  await press('Store');
+  await press(/^Sample badge 3.7″, \$29.50, Out of stock/);
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
+  await press('Back');
+  await press(/^Sample sign 4.2″, \$39.00, In stock/);
+  await press('Buy');
+  expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['https://example.com/checkout/sample-sign']]);
+});
+
+test('offline, the Store shows a banner and the cached list, and Buy waits for a connection', async () => {
+  await startApp();
+  await press('Store');
+  await screen.findByText('Sample sign 4.2″');
+  await restartOffline();
+  await press('Store');
+  await screen.findByText(/You are offline. Connect to buy/);
+  await press(/^Sample sign/);
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
+  await setConnected(true);
+  expect(screen.getByLabelText('Buy')).toBeEnabled();
+});
+
+test('feeds that are refused offer Retry, and Album still works', async () => {
+  backend.mood = 'failing';
+  await startApp();
+  await screen.findByText(RETRY_ARTWORK);
+  await openPreview();
+  await press('Back');
+  await press('Store');
+  await screen.findByText('The store could not be loaded.');
+  backend.mood = 'well';
+  await press('Retry');
+  expect(await screen.findByText('Sample sign 4.2″')).toBeOnTheScreen();
+});
+
+test('a slow feed is given 10 s', async () => {
+  backend.mood = 'silent';
+  await startApp();
+  await advance(9500);
+  expect(screen.getByLabelText('Loading artwork')).toBeOnTheScreen();
+  await advance(600);
+  expect(screen.getByText(RETRY_ARTWORK)).toBeOnTheScreen();
+  backend.mood = 'well';
+  await press(RETRY_ARTWORK);
+  expect(await screen.findByText('Koi Pond')).toBeOnTheScreen();
+});
+
+test('artwork that cannot be downloaded says so, and opens on Retry', async () => {
+  await startApp();
+  await screen.findByText('Koi Pond');
+  await setConnected(false);
+  await press('Koi Pond');
+  await screen.findByText(/it could not be downloaded/);
+  await setConnected(true);
+  await press('Retry');
+  expect((await layOutPreview()).width).toBe(400);
+});
+
+test('casting artwork records its id, and the app asks only for its own content', async () => {
+  await startApp();
+  await press('Koi Pond');
+  await layOutPreview();
+  placeDevice('sign-4.2-color4');
+  await cast();
+  await hasRecords(1);
+  expect(records()[0]).toMatchObject({ sourceType: 'artwork', sourceRef: 'koi-pond' });
+
+  const ours = /^GET https:\/\/backend\.test\/(artwork|images\/[\w/.-]+\?v=[\d-]+)$/;
+  expect(backend.requests).toContain('GET https://backend.test/artwork');
+  expect(backend.requests.filter((request) => !ours.test(request))).toEqual([]);
+});
+
+test('Settings clears the artwork cache', async () => {
+  await startApp();
+  await thumbnailOf('Koi Pond');
+  await waitFor(() => expect(cached('artwork-images').length).toBeGreaterThanOrEqual(8));
+  await press('Settings');
+  await press('Clear artwork cache');
+  await screen.findByText('Artwork cache cleared');
+  expect(cached('artwork-images')).toEqual([]);
+  await restartOffline();
+  expect(await screen.findByText(RETRY_ARTWORK)).toBeOnTheScreen();
+});

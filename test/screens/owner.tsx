@@ -1,0 +1,83 @@
+// The app as its owner uses it, on the phone's own files and fakes of their native modules.
+import { setAppState } from './phone';
+
+import { App } from '@/app/app';
+import { defaultModel } from '@/features/devices/models';
+import { useRecentsStore } from '@/features/recents/stores/recents-store';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { contentOf } from '../fakes/file-system';
+import { picker } from '../fakes/image-picker';
+import { colorAt, fromPng, paint, toPng } from '../support/raster';
+
+configure({ asyncUtilTimeout: 40_000 });
+
+export const [BLACK, WHITE, YELLOW, RED] = defaultModel.palette;
+
+export const photoOf = (width, height, colorOf) => ({ width, height, bytes: toPng(paint(width, height, colorOf)) });
+export const redPhoto = photoOf(80, 60, () => RED);
+export const CARD = [BLACK, RED, YELLOW, WHITE];
+export const cardPhoto = photoOf(400, 300, (x, y) => CARD[(x < 200 ? 0 : 1) + (y < 150 ? 0 : 2)]);
+
+export const advance = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+// Lets iOS finish closing its session, and toasts leave.
+afterEach(() => advance(7000));
+
+export async function startApp() {
+  render(<App />);
+  await screen.findByText('Album');
+}
+
+export async function restartApp() {
+  screen.unmount();
+  useRecentsStore.setState({ records: [] });
+  await startApp();
+}
+
+export async function leaveAndReturn(awayMs = 0) {
+  await act(async () => setAppState('background'));
+  await advance(awayMs);
+  await act(async () => setAppState('active'));
+}
+
+/** By its spoken label, as a screen reader finds it. */
+export async function press(label) {
+  const target = await waitFor(() => {
+    const [first] = screen.getAllByLabelText(label);
+    expect(first).toBeEnabled();
+    return first;
+  });
+  await act(async () => void fireEvent.press(target));
+}
+
+export async function layOutPreview() {
+  const layout = { x: 0, y: 0, width: 212, height: 400 };
+  fireEvent(await screen.findByTestId('crop-stage'), 'layout', { nativeEvent: { layout } });
+  return previewedPixels();
+}
+
+export async function openPreview(photo = redPhoto) {
+  picker.choice = photo;
+  await press('Album');
+  return layOutPreview();
+}
+
+/** The file that the preview effect shows. */
+export async function previewedPixels() {
+  const image = within(await screen.findByTestId('preview-effect')).UNSAFE_getByType('ExpoImage');
+  return fromPng(contentOf(image.props.source.uri));
+}
+
+export function cornersOf(pixels) {
+  const [left, right] = [0.05, 0.95].map((share) => Math.floor(share * pixels.width));
+  const [top, bottom] = [0.05, 0.95].map((share) => Math.floor(share * pixels.height));
+  return [top, bottom].flatMap((y) => [left, right].map((x) => colorAt(pixels, x, y).slice(0, 3)));
+}
+
+export async function cast(button = 'Cast Now') {
+  await press(button);
+  await screen.findByText('Done');
+}
+
+export const records = () => useRecentsStore.getState().records;
+export const hasRecords = (count) => waitFor(() => expect(records()).toHaveLength(count));

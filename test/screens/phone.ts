@@ -1,0 +1,51 @@
+// The phone around the app. Import this before the app, so that its fakes are in place.
+import { AppState } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { camera } from '../fakes/camera';
+import { connection } from '../fakes/connection';
+import { disk } from '../fakes/file-system';
+import { album } from '../fakes/media-library';
+import { resetNfc } from './phone-nfc';
+
+// Only Metro has `require.context`.
+jest.mock('@/features/artwork/utils/bundled-images', () => ({
+  bundledImageUri: (path) => {
+    const content = jest.requireActual('node:fs').readFileSync(`server/content/${path}`);
+    return jest.requireActual('../fakes/file-system').putInCache(`bundle/${path}`, content);
+  },
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The test renderer has no native views to find or measure.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('react-native-reanimated/lib/module/platformFunctions/measure', () => ({ measure: () => ({ pageX: 0 }) }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+
+setUpTests();
+
+const appStateListeners = new Set<(state: string) => void>();
+jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+export function setAppState(state: 'active' | 'background'): void {
+  [...appStateListeners].forEach((listener) => listener(state));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  disk.reset();
+  album.reset();
+  camera.reset();
+  connection.set(true);
+  resetNfc();
+});
+
+const complaints = [];
+for (const level of ['warn', 'error'] as const) console[level] = (...parts) => void complaints.push(parts.join(' '));
+
+afterEach(() => expect(complaints.splice(0)).toEqual([]));

@@ -1,0 +1,174 @@
+import {
+  advance,
+  BLACK,
+  CARD,
+  cardPhoto,
+  cast,
+  cornersOf,
+  hasRecords,
+  layOutPreview,
+  openPreview,
+  photoOf,
+  press,
+  previewedPixels,
+  RED,
+  redPhoto,
+  restartApp,
+  startApp,
+  WHITE,
+  YELLOW,
+} from './owner';
+
+import { defaultModel, findModel } from '@/features/devices/models';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+import { disk } from '../fakes/file-system';
+import { picker } from '../fakes/image-picker';
+import { album } from '../fakes/media-library';
+import { fromPng, inked } from '../support/raster';
+import { placeDevice } from './phone-nfc';
+
+const rainbow = photoOf(120, 90, (x, y) => [(x * 255) / 119, (y * 255) / 89, ((x * y) % 64) * 4]);
+
+function colorsIn({ data }) {
+  const colors = new Set<string>();
+  for (let at = 0; at < data.length; at += 4) colors.add(data.subarray(at, at + 3).join());
+  return [...colors].sort();
+}
+
+const showsCorners = (expected) => waitFor(async () => expect(cornersOf(await previewedPixels())).toEqual(expected));
+const drawnOn = (tag) => inked({ width: 400, height: 300, indices: tag.screen, palette: defaultModel.palette });
+
+async function gesture(testId, from, to) {
+  const events = [{ state: State.BEGAN, ...from }, { state: State.ACTIVE, ...from }, to, { state: State.END, ...to }];
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  await advance(50);
+}
+
+beforeEach(startApp);
+
+test('check 2: the preview effect shows only the six inks', async () => {
+  await openPreview(rainbow);
+  await press('Any device – detect on cast');
+  await press(/^Tile 1.54″, 6-color/);
+  await press('Original');
+  expect(screen.queryByTestId('preview-effect')).toBeNull();
+  await press('Preview effect');
+  expect(colorsIn(await previewedPixels())).toEqual(findModel('tile-1.54-color6').palette.map(String).sort());
+});
+
+test('check 8: Save in the preview effect adds the dither, and in Original the crop', async () => {
+  const previewed = await openPreview(rainbow);
+  await press('Save to album');
+  await screen.findByText('Saved to album');
+  expect(album.saved.map(fromPng)).toEqual([previewed]);
+
+  await press('Original');
+  await press('Save to album');
+  await waitFor(() => expect(album.saved).toHaveLength(2));
+  expect(colorsIn(fromPng(album.saved[1])).length).toBeGreaterThan(1000);
+});
+
+test('the device shows the preview, dot for dot', async () => {
+  const previewed = await openPreview(rainbow);
+  const tag = placeDevice('sign-4.2-color4');
+  await cast();
+  expect(Buffer.compare(drawnOn(tag).data, previewed.data)).toBe(0);
+  await hasRecords(1);
+});
+
+test('a refused album permission leads to the system settings', async () => {
+  album.answer = 'denied';
+  await openPreview();
+  await press('Save to album');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(album.saved).toEqual([]);
+});
+
+test('a pinch zooms on the point between the fingers, a drag moves the picture, and the cast follows', async () => {
+  await openPreview(cardPhoto);
+  const topRight = { focalX: 180, focalY: 15 };
+  await gesture('crop-pinch', { ...topRight, scale: 1 }, { ...topRight, scale: 4 });
+  await showsCorners([RED, RED, RED, RED]);
+  await gesture('crop-drag', { translationX: 0, translationY: 0 }, { translationX: 600, translationY: -450 });
+  await showsCorners([YELLOW, YELLOW, YELLOW, YELLOW]);
+
+  const tag = placeDevice('sign-4.2-color4');
+  await cast();
+  expect(colorsIn(drawnOn(tag))).toEqual([String(YELLOW)]);
+  await hasRecords(1);
+});
+
+test('a screen reader can zoom and move the picture', async () => {
+  await openPreview(cardPhoto);
+  for (const [actionName, times] of Object.entries({ zoomIn: 5, moveRight: 5, moveDown: 4 })) {
+    for (let step = 0; step < times; step++) {
+      const event = { nativeEvent: { actionName } };
+      await act(async () => fireEvent(screen.getByTestId('crop-frame'), 'accessibilityAction', event));
+    }
+  }
+  await showsCorners([BLACK, BLACK, BLACK, BLACK]);
+});
+
+test('a quarter turn goes clockwise', async () => {
+  await openPreview(cardPhoto);
+  await press('Rotate a quarter turn');
+  await showsCorners([YELLOW, BLACK, WHITE, RED]);
+});
+
+test('the list offers no demo model, and the choice holds after a restart', async () => {
+  await openPreview();
+  await press('Any device – detect on cast');
+  expect(screen.queryByText(/Demo/)).toBeNull();
+  await press(/^Sign 2.9″ Mono/);
+  await advance(100);
+  await restartApp();
+  await openPreview();
+  expect(screen.getByLabelText('Sign 2.9″ Mono · Black and white')).toBeOnTheScreen();
+});
+
+test('the test card writes no record, and its correction flips the cast but not the preview', async () => {
+  await openPreview(cardPhoto);
+  const tag = placeDevice('sign-4.2-color4');
+  await press('Any device – detect on cast');
+  await press('Mirrored or upside down?');
+  await cast('Cast test card');
+  expect(colorsIn(drawnOn(tag))).toEqual([BLACK, WHITE].map(String));
+  await press('Choose what it shows');
+  await press('Mirrored');
+  await hasRecords(0);
+
+  await press('Back');
+  await showsCorners(CARD);
+  await cast();
+  expect(cornersOf(drawnOn(tag))).toEqual([RED, BLACK, WHITE, YELLOW]);
+  await hasRecords(1);
+});
+
+test('a preview that fails on a full disk says so, and Retry makes it', async () => {
+  await openPreview(cardPhoto);
+  disk.room = 0;
+  await press('Rotate a quarter turn');
+  await screen.findByText(/The preview could not be made/);
+  expect(screen.queryByTestId('preview-effect')).toBeNull();
+  disk.room = Infinity;
+  await press('Retry');
+  await showsCorners([YELLOW, BLACK, WHITE, RED]);
+});
+
+test('an unreadable file stays on Home with the reason, which goes when the next one opens', async () => {
+  picker.choice = { ...redPhoto, bytes: Uint8Array.of(1, 2, 3) };
+  await press('Album');
+  await screen.findByText(/not a picture that the app can read/);
+  expect(screen.queryByLabelText('Cast Now')).toBeNull();
+  await openPreview();
+  expect(screen.queryByText(/not a picture/)).toBeNull();
+});
+
+test('with no backend, the bundled artwork opens', async () => {
+  await press('Koi Pond');
+  expect(colorsIn(await layOutPreview())).toEqual(defaultModel.palette.map(String).sort());
+});
