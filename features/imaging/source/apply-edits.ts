@@ -1,9 +1,6 @@
-import { deleteTemporary } from '@/services/files';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageFile, Picture } from '../types';
-import type { Edit } from './edit-plan';
-
-export const JPEG_QUALITY = 0.95;
+import { JPEG_QUALITY, type Edit } from './edit-plan';
 
 /** Gives a temporary file. */
 export async function applyEdits(
@@ -27,8 +24,6 @@ export async function applyEdits(
       const { uri, width, height } = await image.saveAsync({ format: saveFormat, compress: JPEG_QUALITY });
       return { uri, width, height };
     } finally {
-      // In a browser the rendered image has an address of its own, which `release` leaves behind.
-      if ('uri' in image) deleteTemporary(String(image.uri));
       image.release();
     }
   } finally {

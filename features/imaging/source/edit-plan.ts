@@ -4,6 +4,7 @@ import type { Crop, Rect, Size } from '../types';
 /** One step for the image manipulator, in whole pixels and inside the image, which it does not check itself. */
 export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
 
+export const JPEG_QUALITY = 0.95;
 /** 8 MP, so that the usual 12 MP photo is halved once and a panorama keeps its height. */
 export const WORKING_PIXELS = 8_000_000;
 /** The longest side that phones can show as one texture. */
@@ -19,7 +20,7 @@ export function reductionFor({ width, height }: Size, pixels: number): number {
 }
 
 /** Cuts out about `rect`, trimmed to whole multiples of `divisor`, and halves it until it is that much smaller. */
-export function cutAndHalve(rect: Rect, divisor: number, picture: Size): { edits: Edit[]; cut: Rect; size: Size } {
+function cutAndHalve(rect: Rect, divisor: number, picture: Size): { edits: Edit[]; size: Size } {
   const snap = (start: number, length: number, limit: number): [number, number] => {
     const whole = Math.min(Math.round(length / divisor), Math.floor(limit / divisor)) * divisor || limit;
     return [Math.max(0, Math.min(limit - whole, Math.round(start + (length - whole) / 2))), whole];
@@ -33,7 +34,13 @@ export function cutAndHalve(rect: Rect, divisor: number, picture: Size): { edits
     size = { width: Math.ceil(size.width / 2), height: Math.ceil(size.height / 2) };
     edits.push({ resize: size });
   }
-  return { edits, cut, size };
+  return { edits, size };
+}
+
+/** From a decoded picture to its working copy. */
+export function planWorkingCopy({ width, height }: Size): Edit[] {
+  const whole = { left: 0, top: 0, width, height };
+  return cutAndHalve(whole, reductionFor(whole, WORKING_PIXELS), whole).edits;
 }
 
 /** A whole source pixel is large here, so it enlarges first and takes the exact cut from that. */

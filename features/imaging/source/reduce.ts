@@ -2,7 +2,7 @@ import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import type { ImageFile, Picture, Size } from '../types';
 import { applyEdits } from './apply-edits';
-import { cutAndHalve, reductionFor, WORKING_PIXELS } from './edit-plan';
+import { planWorkingCopy, reductionFor, WORKING_PIXELS } from './edit-plan';
 
 /** Android skips pixels when it decodes a PNG small, which aliases, so those are decoded larger and then halved. */
 const LOSSLESS_DECODE_PIXELS = 16_000_000;
@@ -19,9 +19,7 @@ export async function reduce(file: ImageFile, format: Picture['format']): Promis
   try {
     // The manipulator refuses a decoded animation on Android, but reads the first frame from its address.
     const source = decoded.isAnimated ? file.uri : decoded;
-    const size = await pixelSize(source);
-    const { edits } = cutAndHalve({ left: 0, top: 0, ...size }, reductionFor(size, WORKING_PIXELS), size);
-    return await applyEdits(source, edits, format);
+    return await applyEdits(source, planWorkingCopy(await pixelSize(source)), format);
   } finally {
     decoded.release();
     // Loading left a copy of the owner's photo there. Nothing else of ours uses that cache.
