@@ -6,6 +6,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
 import type { Routes } from './routes';
 import { CameraScreen } from './screens/camera-screen';
 import { HomeScreen } from './screens/home-screen';
@@ -15,6 +16,9 @@ import { RecentsScreen } from './screens/recents-screen';
 import { SettingsScreen } from './screens/settings-screen';
 import { StoreScreen } from './screens/store-screen';
 import { TestCardScreen } from './screens/test-card-screen';
+
+// The default on phones. Without it, a browser's keyboard still reaches the hidden tabs.
+enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();

@@ -3,6 +3,7 @@ import axe from 'axe-core';
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { launch, type Owner } from './support/app';
+import { enlargeType, findLostText } from './support/large-type';
 
 let app: Awaited<ReturnType<typeof launch>>;
 before(async () => void (app = await launch()));
@@ -32,20 +33,24 @@ const SETUPS = [
   [390, 844, 'dark'],
   [820, 1180, 'light'],
   [820, 1180, 'dark'],
+  [320, 568, 'light', 'large-type'],
 ] as const;
 
-for (const [width, height, colorScheme] of SETUPS) {
-  test(`every screen is accessible, with a clean console, at ${width}×${height} in ${colorScheme}`, async () => {
+for (const setup of SETUPS) {
+  const [width, height, colorScheme, largeType] = setup;
+  test(`every screen is accessible, with a clean console, at ${setup.join('-')}`, async () => {
     const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
     let owner = await app.open('/?case=case-3.7-color4', options);
     const problems: string[] = [];
     let count = 0;
     async function look(name: string, text?: string | RegExp) {
       if (text) await owner.sees(text);
+      if (largeType) await enlargeType(owner.page);
       await owner.page.waitForTimeout(400);
-      const path = `${process.env.SCREENSHOTS}/${width}-${colorScheme}-${String(++count).padStart(2, '0')}-${name}.png`;
+      const path = `${process.env.SCREENSHOTS}/${setup.join('-')}-${String(++count).padStart(2, '0')}-${name}.png`;
       if (process.env.SCREENSHOTS) await owner.page.screenshot({ path });
-      problems.push(...(await problemsOnScreen(owner)).map((problem) => `${name}: ${problem}`));
+      const found = [...(await problemsOnScreen(owner)), ...(await owner.page.evaluate(findLostText))];
+      problems.push(...found.map((problem) => `${name}: ${problem}`));
     }
 
     await look('home', 'Koi Pond');
@@ -68,6 +73,11 @@ for (const [width, height, colorScheme] of SETUPS) {
     await owner.demo('switch', 'Remove the tag');
     await owner.tap('Hide demo controls');
     await look('failed', 'Unsupported device');
+    await owner.demo('radio', 'Case 3.7″');
+    await owner.demo('switch', 'Fail a chunk');
+    await owner.tap('Hide demo controls');
+    await owner.tap('Retry');
+    await look('chunk-refused', 'refused part of the picture');
     await owner.tap('Close');
     await owner.tab('Original');
     await look('original');

@@ -1,6 +1,6 @@
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
-import { EmptyState, Loading } from '@/components/ui/empty-state';
+import { EmptyScreen, Loading } from '@/components/ui/empty-state';
 import { useOpenArtwork } from '@/features/artwork/hooks/use-open-artwork';
 import type { ArtworkItem } from '@/features/artwork/types';
 import type { DeviceModel } from '@/features/devices/types';
@@ -26,9 +26,9 @@ function ArtworkPreview({ artwork }: { artwork: ArtworkItem }): ReactElement {
   return (
     <Screen title="Preview" onBack={navigation.goBack}>
       {problem ? (
-        <EmptyState icon="cloud-off" message={problem}>
+        <EmptyScreen icon="cloud-off" message={problem}>
           <Button icon="refresh-cw" label="Retry" onPress={retry} />
-        </EmptyState>
+        </EmptyScreen>
       ) : (
         <Loading label={`Loading ${artwork.title}`} />
       )}

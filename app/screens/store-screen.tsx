@@ -1,5 +1,5 @@
 import { Screen } from '@/components/layout/screen';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyScreen } from '@/components/ui/empty-state';
 import { ProductList } from '@/features/shop/components/product-list';
 import { backendUrl } from '@/services/backend';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +13,7 @@ export function StoreScreen(): ReactElement {
       {backendUrl() ? (
         <ProductList onOpen={({ id }) => navigation.navigate('Product', { id })} />
       ) : (
-        <EmptyState icon="shopping-bag" message="The store is not set up in this build of the app." />
+        <EmptyScreen icon="shopping-bag" message="The store is not set up in this build of the app." />
       )}
     </Screen>
   );

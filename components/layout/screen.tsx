@@ -24,13 +24,15 @@ export function Screen({ title, onBack, action, sheet, children }: ScreenProps):
         accessibilityElementsHidden={Boolean(sheet)}
         importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
       >
-        <View className="min-h-14 flex-row items-center px-5 pt-1">
-          {onBack && (
-            <Button kind="plain" icon="chevron-left" iconOnly label="Back" onPress={onBack} className="-ml-4" />
-          )}
-          <Text kind={onBack ? 'heading' : 'title'} numberOfLines={1} className="flex-1">
-            {title}
-          </Text>
+        <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-5 py-1">
+          <View className="max-w-full grow flex-row items-center">
+            {onBack && (
+              <Button kind="plain" icon="chevron-left" iconOnly label="Back" onPress={onBack} className="-ml-4" />
+            )}
+            <Text kind={onBack ? 'heading' : 'title'} className="shrink">
+              {title}
+            </Text>
+          </View>
           {action}
         </View>
         {children}

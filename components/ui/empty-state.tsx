@@ -1,6 +1,6 @@
 import { useColors } from '@/hooks/use-colors';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -19,6 +19,15 @@ export function EmptyState({ icon, message, children }: EmptyStateProps): ReactE
       </Text>
       {children}
     </View>
+  );
+}
+
+/** An empty state with no list around it to scroll, which large type needs. */
+export function EmptyScreen(props: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }
 

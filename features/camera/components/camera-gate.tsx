@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import { EmptyState, Loading } from '@/components/ui/empty-state';
+import { EmptyScreen, Loading } from '@/components/ui/empty-state';
 import { useOnReturn } from '@/hooks/use-on-return';
 import { cameraPermission } from '@/services/camera-permission';
 import { openSystemSettings } from '@/services/permissions';
@@ -23,8 +23,8 @@ export function CameraGate({ children }: { children: ReactNode }): ReactElement 
   if (isAllowed === null) return <Loading label="Opening the camera" />;
   if (isAllowed) return <>{children}</>;
   return (
-    <EmptyState icon="camera-off" message="Camera permission is denied. Allow it in settings to take a photo to cast.">
+    <EmptyScreen icon="camera-off" message="Camera permission is denied. Allow it in settings to take a photo to cast.">
       <Button kind="primary" label="Open settings" onPress={openSystemSettings} />
-    </EmptyState>
+    </EmptyScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyScreen } from '@/components/ui/empty-state';
 import { Pressable } from '@/components/ui/pressable';
 import type { ImageFile } from '@/features/imaging/types';
 import { notify } from '@/services/notify';
@@ -22,9 +22,9 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
 
   if (state === 'broken') {
     return (
-      <EmptyState icon="camera-off" message="The camera did not start. Close any other app that is using it.">
+      <EmptyScreen icon="camera-off" message="The camera did not start. Close any other app that is using it.">
         <Button kind="primary" label="Retry" onPress={() => setState('starting')} />
-      </EmptyState>
+      </EmptyScreen>
     );
   }
   return (

@@ -15,6 +15,7 @@ import { fitInside, turned } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
 import { panelSize } from '@/features/imaging/render';
 import type { Crop, Picture } from '@/features/imaging/types';
+import { useNfcStatus } from '@/features/nfc/stores/nfc-status-store';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { notify } from '@/services/notify';
@@ -63,6 +64,7 @@ export function PicturePreview({
   const [stage, onStageLayout] = useMeasuredSize();
   const { frame, hasFailed, fail, retry } = usePreviewedFrame(frames, crop, model);
   const isCasting = useCastSheet();
+  const hasNfc = useNfcStatus() !== 'missing';
   const colors = useColors();
 
   /** A gesture's end may still be on its way from the UI thread. */
@@ -97,6 +99,11 @@ export function PicturePreview({
     setCrop(next);
   }
 
+  const footer = (
+    <View className="w-full max-w-column self-center px-5 py-3">
+      <CastButton label="Cast Now" onPress={castNow} />
+    </View>
+  );
   const close = () => setOpenSheet(null);
   const sheets = {
     cast: <CastSheet next={{ label: 'Back to Home', onPress: onHome }} />,
@@ -124,7 +131,7 @@ export function PicturePreview({
     <Screen
       title="Preview"
       onBack={onBack}
-      action={<Button icon="download" label="Save to album" busy={isSaving} onPress={save} className="max-w-[60%]" />}
+      action={<Button icon="download" label="Save to album" busy={isSaving} onPress={save} />}
       sheet={isCasting ? sheets.cast : openSheet && sheets[openSheet]}
     >
       <View className="min-h-40 flex-1 px-5 py-2">
@@ -173,10 +180,10 @@ export function PicturePreview({
             <Button icon="rotate-cw" iconOnly label="Rotate a quarter turn" onPress={turn} />
           </View>
         </View>
+        {/* The button stays in reach. The explanation that replaces it is long, so that scrolls. */}
+        {!hasNfc && footer}
       </ScrollView>
-      <View className="w-full max-w-column self-center px-5 py-3">
-        <CastButton label="Cast Now" onPress={castNow} />
-      </View>
+      {hasNfc && footer}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { CachedImage } from '@/components/ui/cached-image';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyScreen } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { COLUMN_LIST } from '@/constants/layout';
 import { useIsOffline } from '@/services/network';
@@ -14,7 +14,7 @@ import { OfflineBanner, Stock } from './product-parts';
 export function ProductDetail({ id }: { id: string }): ReactElement {
   const product = productFeed.useFeed(({ items }) => items?.find((item) => item.id === id));
   const isOffline = useIsOffline();
-  if (!product) return <EmptyState icon="shopping-bag" message="This product is no longer on sale." />;
+  if (!product) return <EmptyScreen icon="shopping-bag" message="This product is no longer on sale." />;
 
   // React Native's `Linking`, since Expo's would replace the app's own page in a browser.
   const buy = () =>
