@@ -65,7 +65,7 @@ export async function launch(args: string[] = []) {
   };
 }
 
-export type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+type Upload = string | { name: string; mimeType: string; buffer: Buffer };
 
 /** The app as its owner uses it. */
 export class Owner {

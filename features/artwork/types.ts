@@ -8,7 +8,7 @@ export const artworkSchema = z.object({
   fullUrl: webAddress,
   widthPx: z.int().positive(),
   heightPx: z.int().positive(),
-  publishedAt: z.iso.datetime({ offset: true }),
+  publishedAt: z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time, such as 2027-01-10T08:00:00Z' }),
   order: z.int(),
 });
 

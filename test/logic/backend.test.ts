@@ -109,6 +109,7 @@ test.each([
   ],
   ['no title', 'artwork', withSecond({ title: undefined }), /artwork\.json, item 2: .*title/],
   ['a missing image', 'artwork', withSecond({ fullUrl: 'gone.png' }), /item 2: .*"gone\.png"/],
+  ['a date in words', 'artwork', withSecond({ publishedAt: '6 Jan 2027' }), /item 2: .*such as 2027.*publishedAt/],
   ['a repeated id', 'artwork', (items) => JSON.stringify([items[0], items[0]]), /item 2: the id ".+" is used twice/],
   ['a price in major units', 'products', withSecond({ priceMinor: 49.5 }), /products\.json, item 2: .*priceMinor/],
   ['a currency sign', 'products', withSecond({ currency: '$' }), /item 2: .*ISO 4217/],
