@@ -5,6 +5,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 import type { Routes } from './routes';
@@ -18,7 +19,7 @@ import { StoreScreen } from './screens/store-screen';
 import { TestCardScreen } from './screens/test-card-screen';
 
 // The default on phones. Without it, a browser's keyboard still reaches the hidden tabs.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
