@@ -1,5 +1,5 @@
 import { deviceModels, findModel } from '@/features/devices/models';
-import { colorAt, fromPng } from '@/test/support/raster';
+import { cornersOf, fromPng } from '@/test/support/raster';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
@@ -107,20 +107,13 @@ const CARD = [
   [254, 195, 0],
   [255, 255, 255],
 ];
-const corners = (pixels: Pixels) =>
-  [
-    [20, 20],
-    [380, 20],
-    [20, 280],
-    [380, 280],
-  ].map(([x, y]) => colorAt(pixels, x, y).slice(0, 3));
 
 test('the wheel, a drag and a quarter turn change the dither as they change the picture', async () => {
   const owner = await app.open();
   await owner.preview('test/fixtures/awkward/card.png');
   const centre = await owner.frameCentre();
   const showsCorners = (expected: number[][]) =>
-    eventually(async () => assert.deepEqual(corners(await owner.pixels('preview-effect')), expected));
+    eventually(async () => assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), expected));
   await owner.tap('Rotate a quarter turn');
   await showsCorners([CARD[2], CARD[0], CARD[3], CARD[1]]);
   await owner.page.mouse.move(centre.x, centre.y);
@@ -151,7 +144,7 @@ test('awkward files give the right picture, or a clear message', async () => {
     '-jpeg-named.png',
     '-transparent.png',
   ]) {
-    assert.deepEqual(corners(await open(`card${name}`)), CARD, name);
+    assert.deepEqual(cornersOf(await open(`card${name}`)), CARD, name);
   }
   assert.ok((await open('one-black-pixel.png')).data.every((level, at) => at % 4 === 3 || level === 0));
 
@@ -174,7 +167,9 @@ test('a pinch zooms in on the point between the fingers', async () => {
       await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
-  await eventually(async () => assert.deepEqual(corners(await owner.pixels('preview-effect')), Array(4).fill(CARD[1])));
+  await eventually(async () =>
+    assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), Array(4).fill(CARD[1])),
+  );
 });
 
 test('a correction from the test card is remembered, flips the cast and leaves the preview upright', async () => {
@@ -189,9 +184,9 @@ test('a correction from the test card is remembered, flips the cast and leaves t
   assert.deepEqual(await owner.records(), []);
 
   await owner.page.reload();
-  assert.deepEqual(corners(await owner.preview('test/fixtures/awkward/card.png')), CARD);
+  assert.deepEqual(cornersOf(await owner.preview('test/fixtures/awkward/card.png')), CARD);
   await owner.cast();
   await eventually(async () =>
-    assert.deepEqual(corners(await owner.pixels('case-screen')), [CARD[1], CARD[0], CARD[3], CARD[2]]),
+    assert.deepEqual(cornersOf(await owner.pixels('case-screen')), [CARD[1], CARD[0], CARD[3], CARD[2]]),
   );
 });

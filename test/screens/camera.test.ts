@@ -1,6 +1,5 @@
 import {
   cast,
-  cornersOf,
   hasRecords,
   layOutPreview,
   leaveAndReturn,
@@ -17,6 +16,7 @@ import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { camera } from '../fakes/camera';
 import { disk, Paths } from '../fakes/file-system';
+import { cornersOf } from '../support/raster';
 import { placeDevice } from './phone-nfc';
 
 beforeEach(async () => {

@@ -1,8 +1,8 @@
-import { cast, cornersOf, hasRecords, openPreview, press, RED, startApp } from './owner';
+import { cast, hasRecords, openPreview, press, RED, startApp } from './owner';
 
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { contentOf } from '../fakes/file-system';
-import { fromPng } from '../support/raster';
+import { cornersOf, fromPng } from '../support/raster';
 import { nfc } from './phone-nfc';
 
 jest.mock('@/features/nfc/radio', () => {

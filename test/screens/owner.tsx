@@ -7,7 +7,7 @@ import { useRecentsStore } from '@/features/recents/stores/recents-store';
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { contentOf } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
-import { colorAt, fromPng, paint, toPng } from '../support/raster';
+import { fromPng, paint, toPng } from '../support/raster';
 
 configure({ asyncUtilTimeout: 40_000 });
 
@@ -66,12 +66,6 @@ export async function openPreview(photo = redPhoto) {
 export async function previewedPixels() {
   const image = within(await screen.findByTestId('preview-effect')).UNSAFE_getByType('ExpoImage');
   return fromPng(contentOf(image.props.source.uri));
-}
-
-export function cornersOf(pixels) {
-  const [left, right] = [0.05, 0.95].map((share) => Math.floor(share * pixels.width));
-  const [top, bottom] = [0.05, 0.95].map((share) => Math.floor(share * pixels.height));
-  return [top, bottom].flatMap((y) => [left, right].map((x) => colorAt(pixels, x, y).slice(0, 3)));
 }
 
 export async function cast(button = 'Cast Now') {

@@ -4,7 +4,6 @@ import {
   CARD,
   cardPhoto,
   cast,
-  cornersOf,
   hasRecords,
   layOutPreview,
   openPreview,
@@ -27,7 +26,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { disk } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
-import { fromPng, inked } from '../support/raster';
+import { cornersOf, fromPng, inked } from '../support/raster';
 import { placeDevice } from './phone-nfc';
 
 const rainbow = photoOf(120, 90, (x, y) => [(x * 255) / 119, (y * 255) / 89, ((x * y) % 64) * 4]);

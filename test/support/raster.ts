@@ -21,6 +21,12 @@ export function colorAt({ width, data }: Pixels, x: number, y: number): number[]
   return [data[at], data[at + 1], data[at + 2], data[at + 3]];
 }
 
+/** The colours just inside the top left, top right, bottom left and bottom right. */
+export function cornersOf(pixels: Pixels): number[][] {
+  const { width, height } = pixels;
+  return [20, height - 20].flatMap((y) => [20, width - 20].map((x) => colorAt(pixels, x, y).slice(0, 3)));
+}
+
 export function inked({ width, height, indices, palette }: InkPicture): Pixels {
   return paint(width, height, (x, y) => palette[indices[y * width + x]]);
 }
