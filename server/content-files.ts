@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const IMAGE_TYPES: Partial<Record<string, string>> = {
   '.png': 'image/png',
@@ -27,7 +27,7 @@ export async function findImage(folder: string, path: string): Promise<ContentIm
 
 interface FeedFile<T> {
   name: string;
-  schema: z.ZodType<T>;
+  schema: v.GenericSchema<unknown, T>;
   /** Each holds a path in the content folder, or a full address. */
   imageFields: (keyof T & string)[];
 }
@@ -41,18 +41,21 @@ export async function readFeed<T extends { id: string }>(
   let place = `${feed.name}.json`;
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(join(folder, place)));
-    const entries = z.array(z.record(z.string(), z.unknown())).parse(JSON.parse(text));
+    const entries = v.parse(
+      v.array(v.record(v.string(), v.unknown()), 'Invalid input: expected array'),
+      JSON.parse(text),
+    );
     const items = new Map<string, T>();
     for (const [index, entry] of entries.entries()) {
       place = `${feed.name}.json, item ${index + 1}`;
       for (const field of feed.imageFields) entry[field] = await publicAddress(folder, entry[field], publicUrl);
-      const item = feed.schema.parse(entry);
+      const item = v.parse(feed.schema, entry);
       if (items.has(item.id)) throw new Error(`the id "${item.id}" is used twice`);
       items.set(item.id, item);
     }
     return [...items.values()];
   } catch (error) {
-    const cause = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
+    const cause = v.isValiError(error) ? v.summarize(error.issues) : (error as Error).message;
     throw new Error(`${place}: ${cause.replace(/\s+/g, ' ')}`);
   }
 }

@@ -1,6 +1,6 @@
 import { createQueue } from '@/utils/queue';
 import { strFromU8, strToU8 } from 'fflate';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { putWhole, removeAllBut, type FileStore } from './file-store';
 
 /** docs/stored-data.md describes this format. Raise it only together with a migration. */
@@ -12,7 +12,7 @@ interface DocumentOptions<T> {
   files: FileStore;
   /** It holds the numbered JSON files, and any images that they name. */
   folder: string;
-  schema: z.ZodType<T>;
+  schema: v.GenericSchema<unknown, T>;
   empty: T;
   /** Without this, a file that cannot be opened is dropped, which suits only a cache. */
   onSetAside?(): void;
@@ -31,7 +31,7 @@ interface StoredDocument<T> {
  * ones go afterwards: a crash at any step leaves the old value or the new one.
  */
 export function openDocument<T>({ files, folder, schema, empty, onSetAside }: DocumentOptions<T>): StoredDocument<T> {
-  const envelope = z.object({ format: z.literal(FORMAT), data: schema });
+  const envelope = v.object({ format: v.literal(FORMAT), data: schema });
   const queue = createQueue();
   const pathOf = (number: number): string => `${folder}/${number}.json`;
 
@@ -42,7 +42,7 @@ export function openDocument<T>({ files, folder, schema, empty, onSetAside }: Do
 
   function parse(bytes: Uint8Array): T | undefined {
     try {
-      return envelope.parse(JSON.parse(strFromU8(bytes))).data;
+      return v.parse(envelope, JSON.parse(strFromU8(bytes))).data as T;
     } catch {
       return undefined;
     }

@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { backendUrl, download } from './backend';
 import { openDocument } from './document';
@@ -26,7 +26,7 @@ export interface Feed<T> {
 /** A list from the backend, cached with its images. A bad reply never replaces a good list. */
 export function createFeed<T extends { id: string }>(
   name: string,
-  itemSchema: z.ZodType<T>,
+  itemSchema: v.GenericSchema<unknown, T>,
   imagesOf: (item: T) => string[],
 ): Feed<T> {
   const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading' }));
@@ -34,19 +34,20 @@ export function createFeed<T extends { id: string }>(
   const cache = openDocument({
     files: cachedFiles,
     folder: name,
-    schema: z.object({ feedCachedAt: z.string(), items: z.array(itemSchema) }).nullable(),
+    schema: v.nullable(v.object({ feedCachedAt: v.string(), items: v.array(itemSchema) })),
     empty: null,
   });
   let refreshing: Promise<void> | null = null;
 
   async function fetchItems(): Promise<T[]> {
-    const entries = z
-      .array(z.unknown())
-      .parse(JSON.parse(strFromU8(await download(`${backendUrl()}/${name}`, TIMEOUT_MS))));
+    const entries = v.parse(
+      v.array(v.unknown()),
+      JSON.parse(strFromU8(await download(`${backendUrl()}/${name}`, TIMEOUT_MS))),
+    );
     const items = new Map<string, T>();
     for (const entry of entries) {
-      const { data } = itemSchema.safeParse(entry);
-      if (data && !items.has(data.id)) items.set(data.id, data);
+      const { success, output } = v.safeParse(itemSchema, entry);
+      if (success && !items.has(output.id)) items.set(output.id, output);
     }
     if (entries.length > 0 && items.size === 0) throw new Error(`No usable item in ${name}`);
     return [...items.values()];

@@ -1,15 +1,15 @@
-import { webAddress } from '@/utils/web-address';
-import { z } from 'zod';
+import { filledText, isoTime, pixelCount, webAddress, wholeNumber } from '@/utils/fields';
+import * as v from 'valibot';
 
-export const artworkSchema = z.object({
-  id: z.string().min(1),
-  title: z.string().min(1),
+export const artworkSchema = v.object({
+  id: filledText,
+  title: filledText,
   thumbUrl: webAddress,
   fullUrl: webAddress,
-  widthPx: z.int().positive(),
-  heightPx: z.int().positive(),
-  publishedAt: z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time, such as 2027-01-10T08:00:00Z' }),
-  order: z.int(),
+  widthPx: pixelCount,
+  heightPx: pixelCount,
+  publishedAt: isoTime,
+  order: wholeNumber,
 });
 
-export type ArtworkItem = z.infer<typeof artworkSchema>;
+export type ArtworkItem = v.InferOutput<typeof artworkSchema>;

@@ -1,23 +1,29 @@
 import { colorModes } from '@/features/devices/types';
-import { z } from 'zod';
+import { isoTime, pixelCount, wholeNumber } from '@/utils/fields';
+import * as v from 'valibot';
 
-export const castRecordSchema = z.object({
-  id: z.string(),
-  createdAt: z.iso.datetime(),
-  sourceType: z.enum(['album', 'camera', 'artwork']),
+export const castRecordSchema = v.object({
+  id: v.string(),
+  createdAt: isoTime,
+  sourceType: v.picklist(['album', 'camera', 'artwork']),
   /** An artwork's id. Nothing is kept of where a photo came from. */
-  sourceRef: z.string().nullable(),
-  modelId: z.string(),
-  colorMode: z.enum(colorModes),
-  thumbPath: z.string(),
+  sourceRef: v.nullable(v.string()),
+  modelId: v.string(),
+  colorMode: v.picklist(colorModes),
+  thumbPath: v.string(),
   /** The working copy, which repeat casts share. */
-  imagePath: z.string(),
-  imageWidthPx: z.int().positive(),
-  imageHeightPx: z.int().positive(),
-  cropJson: z.object({ x: z.number(), y: z.number(), scale: z.number(), rotation: z.int().min(0).max(3) }),
-  status: z.enum(['success', 'failed']),
-  errorCode: z.string().nullable(),
+  imagePath: v.string(),
+  imageWidthPx: pixelCount,
+  imageHeightPx: pixelCount,
+  cropJson: v.object({
+    x: v.number(),
+    y: v.number(),
+    scale: v.number(),
+    rotation: v.pipe(wholeNumber, v.minValue(0), v.maxValue(3)),
+  }),
+  status: v.picklist(['success', 'failed']),
+  errorCode: v.nullable(v.string()),
 });
 
-export type CastRecord = z.infer<typeof castRecordSchema>;
+export type CastRecord = v.InferOutput<typeof castRecordSchema>;
 export type CastSource = Pick<CastRecord, 'sourceType' | 'sourceRef'>;

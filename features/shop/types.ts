@@ -1,15 +1,15 @@
-import { webAddress } from '@/utils/web-address';
-import { z } from 'zod';
+import { filledText, webAddress, wholeNumber } from '@/utils/fields';
+import * as v from 'valibot';
 
-export const productSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
-  description: z.string(),
+export const productSchema = v.object({
+  id: filledText,
+  name: filledText,
+  description: v.string(),
   imageUrl: webAddress,
-  priceMinor: z.int().nonnegative(),
-  currency: z.string().regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 code, such as USD'),
-  inStock: z.boolean(),
-  checkoutUrl: webAddress.regex(/^https:/i, 'Expected an https address'),
+  priceMinor: v.pipe(wholeNumber, v.minValue(0)),
+  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 code, such as USD')),
+  inStock: v.boolean(),
+  checkoutUrl: v.pipe(webAddress, v.regex(/^https:/i, 'Expected an https address')),
 });
 
-export type Product = z.infer<typeof productSchema>;
+export type Product = v.InferOutput<typeof productSchema>;

@@ -1,7 +1,7 @@
 import { openDocument } from '@/services/document';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** `fault` is asked before each change to the disk. A write is two changes, so that one can be cut short. */
 function storeOn(disk: Map<string, Buffer>, fault = (_operation: string) => {}) {
@@ -50,7 +50,7 @@ const append = (word) => (words) => [...words, word];
 function open(disk, { fault = undefined, onSetAside = jest.fn() } = {}) {
   const files = storeOn(disk, fault);
   return {
-    ...openDocument({ files, folder: 'notes', schema: z.array(z.string()), empty: [], onSetAside }),
+    ...openDocument({ files, folder: 'notes', schema: v.array(v.string()), empty: [], onSetAside }),
     onSetAside,
   };
 }
@@ -192,7 +192,7 @@ describe('a file that cannot be opened', () => {
     const disk = diskWith(files);
     const store = storeOn(disk);
     jest.spyOn(store, 'read').mockRejectedValueOnce(new Error('EIO'));
-    const document = openDocument({ files: store, folder: 'notes', schema: z.array(z.string()), empty: [] });
+    const document = openDocument({ files: store, folder: 'notes', schema: v.array(v.string()), empty: [] });
     await expect(document.update(append('new'))).rejects.toThrow('EIO');
     expect(textsOn(disk)).toEqual(files);
   });

@@ -1,18 +1,18 @@
 import { openDocument } from '@/services/document';
 import { keptFiles } from '@/services/files';
 import { notify } from '@/services/notify';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { defaultModel, findModel, withCorrection } from '../models';
 import type { DeviceModel, Flips } from '../types';
 
-const settingsSchema = z.object({
-  lastModelId: z.string().nullable(),
+const settingsSchema = v.object({
+  lastModelId: v.nullable(v.string()),
   /** Picked on the chip. It holds until a device connects. */
-  chosenModelId: z.string().nullable(),
-  corrections: z.record(z.string(), z.object({ flipX: z.boolean(), flipY: z.boolean() })),
+  chosenModelId: v.nullable(v.string()),
+  corrections: v.record(v.string(), v.object({ flipX: v.boolean(), flipY: v.boolean() })),
 });
-type DeviceSettings = z.infer<typeof settingsSchema>;
+type DeviceSettings = v.InferOutput<typeof settingsSchema>;
 
 const empty: DeviceSettings = { lastModelId: null, chosenModelId: null, corrections: {} };
 const stored = openDocument({

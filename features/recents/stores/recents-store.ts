@@ -6,7 +6,7 @@ import { putWhole, removeAllBut } from '@/services/file-store';
 import { deleteTemporary, keptFiles } from '@/services/files';
 import { notify } from '@/services/notify';
 import { newId } from '@/utils/new-id';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { castRecordSchema, type CastRecord, type CastSource } from '../types';
 
@@ -17,7 +17,7 @@ const THUMB_BOUNDS = { width: 288, height: 288 };
 const stored = openDocument({
   files: keptFiles,
   folder: FOLDER,
-  schema: z.array(castRecordSchema),
+  schema: v.array(castRecordSchema),
   empty: [],
   onSetAside: () => notify.problem('Your recent casts could not be read. They were set aside, not deleted.'),
 });
