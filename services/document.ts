@@ -3,10 +3,13 @@ import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { putWhole, removeAllBut, type FileStore } from './file-store';
 
-/** docs/stored-data.md describes this format. Raise it only together with a migration. */
-const FORMAT = 1;
 const SET_ASIDE = 'set-aside';
 const NUMBERED = /^(\d+)\.json$/;
+
+const envelope = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
+
+/** From one format's data to the next's. It may throw on data that it does not recognise. */
+export type Migration = (data: unknown) => unknown;
 
 interface DocumentOptions<T> {
   files: FileStore;
@@ -14,8 +17,21 @@ interface DocumentOptions<T> {
   folder: string;
   schema: v.GenericSchema<unknown, T>;
   empty: T;
+  /** In order, from format 1. The document's format is one more than their number (docs/stored-data.md). */
+  migrations?: readonly Migration[];
+  /** The sound part of data that fails the schema. */
+  salvage?(data: unknown): T;
+  /** The paths that a value names. They are not set aside with the damage. */
+  filesOf?(value: T): string[];
   /** Without this, a file that cannot be opened is dropped, which suits only a cache. */
   onSetAside?(): void;
+}
+
+interface Found<T> {
+  value: T;
+  /** The numbers of newer files that gave nothing. */
+  unusable: number[];
+  isSalvaged: boolean;
 }
 
 interface StoredDocument<T> {
@@ -30,8 +46,9 @@ interface StoredDocument<T> {
  * A JSON value in a folder. A file cannot be replaced atomically, so each version gets a new number and the older
  * ones go afterwards: a crash at any step leaves the old value or the new one.
  */
-export function openDocument<T>({ files, folder, schema, empty, onSetAside }: DocumentOptions<T>): StoredDocument<T> {
-  const envelope = v.object({ format: v.literal(FORMAT), data: schema });
+export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> {
+  const { files, folder, schema, empty, migrations = [], salvage, filesOf, onSetAside } = options;
+  const format = migrations.length + 1;
   const queue = createQueue();
   const pathOf = (number: number): string => `${folder}/${number}.json`;
 
@@ -40,46 +57,64 @@ export function openDocument<T>({ files, folder, schema, empty, onSetAside }: Do
     return numbers.map(Number).sort((a, b) => b - a);
   }
 
-  function parse(bytes: Uint8Array): T | undefined {
+  function parse(bytes: Uint8Array): Omit<Found<T>, 'unusable'> | undefined {
     try {
-      return v.parse(envelope, JSON.parse(strFromU8(bytes))).data as T;
+      const stored = v.parse(envelope, JSON.parse(strFromU8(bytes)));
+      if (stored.format > format) return undefined;
+      const data = migrations.slice(stored.format - 1).reduce((older, migrate) => migrate(older), stored.data);
+      const { success, output } = v.safeParse(schema, data);
+      return success ? { value: output, isSalvaged: false } : salvage && { value: salvage(data), isSalvaged: true };
     } catch {
       return undefined;
     }
   }
 
-  async function setAside(): Promise<void> {
-    const target = `${SET_ASIDE}/${folder}-${Date.now()}`;
-    for (const name of await files.list(folder))
-      await files.copyIn(files.uriOf(`${folder}/${name}`), `${target}/${name}`);
-  }
-
-  async function read(): Promise<T> {
+  async function inspect(): Promise<Found<T>> {
     const unusable: number[] = [];
-    let value: T | undefined;
     for (const number of await numbersNewestFirst()) {
-      value = parse(await files.read(pathOf(number)));
-      if (value !== undefined) break;
+      const parsed = parse(await files.read(pathOf(number)));
+      if (parsed) return { ...parsed, unusable };
       unusable.push(number);
     }
-    if (unusable.length > 0 && onSetAside) {
-      await setAside();
+    return { value: empty, unusable, isSalvaged: false };
+  }
+
+  async function repair({ value, unusable, isSalvaged }: Found<T>): Promise<void> {
+    if ((isSalvaged || unusable.length > 0) && onSetAside) {
+      const target = `${SET_ASIDE}/${folder}-${Date.now()}`;
+      const inUse = new Set(filesOf?.(value));
+      for (const name of await files.list(folder)) {
+        const path = `${folder}/${name}`;
+        if (!inUse.has(path)) await files.copyIn(files.uriOf(path), `${target}/${name}`);
+      }
       onSetAside();
     }
     for (const number of unusable) await files.remove(pathOf(number));
-    return value ?? empty;
+    if (isSalvaged) await write(value);
+  }
+
+  async function read(): Promise<T> {
+    const found = await inspect();
+    await repair(found);
+    return found.value;
   }
 
   async function write(data: T): Promise<void> {
     const older = await numbersNewestFirst();
-    const content = strToU8(JSON.stringify({ format: FORMAT, data }));
+    const content = strToU8(JSON.stringify({ format, data }));
     await putWhole(files, pathOf((older[0] ?? 0) + 1), (draft) => files.write(draft, content));
     // The new version stands whatever happens here, and the next write tries again.
     await Promise.allSettled(older.map((number) => files.remove(pathOf(number))));
   }
 
   return {
-    load: () => queue(read),
+    load: () =>
+      queue(async () => {
+        const found = await inspect();
+        // What is sound can be shown even if there is no room yet to set the rest aside.
+        await repair(found).catch(() => {});
+        return found.value;
+      }),
     dropSetAside: () => queue(() => removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`))),
     update: (change, tidy) =>
       queue(async () => {

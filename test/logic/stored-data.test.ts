@@ -142,6 +142,25 @@ describe('writing', () => {
   });
 });
 
+describe('migrations', () => {
+  const migrations = [(text) => text.split(' '), (words) => words.map((word) => word.toUpperCase())];
+  const openThird = (disk) =>
+    openDocument({ files: storeOn(disk), folder: 'notes', schema: v.array(v.string()), empty: [], migrations });
+
+  test.each([
+    [1, 'a b'],
+    [2, ['a', 'b']],
+    [3, ['A', 'B']],
+  ])('format %i takes the steps that it lacks, and is rewritten only by a change', async (format, data) => {
+    const files = { 'notes/1.json': stored(data, format) };
+    const disk = diskWith(files);
+    expect(await openThird(disk).load()).toEqual(['A', 'B']);
+    expect(textsOn(disk)).toEqual(files);
+    await openThird(disk).update(append('c'));
+    expect(textsOn(disk)).toEqual({ 'notes/2.json': stored(['A', 'B', 'c'], 3) });
+  });
+});
+
 describe('a file that cannot be opened', () => {
   const broken = { 'notes/1.json': '{"format":1,"da', 'notes/photo.png': 'pixels' };
 
