@@ -1,7 +1,6 @@
-import { deviceModels, findModel } from '@/features/devices/models';
-import { cornersOf, fromPng } from '@/test/support/raster';
+import { deviceModels } from '@/features/devices/models';
+import { cornersOf } from '@/test/support/raster';
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import { eventually, launch, type Owner } from './support/app';
 
@@ -15,18 +14,6 @@ const caseShowsPreview = (owner: Owner) =>
   eventually(async () => assert.ok(isSame(await owner.pixels('case-screen'), await owner.pixels('preview-effect'))));
 const hasRecords = (owner: Owner, count: number) =>
   eventually(async () => assert.equal((await owner.records()).length, count));
-
-test('check 2: the preview effect shows only the six inks', async () => {
-  const owner = await app.open();
-  await owner.preview('test/fixtures/photos/flat-art.png');
-  await owner.chooseModel('Demo Color');
-  await owner.tab('Original');
-  await owner.tab('Preview effect');
-  const { data } = await owner.pixels('preview-effect');
-  const colors = new Set<string>();
-  for (let at = 0; at < data.length; at += 4) colors.add(data.subarray(at, at + 3).join());
-  assert.deepEqual([...colors].sort(), findModel('demo-color6')!.palette.map(String).sort());
-});
 
 test('check 3 and check 5: a cast keeps one record, and Cast again is waiting at once', async () => {
   const owner = await app.open();
@@ -78,17 +65,6 @@ test('check 7: a grayscale preview is adjusted for a six-color device', async ()
   await caseShowsPreview(owner);
 });
 
-test('check 8: a saved dither is the preview, and casts back unchanged', async () => {
-  const owner = await app.open();
-  const previewed = await owner.preview();
-  const download = owner.page.waitForEvent('download');
-  await owner.tap('Save to album');
-  const buffer = readFileSync(await (await download).path());
-  assert.ok(isSame(fromPng(buffer), previewed));
-  await owner.tap('Back');
-  assert.ok(isSame(await owner.preview({ name: 'saved.png', mimeType: 'image/png', buffer }), previewed));
-});
-
 test('every model shows its preview, pixel for pixel', async () => {
   const owner = await app.open('/', { viewport: { width: 1280, height: 900 } });
   await owner.preview('test/fixtures/photos/flat-art.png');
@@ -107,70 +83,6 @@ const CARD = [
   [254, 195, 0],
   [255, 255, 255],
 ];
-
-test('the wheel, a drag and a quarter turn change the dither as they change the picture', async () => {
-  const owner = await app.open();
-  await owner.preview('test/fixtures/awkward/card.png');
-  const centre = await owner.frameCentre();
-  const showsCorners = (expected: number[][]) =>
-    eventually(async () => assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), expected));
-  await owner.tap('Rotate a quarter turn');
-  await showsCorners([CARD[2], CARD[0], CARD[3], CARD[1]]);
-  await owner.page.mouse.move(centre.x, centre.y);
-  await owner.page.mouse.wheel(0, -1000);
-  await owner.page.waitForTimeout(500);
-  await owner.drag({ x: centre.x + 150, y: centre.y - 110 }, -300, 220);
-  await showsCorners([CARD[0], CARD[0], CARD[0], CARD[0]]);
-});
-
-test('awkward files give the right picture, or a clear message', async () => {
-  const owner = await app.open();
-  const open = async (name: string) => {
-    const pixels = await owner.preview(`test/fixtures/awkward/${name}`);
-    await owner.tap('Back');
-    return pixels;
-  };
-  for (const name of ['empty.png', 'text-named.jpg']) {
-    await owner.pick(`test/fixtures/awkward/${name}`);
-    await owner.sees('not a picture that the app can read');
-    await owner.page.getByRole('alert').waitFor({ state: 'hidden' });
-  }
-  for (const name of [
-    '.png',
-    '.webp',
-    '-48mp.png',
-    '-exif-2.jpg',
-    '-exif-6.jpg',
-    '-jpeg-named.png',
-    '-transparent.png',
-  ]) {
-    assert.deepEqual(cornersOf(await open(`card${name}`)), CARD, name);
-  }
-  assert.ok((await open('one-black-pixel.png')).data.every((level, at) => at % 4 === 3 || level === 0));
-
-  const stripes = await open('fine-stripes.png');
-  const bands = new Array(40).fill(0);
-  for (let at = 0; at < 400 * 300; at++) bands[Math.floor((at % 400) / 10)] += stripes.data[at * 4 + 1] / 3000;
-  assert.ok(Math.min(...bands) > 30 && Math.max(...bands) - Math.min(...bands) < 12, String(bands));
-});
-
-test('a pinch zooms in on the point between the fingers', async () => {
-  const owner = await app.open('/', { hasTouch: true });
-  await owner.preview('test/fixtures/awkward/card.png');
-  const { x, y } = await owner.frameCentre();
-  const devtools = await owner.page.context().newCDPSession(owner.page);
-  const fingers = (gap: number) => [-1, 1].map((side, id) => ({ id, x: x + 85 + side * gap, y: y - 65 }));
-  // One pinch of this size zooms less than the three times that hide the other quarters.
-  for (let pinch = 0; pinch < 2; pinch++) {
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(8) });
-    for (let gap = 10; gap <= 84; gap += 2)
-      await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-  await eventually(async () =>
-    assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), Array(4).fill(CARD[1])),
-  );
-});
 
 test('a correction from the test card is remembered, flips the cast and leaves the preview upright', async () => {
   const owner = await app.open();

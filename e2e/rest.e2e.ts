@@ -48,7 +48,7 @@ test('check 10: offline, Home shows the cached artwork and Album works', async (
   await owner.tap('Koi Pond');
   await owner.pixels('preview-effect');
   await owner.tap('Back');
-  assert.equal((await owner.preview()).width, 400);
+  assert.equal((await owner.preview()).width, 240);
 });
 
 test('check 11: Buy opens the checkout, but not offline or out of stock', async () => {

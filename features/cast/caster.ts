@@ -1,6 +1,8 @@
+import type { Frame } from '@/features/imaging/types';
 import { CastFailure } from '@/features/nfc/failure';
 import { TagTransport, type RadioMemory } from '@/features/nfc/transport';
 import type { RadioLink } from '@/features/nfc/types';
+import { packetsFor } from '@/features/nfc/upload-plan';
 import { CastRun } from './cast-run';
 import type { CastJob, CastSession } from './types';
 import { PROMPT } from './utils/wording';
@@ -20,6 +22,11 @@ export class Caster {
     /** Null means that the sheet is closed. */
     private readonly onChange: (session: CastSession | null) => void,
   ) {}
+
+  /** A fitted case answers the moment Cast Now is tapped, so a previewed frame is made ready for it beforehand. */
+  prepare(frame: Frame): void {
+    void packetsFor(frame);
+  }
 
   /** Does nothing while a session is active. */
   start(job: CastJob): void {

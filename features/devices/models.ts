@@ -50,12 +50,12 @@ export const deviceModels: readonly DeviceModel[] = [
   panel('demo-gray4', 'Demo Gray', [240, 416], fourGreys, [DEMO_MAKER, 0x1e0, 0x1a0], rows, 4),
 ];
 
-/** What the preview uses until a model is known. */
-export const defaultModel: DeviceModel = deviceModels[0];
-
 export function findModel(modelId: string | null): DeviceModel | undefined {
   return deviceModels.find((model) => model.modelId === modelId);
 }
+
+/** What the preview uses until a model is known, since most owners have a case. */
+export const defaultModel: DeviceModel = findModel('case-3.7-color4')!;
 
 export function isDemoModel(model: DeviceModel): boolean {
   return model.reports.maker === DEMO_MAKER;

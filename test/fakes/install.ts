@@ -1,3 +1,4 @@
+jest.mock('zustand', () => jest.requireActual('./zustand'));
 jest.mock('expo-camera', () => jest.requireActual('./camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
 jest.mock('expo-image', () => jest.requireActual('./image'));

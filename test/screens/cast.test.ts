@@ -1,4 +1,4 @@
-import { advance, cast, hasRecords, leaveAndReturn, openPreview, press, RED, startApp } from './owner';
+import { advance, cast, hasRecords, leaveAndReturn, openPreview, press, RED, startAppForSign } from './owner';
 
 import { useCastStore } from '@/features/cast/stores/cast-store';
 import { defaultModel, findModel } from '@/features/devices/models';
@@ -25,7 +25,7 @@ const PROMPT = "Hold the phone's back to the device";
 const session = () => useCastStore.getState().session;
 
 beforeEach(async () => {
-  await startApp();
+  await startAppForSign();
   await openPreview();
 });
 

@@ -1,8 +1,6 @@
 import { backend } from './backend';
 import { advance, cast, hasRecords, layOutPreview, openPreview, press, records, restartApp, startApp } from './owner';
 
-import { artworkFeed } from '@/features/artwork/stores/artwork-store';
-import { productFeed } from '@/features/shop/stores/shop-store';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { connection } from '../fakes/connection';
@@ -13,14 +11,9 @@ const RETRY_ARTWORK = 'Artwork unavailable – retry';
 const cached = (folder) => disk.urisIn(`${Paths.cache.uri}${folder}/`);
 const setConnected = (isOn) => act(async () => connection.set(isOn));
 
-function forgetFeeds() {
-  for (const { useFeed } of [artworkFeed, productFeed]) useFeed.setState({ items: null, status: 'loading' });
-}
-
 async function restartOffline() {
   await advance(100);
   await setConnected(false);
-  await act(async () => forgetFeeds());
   await restartApp();
 }
 
@@ -30,7 +23,6 @@ async function thumbnailOf(title) {
 }
 
 beforeEach(() => {
-  forgetFeeds();
   jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
 
@@ -40,7 +32,7 @@ test('check 10: offline, Home shows the cached artwork and Album works', async (
   await restartOffline();
   await screen.findByText('You are offline. Showing saved artwork.');
   expect(await thumbnailOf('Koi Pond')).toBe(thumbnail);
-  expect((await openPreview()).width).toBe(400);
+  expect((await openPreview()).width).toBe(240);
 });
 
 test('check 11: Buy opens the checkout of its product, unless that is out of stock', async () => {
@@ -100,7 +92,7 @@ test('artwork that cannot be downloaded says so, and opens on Retry', async () =
   await screen.findByText(/it could not be downloaded/);
   await setConnected(true);
   await press('Retry');
-  expect((await layOutPreview()).width).toBe(400);
+  expect((await layOutPreview()).width).toBe(240);
 });
 
 test('casting artwork records its id, and the app asks only for its own content', async () => {

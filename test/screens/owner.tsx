@@ -2,12 +2,14 @@
 import { setAppState } from './phone';
 
 import { App } from '@/app/app';
-import { defaultModel } from '@/features/devices/models';
+import { defaultModel, findModel } from '@/features/devices/models';
+import { noteConnected, targetModel } from '@/features/devices/stores/device-store';
 import { useRecentsStore } from '@/features/recents/stores/recents-store';
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { contentOf } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
-import { fromPng, paint, toPng } from '../support/raster';
+import { forgetMemory } from '../fakes/zustand';
+import { colorAt, fromPng, paint, toPng } from '../support/raster';
 
 configure({ asyncUtilTimeout: 40_000 });
 
@@ -28,9 +30,15 @@ export async function startApp() {
   await screen.findByText('Album');
 }
 
+/** As the owner of a 400×300 sign, who has cast to it before. */
+export async function startAppForSign() {
+  await startApp();
+  await act(async () => noteConnected(findModel('sign-4.2-color4')));
+}
+
 export async function restartApp() {
   screen.unmount();
-  useRecentsStore.setState({ records: [] });
+  forgetMemory();
   await startApp();
 }
 
@@ -62,10 +70,14 @@ export async function openPreview(photo = redPhoto) {
   return layOutPreview();
 }
 
-/** The file that the preview effect shows. */
+/** The dots of the file that the preview effect shows, which has the screen's size and not the panel's. */
 export async function previewedPixels() {
   const image = within(await screen.findByTestId('preview-effect')).UNSAFE_getByType('ExpoImage');
-  return fromPng(contentOf(image.props.source.uri));
+  const shown = fromPng(contentOf(image.props.source.uri));
+  const { widthPx, heightPx } = targetModel();
+  return paint(widthPx, heightPx, (x, y) =>
+    colorAt(shown, Math.floor(((x + 0.5) * shown.width) / widthPx), Math.floor(((y + 0.5) * shown.height) / heightPx)),
+  );
 }
 
 export async function cast(button = 'Cast Now') {

@@ -5,6 +5,7 @@ import { camera } from '../fakes/camera';
 import { connection } from '../fakes/connection';
 import { disk } from '../fakes/file-system';
 import { album } from '../fakes/media-library';
+import { forgetMemory } from '../fakes/zustand';
 import { resetNfc } from './phone-nfc';
 
 // Only Metro has `require.context`.
@@ -38,6 +39,7 @@ export function setAppState(state: 'active' | 'background'): void {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  forgetMemory();
   disk.reset();
   album.reset();
   camera.reset();

@@ -1,4 +1,4 @@
-import { defaultModel, deviceModels } from '@/features/devices/models';
+import { deviceModels, findModel } from '@/features/devices/models';
 import { turned, WHOLE_PICTURE } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
 import { renderFrame } from '@/features/imaging/render';
@@ -25,11 +25,12 @@ import { colorAt, fromPng, paint, readPng, toPng } from '../support/raster';
 jest.mock('@/services/notify', () => ({ notify: { success: jest.fn(), problem: jest.fn() } }));
 
 const [BLACK, WHITE, YELLOW, RED] = [0, 1, 2, 3];
+const sign = findModel('sign-4.2-color4');
 const FROM_ALBUM = { sourceType: 'album', sourceRef: null };
 const coffee = readPng(`${__dirname}/../fixtures/photos/coffee.png`);
 
 const quarters = (width, height) =>
-  paint(width, height, (x, y) => defaultModel.palette[(x < width / 2 ? 0 : 1) + (y < height / 2 ? 0 : 2)]);
+  paint(width, height, (x, y) => sign.palette[(x < width / 2 ? 0 : 1) + (y < height / 2 ? 0 : 2)]);
 
 /** Top left, top right, bottom left, bottom right. */
 function cornerInks({ shown: { width, height, indices } }) {
@@ -68,7 +69,7 @@ beforeEach(async () => {
 
 describe('from a photo to a frame', () => {
   test('fills the panel upright', async () => {
-    const frame = await renderFrame(await openPng(quarters(1000, 600)), WHOLE_PICTURE, defaultModel);
+    const frame = await renderFrame(await openPng(quarters(1000, 600)), WHOLE_PICTURE, sign);
     expect(frame.bytes.length).toBe(30_000);
     expect(cornerInks(frame)).toEqual([BLACK, WHITE, YELLOW, RED]);
   });
@@ -82,7 +83,7 @@ describe('from a photo to a frame', () => {
       [WHITE, RED, BLACK, YELLOW],
     ]) {
       crop = turned(crop);
-      expect(cornerInks(await renderFrame(picture, crop, defaultModel))).toEqual(expected);
+      expect(cornerInks(await renderFrame(picture, crop, sign))).toEqual(expected);
     }
   });
 
@@ -91,7 +92,7 @@ describe('from a photo to a frame', () => {
     [77, 131],
   ])('keeps a crop at the far corner of %i × %i inside the picture', async (width, height) => {
     const picture = await openPng(quarters(width, height));
-    const frame = await renderFrame(picture, { x: 1, y: 1, scale: 3, rotation: 1 }, defaultModel);
+    const frame = await renderFrame(picture, { x: 1, y: 1, scale: 3, rotation: 1 }, sign);
     expect([...new Set(frame.shown.indices)]).toEqual([RED]);
   });
 
@@ -104,7 +105,7 @@ describe('from a photo to a frame', () => {
   });
 
   test('halves a PNG over 8 MP by averaging, so fine stripes do not alias', async () => {
-    const picture = await openPng(paint(3401, 2400, (x) => defaultModel.palette[x % 2]));
+    const picture = await openPng(paint(3401, 2400, (x) => sign.palette[x % 2]));
     expect(picture).toMatchObject({ width: 1700, height: 1200 });
     expect(colorAt(decodeFile(picture.uri), 425, 600)).toEqual([128, 128, 128, 255]);
   });
@@ -115,7 +116,7 @@ describe('from a photo to a frame', () => {
 
   test('leaves nothing but the working copy, and releases every bitmap', async () => {
     const picture = await openPng(coffee);
-    await renderFrame(picture, WHOLE_PICTURE, defaultModel);
+    await renderFrame(picture, WHOLE_PICTURE, sign);
     expect(temporaryFiles()).toEqual([picture.uri]);
     expect([held.size, diskCache.size]).toEqual([0, 0]);
     deleteTemporary(picture.uri);
@@ -166,7 +167,7 @@ describe('saving to the album', () => {
 
   test('saves the original as the crop, at full sharpness', async () => {
     const picture = await openPng(quarters(1000, 600));
-    await saveToAlbum({ view: 'original', picture, crop: WHOLE_PICTURE, model: defaultModel });
+    await saveToAlbum({ view: 'original', picture, crop: WHOLE_PICTURE, model: sign });
     const { width, height } = fromPng(album.saved[0]);
     expect([width, height]).toEqual([800, 600]);
     expect(temporaryFiles()).toEqual([picture.uri]);
@@ -174,13 +175,13 @@ describe('saving to the album', () => {
 
   test('saves nothing without permission', async () => {
     album.answer = 'denied';
-    expect(await saveToAlbum(await shown('effect', defaultModel))).toBe('denied');
+    expect(await saveToAlbum(await shown('effect', sign))).toBe('denied');
     expect(album.saved).toEqual([]);
   });
 
   test('leaves no half-written file on a full disk', async () => {
-    const preview = await shown('effect', defaultModel);
-    await preview.frames.require(preview.crop, defaultModel);
+    const preview = await shown('effect', sign);
+    await preview.frames.require(preview.crop, sign);
     disk.room = 0;
     await expect(saveToAlbum(preview)).rejects.toThrow('ENOSPC');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
@@ -200,12 +201,12 @@ describe('recent casts', () => {
   test('a record gives the same frame after a restart', async () => {
     const crop = { x: 0.4, y: 0.6, scale: 1.5, rotation: 3 };
     const picture = await openPng(coffee);
-    const first = await renderFrame(picture, crop, defaultModel);
-    await recordCast(picture, FROM_ALBUM, crop, defaultModel);
+    const first = await renderFrame(picture, crop, sign);
+    await recordCast(picture, FROM_ALBUM, crop, sign);
     await restart();
     const [record] = records();
     deleteTemporary(pictureOf(record).uri);
-    expect(hex((await renderFrame(pictureOf(record), record.cropJson, defaultModel)).bytes)).toBe(hex(first.bytes));
+    expect(hex((await renderFrame(pictureOf(record), record.cropJson, sign)).bytes)).toBe(hex(first.bytes));
     const { width, height } = decodeFile(Paths.document.uri + record.thumbPath);
     expect([width, height]).toEqual([288, 216]);
   });

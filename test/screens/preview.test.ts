@@ -13,7 +13,7 @@ import {
   RED,
   redPhoto,
   restartApp,
-  startApp,
+  startAppForSign,
   WHITE,
   YELLOW,
 } from './owner';
@@ -46,11 +46,11 @@ async function gesture(testId, from, to) {
   await advance(50);
 }
 
-beforeEach(startApp);
+beforeEach(startAppForSign);
 
 test('check 2: the preview effect shows only the six inks', async () => {
   await openPreview(rainbow);
-  await press('Any device – detect on cast');
+  await press('Sign 4.2″ · 4-color');
   await press(/^Tile 1.54″, 6-color/);
   await press('Original');
   expect(screen.queryByTestId('preview-effect')).toBeNull();
@@ -120,7 +120,7 @@ test('a quarter turn goes clockwise', async () => {
 
 test('the list offers no demo model, and the choice holds after a restart', async () => {
   await openPreview();
-  await press('Any device – detect on cast');
+  await press('Sign 4.2″ · 4-color');
   expect(screen.queryByText(/Demo/)).toBeNull();
   await press(/^Sign 2.9″ Mono/);
   await advance(100);
@@ -132,7 +132,7 @@ test('the list offers no demo model, and the choice holds after a restart', asyn
 test('the test card writes no record, and its correction flips the cast but not the preview', async () => {
   await openPreview(cardPhoto);
   const tag = placeDevice('sign-4.2-color4');
-  await press('Any device – detect on cast');
+  await press('Sign 4.2″ · 4-color');
   await press('Mirrored or upside down?');
   await cast('Cast test card');
   expect(colorsIn(drawnOn(tag))).toEqual([BLACK, WHITE].map(String));

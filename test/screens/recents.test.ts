@@ -9,7 +9,7 @@ import {
   previewedPixels,
   records,
   restartApp,
-  startApp,
+  startAppForSign,
 } from './owner';
 
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
@@ -49,7 +49,7 @@ async function swipe(row, translationX) {
   await advance(5000);
 }
 
-beforeEach(startApp);
+beforeEach(startAppForSign);
 
 test('check 9: a swipe deletes one of two casts, and one remains after a restart', async () => {
   await castTwice();

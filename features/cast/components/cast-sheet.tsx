@@ -17,8 +17,8 @@ import { CastGauge } from './cast-gauge';
 const HINT_AFTER_SECONDS = 8;
 
 interface CastSheetProps {
-  /** The way on from a cast that is done. */
-  next: { label: string; onPress(): void };
+  /** The ways on from a cast that is done. */
+  next: { label: string; onPress(): void }[];
 }
 
 export function CastSheet(props: CastSheetProps): ReactElement | null {
@@ -72,7 +72,13 @@ function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSessio
       {!isActive(session) && (
         <View className="gap-1 pt-4">
           <Button kind="primary" label={state === 'done' ? 'Cast again' : 'Retry'} onPress={() => caster.repeat()} />
-          {state === 'done' && <Button kind="plain" {...next} />}
+          {state === 'done' && (
+            <View className="flex-row flex-wrap">
+              {next.map((way) => (
+                <Button key={way.label} kind="plain" className="grow" {...way} />
+              ))}
+            </View>
+          )}
           {session.failure?.code === 'nfc-off' && radio.openSettings && (
             <Button kind="plain" label="Open NFC settings" onPress={openNfcSettings} />
           )}

@@ -32,7 +32,7 @@ export function OrientationCheck({ onBack }: { onBack(): void }): ReactElement {
     <Screen
       title="Test card"
       onBack={onBack}
-      sheet={isCasting && <CastSheet next={{ label: 'Choose what it shows', onPress: () => caster.dismiss() }} />}
+      sheet={isCasting && <CastSheet next={[{ label: 'Choose what it shows', onPress: () => caster.dismiss() }]} />}
     >
       <ScrollView contentContainerClassName="w-full max-w-column gap-4 self-center px-5 pb-6">
         <Text tone="muted">

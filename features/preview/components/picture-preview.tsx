@@ -106,7 +106,7 @@ export function PicturePreview({
   );
   const close = () => setOpenSheet(null);
   const sheets = {
-    cast: <CastSheet next={{ label: 'Back to Home', onPress: onHome }} />,
+    cast: <CastSheet next={[{ label: 'Back to Home', onPress: onHome }]} />,
     models: (
       <ModelSheet
         onClose={close}

@@ -1,7 +1,7 @@
+import { caster } from '@/features/cast/stores/cast-store';
 import type { DeviceModel } from '@/features/devices/types';
 import { frameKey, type FrameSource } from '@/features/imaging/frame-source';
 import type { Crop, Frame } from '@/features/imaging/types';
-import { packetsFor } from '@/features/nfc/upload-plan';
 import { AbortedError } from '@/utils/timing';
 import { useEffect, useState } from 'react';
 
@@ -24,8 +24,7 @@ export function usePreviewedFrame(frames: FrameSource, crop: Crop, model: Device
       (frame) => {
         if (!isWanted) return;
         setResult({ key, frame });
-        // A fitted case answers the moment Cast Now is tapped, so the commands are made now.
-        void packetsFor(frame);
+        caster.prepare(frame);
       },
       (error: unknown) => isWanted && !(error instanceof AbortedError) && setResult({ key, frame: null }),
     );
