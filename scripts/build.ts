@@ -8,7 +8,13 @@ execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--outp
   env: expoEnvironment,
   stdio: 'inherit',
 });
-buildSync({ entryPoints: ['server/main.ts'], outfile: 'dist/server.js', bundle: true, platform: 'node' });
-cpSync('server/content', 'dist/content', { recursive: true });
+buildSync({
+  entryPoints: ['server/main.ts'],
+  outfile: 'dist/server.js',
+  bundle: true,
+  platform: 'node',
+  define: { 'process.env.IS_BUILD': 'true' },
+});
+cpSync('content', 'dist/content', { recursive: true });
 // So that it also runs when copied inside a package of ES modules.
 writeFileSync('dist/package.json', '{ "type": "commonjs" }\n');

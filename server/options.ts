@@ -12,7 +12,7 @@ export interface BackendOptions {
 export function optionsFromEnvironment(): BackendOptions {
   const { CONTENT_DIR, PUBLIC_URL, FEED_FAIL, FEED_DELAY_MS } = process.env;
   return {
-    contentFolder: CONTENT_DIR ?? join(__dirname, 'content'),
+    contentFolder: CONTENT_DIR ?? join(__dirname, process.env.IS_BUILD ? 'content' : '../content'),
     publicUrl: PUBLIC_URL,
     failFeeds: FEED_FAIL === '1',
     delayFeedsMs: Number(FEED_DELAY_MS),

@@ -18,8 +18,8 @@ function save(file: string, drawing: Drawing, zoom = 1): void {
 for (const [name, draw] of Object.entries({ ...scenes, ...patterns })) {
   const file = `${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}.png`;
   const drawing = draw();
-  save(`server/content/artwork/${file}`, drawing);
-  save(`server/content/artwork/thumbs/${file}`, drawing, THUMB_SHORT_SIDE / Math.min(drawing.width, drawing.height));
+  save(`content/artwork/${file}`, drawing);
+  save(`content/artwork/thumbs/${file}`, drawing, THUMB_SHORT_SIDE / Math.min(drawing.width, drawing.height));
 }
-for (const [name, drawing] of Object.entries(productPictures)) save(`server/content/products/${name}.png`, drawing);
+for (const [name, drawing] of Object.entries(productPictures)) save(`content/products/${name}.png`, drawing);
 for (const [name, drawing] of Object.entries(appPictures)) save(`assets/${name}.png`, drawing);

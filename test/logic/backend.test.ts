@@ -9,7 +9,7 @@ let root, contentFolder, app, log;
 beforeEach(() => {
   root = mkdtempSync(join(tmpdir(), 'backend-'));
   contentFolder = join(root, 'content');
-  cpSync(join(__dirname, '../../server/content'), contentFolder, { recursive: true });
+  cpSync(join(__dirname, '../../content'), contentFolder, { recursive: true });
   app = createBackend({ contentFolder });
   log = jest.spyOn(console, 'error').mockImplementation(() => {});
 });

@@ -11,7 +11,7 @@ export const backend = { mood: 'well' as 'well' | 'failing' | 'silent', requests
 const replies = new Map<string, ArrayBuffer>();
 
 beforeAll(async () => {
-  const app = createBackend({ contentFolder: 'server/content' });
+  const app = createBackend({ contentFolder: 'content' });
   const gather = async (url) => replies.set(url, await (await app.request(url)).arrayBuffer()).get(url);
   for (const feed of ['artwork', 'products']) {
     const list = Buffer.from(await gather(`${ADDRESS}/${feed}`)).toString();

@@ -11,7 +11,7 @@ import { resetNfc } from './phone-nfc';
 // Only Metro has `require.context`.
 jest.mock('@/features/artwork/utils/bundled-images', () => ({
   bundledImageUri: (path) => {
-    const content = jest.requireActual('node:fs').readFileSync(`server/content/${path}`);
+    const content = jest.requireActual('node:fs').readFileSync(`content/${path}`);
     return jest.requireActual('../fakes/file-system').putInCache(`bundle/${path}`, content);
   },
 }));

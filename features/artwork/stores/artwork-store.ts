@@ -1,4 +1,4 @@
-import content from '@/server/content/artwork.json';
+import content from '@/content/artwork.json';
 import { backendUrl } from '@/services/backend';
 import { createFeed, type Feed } from '@/services/feed';
 import { create } from 'zustand';

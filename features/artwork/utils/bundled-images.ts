@@ -1,6 +1,6 @@
 import { Image } from 'react-native';
 
-const images = require.context('../../../server/content/artwork', true, /\.(png|jpe?g|webp)$/);
+const images = require.context('../../../content/artwork', true, /\.(png|jpe?g|webp)$/);
 
 /** `path` is as artwork.json gives it. */
 export function bundledImageUri(path: string): string {
