@@ -1,5 +1,6 @@
 import type { Pace } from '@/utils/pace';
 import { Unzlib } from 'fflate';
+import { filledWords } from '../pixels';
 import type { Pixels } from '../types';
 import { splitPng } from './chunks';
 import { bitsPerPngPixel, createRowReader } from './row-to-rgba';
@@ -19,11 +20,8 @@ export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> 
   const stride = Math.ceil((width * pixelBits) / 8) + 1;
   const readRow = createRowReader(png);
   const filtered = new Uint8Array(stride * height);
-  const data = new Uint8Array(width * height * 4);
-  // Opaque, for files without alpha. Doubling a copy is far quicker than `fill` on Hermes.
-  data[0] = 255;
-  for (let filled = 1; filled < data.length; filled *= 2)
-    data.set(data.subarray(0, Math.min(filled, data.length - filled)), filled);
+  // Opaque, for files without alpha.
+  const data = new Uint8Array(filledWords(width * height, -1).buffer);
 
   let inflated = 0;
   const inflater = new Unzlib((piece) => {
@@ -31,16 +29,16 @@ export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> 
     inflated += piece.length;
   });
   const step = Math.ceil((file.length / filtered.length) * STEP_BYTES);
-  let above = new Uint8Array(stride - 1);
+  let [row, above] = [new Uint8Array(stride - 1), new Uint8Array(stride - 1)];
   let y = 0;
   for (const stream of png.imageData) {
     for (let at = 0; at < stream.length; at += step) {
       inflater.push(stream.subarray(at, at + step));
       for (; (y + 1) * stride <= inflated; y++) {
-        const row = filtered.subarray(y * stride + 1, (y + 1) * stride);
+        row.set(filtered.subarray(y * stride + 1, (y + 1) * stride));
         unfilterRow(filtered[y * stride], row, above, Math.ceil(pixelBits / 8));
         readRow(row, data.subarray(y * width * 4, (y + 1) * width * 4));
-        above = row;
+        [row, above] = [above, row];
         if (y % 8 === 0) await pace?.();
       }
       await pace?.();

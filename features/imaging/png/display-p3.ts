@@ -1,4 +1,5 @@
 import { unzlibSync } from 'fflate';
+import { wordsOf } from '../pixels';
 import { fromLinear, toLinear } from '../srgb';
 import { viewOf, type PngParts } from './chunks';
 
@@ -24,28 +25,41 @@ const INPUT_STEPS = 4096;
 const OUTPUT_STEPS = 8192;
 let tables: { light: number[]; level: Uint8Array } | undefined;
 
-/** Converts a row of 8-bit or 16-bit Display P3 samples into the colour channels of `rgba`. */
-export function convertP3Row(row: Uint8Array, pixelBytes: number, depth: number, rgba: Uint8Array): void {
+/** Converts a row of 8-bit or 16-bit Display P3 samples, which has a buffer of its own, into `rgba`. */
+export function convertP3Row(row: Uint8Array, channels: number, depth: number, rgba: Uint8Array): void {
   tables ??= {
-    light: Array.from({ length: INPUT_STEPS }, (_, step) => toLinear(step / (INPUT_STEPS - 1))),
+    light: Array.from({ length: INPUT_STEPS }, (_, step) => toLinear(step / (INPUT_STEPS - 1)) * OUTPUT_STEPS),
     level: Uint8Array.from({ length: OUTPUT_STEPS + 1 }, (_, step) => fromLinear(step / OUTPUT_STEPS) * 255 + 0.5),
   };
   const { light, level } = tables;
   const top = OUTPUT_STEPS;
-  const length = row.length;
-  // An 8-bit sample is its own low byte, which stretches it to the full range.
-  const low = depth === 16 ? 1 : 0;
-  const green = low + 1;
-  const blue = green * 2;
-  for (let at = 0, out = 0; at < length; at += pixelBytes, out += 4) {
-    const r = light[(row[at] << 4) | (row[at + low] >> 4)] * top;
-    const g = light[(row[at + green] << 4) | (row[at + green + low] >> 4)] * top;
-    const b = light[(row[at + blue] << 4) | (row[at + blue + low] >> 4)] * top;
-    const red709 = 1.22494 * r - 0.22494 * g + 0.5;
-    const green709 = 1.04206 * g - 0.04206 * r + 0.5;
-    const blue709 = 1.09827 * b - 0.01964 * r - 0.07863 * g + 0.5;
-    rgba[out] = red709 < 0 ? 0 : red709 > top ? 255 : level[red709 | 0];
-    rgba[out + 1] = green709 < 0 ? 0 : green709 > top ? 255 : level[green709 | 0];
-    rgba[out + 2] = blue709 < 0 ? 0 : blue709 > top ? 255 : level[blue709 | 0];
+  // Read this way, a sample's high byte is lowest. An 8-bit one is its own low byte, which stretches it to full range.
+  const samples = depth === 16 ? new Uint16Array(row.buffer) : row;
+  const toLow = depth - 4;
+  const words = wordsOf(rgba);
+  let red = -1;
+  let green = 0;
+  let blue = 0;
+  let color = 0;
+  for (let at = 0, x = 0, width = words.length; x < width; at += channels, x++) {
+    const nextRed = samples[at];
+    const nextGreen = samples[at + 1];
+    const nextBlue = samples[at + 2];
+    if (nextRed !== red || nextGreen !== green || nextBlue !== blue) {
+      red = nextRed;
+      green = nextGreen;
+      blue = nextBlue;
+      const r = light[((red & 255) << 4) | (red >> toLow)];
+      const g = light[((green & 255) << 4) | (green >> toLow)];
+      const b = light[((blue & 255) << 4) | (blue >> toLow)];
+      const red709 = 1.22494 * r - 0.22494 * g + 0.5;
+      const green709 = 1.04206 * g - 0.04206 * r + 0.5;
+      const blue709 = 1.09827 * b - 0.01964 * r - 0.07863 * g + 0.5;
+      color =
+        (red709 < 0 ? 0 : red709 > top ? 255 : level[red709 | 0]) |
+        ((green709 < 0 ? 0 : green709 > top ? 255 : level[green709 | 0]) << 8) |
+        ((blue709 < 0 ? 0 : blue709 > top ? 255 : level[blue709 | 0]) << 16);
+    }
+    words[x] = color | (channels === 4 ? samples[at + 3] << 24 : -0x1000000);
   }
 }

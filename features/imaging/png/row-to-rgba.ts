@@ -20,14 +20,11 @@ export function createRowReader(png: PngParts): RowReader {
   const pixelBytes = bitsPerPngPixel(png) / 8;
   const hasColor = (colorType & 2) !== 0;
   const hasAlpha = (colorType & 4) !== 0;
-  const isWide = hasColor && isDisplayP3(chunks);
-  if (hasColor && pixelBytes === 4 && !isWide) return (row, rgba) => rgba.set(row);
+  if (hasColor && isDisplayP3(chunks)) return (row, rgba) => convertP3Row(row, pixelBytes / sampleBytes, depth, rgba);
+  if (hasColor && pixelBytes === 4) return (row, rgba) => rgba.set(row);
 
   return (row, rgba) => {
-    if (isWide) convertP3Row(row, pixelBytes, depth, rgba);
-    else
-      for (const channel of [0, 1, 2])
-        copyChannel(row, hasColor ? channel * sampleBytes : 0, pixelBytes, rgba, channel);
+    for (const channel of [0, 1, 2]) copyChannel(row, hasColor ? channel * sampleBytes : 0, pixelBytes, rgba, channel);
     if (hasAlpha) copyChannel(row, pixelBytes - sampleBytes, pixelBytes, rgba, 3);
   };
 }

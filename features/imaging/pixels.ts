@@ -1,0 +1,53 @@
+// A word is one RGBA pixel, with red in its lowest byte.
+import type { Rgb } from '@/features/devices/types';
+import type { Pixels, Size } from './types';
+
+export const OPAQUE = 0xff << 24;
+
+export function wordsOf(data: Pixels['data']): Int32Array {
+  const aligned = data.byteOffset % 4 === 0 ? data : Uint8Array.from(data);
+  return new Int32Array(aligned.buffer, aligned.byteOffset, data.length / 4);
+}
+
+export function pixelsOf({ width, height }: Size, words: Int32Array): Pixels {
+  return { width, height, data: new Uint8Array(words.buffer) };
+}
+
+export function wordOf([red, green, blue]: Rgb): number {
+  return OPAQUE | (blue << 16) | (green << 8) | red;
+}
+
+export function rgbOf(word: number): Rgb {
+  return [word & 255, (word >> 8) & 255, (word >> 16) & 255];
+}
+
+/** Rec. 709's weights on the sRGB levels themselves. */
+export function lumaOf(word: number): number {
+  return ((word & 255) * 54 + ((word >> 8) & 255) * 183 + ((word >> 16) & 255) * 19) >> 8;
+}
+
+/** The largest difference in any colour channel. */
+export function distance(a: number, b: number): number {
+  const red = (a & 255) - (b & 255);
+  const green = ((a >> 8) & 255) - ((b >> 8) & 255);
+  const blue = ((a >> 16) & 255) - ((b >> 16) & 255);
+  return Math.max(red, -red, green, -green, blue, -blue);
+}
+
+/** A pixel laid over a grey of the level `behind`. */
+export function flattened(word: number, behind: number): number {
+  const opacity = (word >>> 24) / 255;
+  const red = behind + 0.5 - (behind - (word & 255)) * opacity;
+  const green = behind + 0.5 - (behind - ((word >> 8) & 255)) * opacity;
+  const blue = behind + 0.5 - (behind - ((word >> 16) & 255)) * opacity;
+  return OPAQUE | (blue << 16) | (green << 8) | red;
+}
+
+/** Doubling a copy is far quicker than `fill` on Hermes. */
+export function filledWords(count: number, word: number): Int32Array {
+  const words = new Int32Array(count);
+  words[0] = word;
+  for (let filled = 1; filled < count; filled *= 2)
+    words.set(words.subarray(0, Math.min(filled, count - filled)), filled);
+  return words;
+}
