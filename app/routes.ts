@@ -1,20 +1,16 @@
 import type { ArtworkItem } from '@/features/artwork/types';
-import type { Crop, Picture } from '@/features/imaging/types';
-import { pictureOf } from '@/features/recents/stores/recents-store';
-import type { CastRecord, CastSource } from '@/features/recents/types';
+import type { Picture } from '@/features/imaging/types';
+import type { CastRecord } from '@/features/recents/types';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** Preview takes over the picture's temporary file. */
-export interface OpenPicture {
-  picture: Picture;
-  source: CastSource;
-  crop?: Crop;
-}
+/** Preview takes over a photo's temporary file. */
+export type Previewed =
+  { photo: Picture; sourceType: 'album' | 'camera' } | { artwork: ArtworkItem } | { record: CastRecord };
 
 export type Routes = {
   Tabs: undefined;
   Camera: undefined;
-  Preview: OpenPicture | { artwork: ArtworkItem };
+  Preview: Previewed;
   TestCard: undefined;
   Recents: undefined;
   Product: { id: string };
@@ -22,8 +18,3 @@ export type Routes = {
 
 export type Navigation = NativeStackNavigationProp<Routes>;
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
-
-export function reopen(record: CastRecord): OpenPicture {
-  const { sourceType, sourceRef, cropJson } = record;
-  return { picture: pictureOf(record), source: { sourceType, sourceRef }, crop: cropJson };
-}

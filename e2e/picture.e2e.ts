@@ -1,5 +1,5 @@
 import { findModel } from '@/features/devices/models';
-import { cornersOf, fromPng } from '@/test/support/raster';
+import { colorAt, cornersOf, fromPng } from '@/test/support/raster';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, test } from 'node:test';
@@ -45,6 +45,7 @@ const CARD = [
 test('the wheel, a drag and a quarter turn change the dither as they change the picture', async () => {
   const owner = await app.open();
   await owner.preview('test/fixtures/awkward/card.png');
+  await owner.chooseModel('Sign 4.2″');
   const centre = await owner.frameCentre();
   const showsCorners = (expected: number[][]) =>
     eventually(async () => assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), expected));
@@ -52,13 +53,16 @@ test('the wheel, a drag and a quarter turn change the dither as they change the 
   await showsCorners([CARD[2], CARD[0], CARD[3], CARD[1]]);
   await owner.page.mouse.move(centre.x, centre.y);
   await owner.page.mouse.wheel(0, -1000);
-  await owner.page.waitForTimeout(500);
+  await showsCorners([CARD[2], CARD[0], CARD[3], CARD[1]]);
   await owner.drag({ x: centre.x + 150, y: centre.y - 110 }, -300, 220);
   await showsCorners([CARD[0], CARD[0], CARD[0], CARD[0]]);
 });
 
 test('awkward files give the right picture, or a clear message', async () => {
   const owner = await app.open();
+  await owner.preview();
+  await owner.chooseModel('Sign 4.2″');
+  await owner.tap('Back');
   const open = async (name: string) => {
     const pixels = await owner.preview(`test/fixtures/awkward/${name}`);
     await owner.tap('Back');
@@ -91,6 +95,7 @@ test('awkward files give the right picture, or a clear message', async () => {
 test('a pinch zooms in on the point between the fingers', async () => {
   const owner = await app.open('/', { hasTouch: true });
   await owner.preview('test/fixtures/awkward/card.png');
+  await owner.chooseModel('Sign 4.2″');
   const { x, y } = await owner.frameCentre();
   const devtools = await owner.page.context().newCDPSession(owner.page);
   const fingers = (gap: number) => [-1, 1].map((side, id) => ({ id, x: x + 85 + side * gap, y: y - 65 }));
@@ -104,4 +109,34 @@ test('a pinch zooms in on the point between the fingers', async () => {
   await eventually(async () =>
     assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), Array(4).fill(CARD[1])),
   );
+});
+
+test('a transparent picture keeps its transparency until it has a ground, and the saved original shows that ground', async () => {
+  const owner = await app.open();
+  const previewed = await owner.preview('test/fixtures/hard/white-logo.png');
+  await owner.tab('Original');
+  const download = owner.page.waitForEvent('download');
+  await owner.tap('Save to album');
+  const saved = fromPng(readFileSync(await (await download).path()));
+  for (const pixels of [previewed, saved]) {
+    const scale = pixels.width / 240;
+    assert.deepEqual(cornersOf(pixels), Array(4).fill(CARD[0]));
+    assert.deepEqual(colorAt(pixels, Math.round(58 * scale), Math.round(176 * scale)), [255, 255, 255, 255]);
+  }
+});
+
+test('the wheel goes on out to the whole picture, and the picture stays the largest thing on a small phone', async () => {
+  const owner = await app.open('/', { viewport: { width: 320, height: 568 } });
+  await owner.preview();
+  const { x, y } = await owner.frameCentre();
+  await owner.page.mouse.move(x, y);
+  await owner.page.mouse.wheel(0, 2000);
+  await owner.button('Fill the screen').waitFor();
+  assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), Array(4).fill(CARD[0]));
+  const areas = await owner.page
+    .locator('[role=img],[role=button],[role=tablist],[role=radiogroup]')
+    .evaluateAll((all: HTMLElement[]) =>
+      all.map((part) => ({ id: part.dataset.testid, area: part.offsetWidth * part.offsetHeight })),
+    );
+  assert.equal(areas.sort((a, b) => b.area - a.area)[0].id, 'crop-viewport');
 });

@@ -8,7 +8,7 @@ interface Outcome<T> {
   failure?: { cause: unknown };
 }
 
-interface Result<T> extends Outcome<T> {
+export interface Result<T> extends Outcome<T> {
   retry(): void;
   /** For a value that turned out to be unusable. */
   fail(cause?: unknown): void;

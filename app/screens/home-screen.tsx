@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openPhoto } from '../open-photo';
-import { reopen, type Navigation } from '../routes';
+import type { Navigation } from '../routes';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -29,7 +29,7 @@ export function HomeScreen(): ReactElement {
         onOpen={(artwork) => navigation.navigate('Preview', { artwork })}
         header={
           <RecentsStrip
-            onOpen={(record) => navigation.navigate('Preview', reopen(record))}
+            onOpen={(record) => navigation.navigate('Preview', { record })}
             onSeeAll={() => navigation.navigate('Recents')}
           />
         }

@@ -1,7 +1,7 @@
 import { RecentsList } from '@/features/recents/components/recents-list';
 import type { ReactElement } from 'react';
-import { reopen, type ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
 
 export function RecentsScreen({ navigation }: ScreenProps<'Recents'>): ReactElement {
-  return <RecentsList onOpen={(record) => navigation.navigate('Preview', reopen(record))} onBack={navigation.goBack} />;
+  return <RecentsList onOpen={(record) => navigation.navigate('Preview', { record })} onBack={navigation.goBack} />;
 }

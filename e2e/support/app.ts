@@ -170,7 +170,7 @@ export class Owner {
   }
 
   async frameCentre() {
-    const { x, y, width, height } = (await this.page.getByTestId('crop-frame').boundingBox())!;
+    const { x, y, width, height } = (await this.page.getByTestId('crop-viewport').boundingBox())!;
     return { x: x + width / 2, y: y + height / 2 };
   }
 }

@@ -1,6 +1,7 @@
 import type { DeviceModel } from '@/features/devices/types';
 import { inBands, type Pace } from '../../utils/pace';
 import { buildInkTables, type InkTables } from './ink-tables';
+import { flattened, wordsOf } from './pixels';
 import { linearOfByte } from './srgb';
 import type { Pixels } from './types';
 
@@ -12,8 +13,7 @@ type ErrorRows = Record<'errorY' | 'errorU' | 'errorV', number[]>;
  */
 export async function dither({ width, height, data }: Pixels, model: DeviceModel, pace?: Pace): Promise<Uint8Array> {
   if (data.length !== width * height * 4) throw new RangeError(`Expected ${width}×${height} RGBA pixels`);
-  const aligned = data.byteOffset % 4 === 0 ? data : Uint8Array.from(data);
-  const pixels = new Int32Array(aligned.buffer, aligned.byteOffset, width * height);
+  const pixels = wordsOf(data);
   const tables = buildInkTables(model);
   // One spare cell at each end takes the error that leaves the picture.
   const [errorY, errorU, errorV] = [0, 1, 2].map(() => new Array<number>(width + 2).fill(0));
@@ -54,7 +54,7 @@ function diffuseRow(
   for (let behind = last - step * width; behind !== last; behind += step) {
     const x = behind + step;
     let pixel = pixels[rowStart + x];
-    if (pixel >> 24 !== -1) pixel = flattenOnWhite(pixel);
+    if (pixel >> 24 !== -1) pixel = flattened(pixel, 255);
     const r = pixel & 255;
     const g = (pixel >> 8) & 255;
     const b = (pixel >> 16) & 255;
@@ -126,13 +126,4 @@ function diffuseRow(
   errorY[last] = belowY;
   errorU[last] = belowU;
   errorV[last] = belowV;
-}
-
-function flattenOnWhite(pixel: number): number {
-  const opacity = (pixel >>> 24) / 255;
-  if (opacity === 0) return -1;
-  const r = 255.5 - (~pixel & 255) * opacity;
-  const g = 255.5 - ((~pixel >> 8) & 255) * opacity;
-  const b = 255.5 - ((~pixel >> 16) & 255) * opacity;
-  return r | (g << 8) | (b << 16);
 }

@@ -1,46 +1,55 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { renderFrame } from './render';
-import type { Crop, Frame, Picture } from './types';
+import { Latest } from '@/utils/latest';
+import { createPace } from '@/utils/pace';
+import { panelSize } from './crop';
+import { frameFromPixels } from './frame-from-pixels';
+import { flattenOnto } from './margin';
+import { cropKey, recipeKey, type Recipe } from './recipe';
+import { readCrop } from './source/read-crop';
+import type { Frame, Picture, Pixels } from './types';
 
-export function frameKey({ x, y, scale, rotation }: Crop, { modelId, layout }: DeviceModel): string {
-  return [x, y, scale, rotation, modelId, layout.flipX, layout.flipY].join();
+interface FlatCrop extends Pixels {
+  /** Whether the margin's ink shows through any of it. */
+  wasTransparent: boolean;
 }
 
-interface Rendering {
-  key: string;
-  frame: Promise<Frame>;
-  /** Null once a cast or a save depends on it. */
-  superseder: AbortController | null;
-}
-
-/** One picture's frames. The preview, the cast and the save all get the very same frame for the same crop. */
+/** One picture's frames. The preview, the cast and the save all get the very same frame for the same recipe. */
 export class FrameSource {
-  private latest: Rendering | null = null;
+  private readonly crops = new Latest<FlatCrop>();
+  private readonly frames = new Latest<Frame>();
 
-  constructor(private readonly picture: Picture) {}
+  constructor(readonly picture: Picture) {}
 
-  /** Rejects with `AbortedError` if another crop is asked for first. */
-  preview(crop: Crop, model: DeviceModel): Promise<Frame> {
-    return this.render(crop, model).frame;
+  /** Rejects with `AbortedError` if another frame is asked for first. */
+  preview(recipe: Recipe, model: DeviceModel): Promise<Frame> {
+    return this.frame(recipe, model, false);
   }
 
   /** Always runs to its end. */
-  require(crop: Crop, model: DeviceModel): Promise<Frame> {
-    const rendering = this.render(crop, model);
-    rendering.superseder = null;
-    return rendering.frame;
+  require(recipe: Recipe, model: DeviceModel): Promise<Frame> {
+    return this.frame(recipe, model, true);
   }
 
-  private render(crop: Crop, model: DeviceModel): Rendering {
-    const key = frameKey(crop, model);
-    if (this.latest?.key === key) return this.latest;
-    this.latest?.superseder?.abort();
-    const superseder = new AbortController();
-    const rendering = { key, superseder, frame: renderFrame(this.picture, crop, model, superseder.signal) };
-    // A failure is not remembered, so that Retry tries again.
-    rendering.frame.catch(() => {
-      if (this.latest === rendering) this.latest = null;
+  async showsThrough(recipe: Recipe, model: DeviceModel): Promise<boolean> {
+    return (await this.crop(recipe, model, true)).wasTransparent;
+  }
+
+  private frame(recipe: Recipe, model: DeviceModel, isRequired: boolean): Promise<Frame> {
+    const crop = this.crop(recipe, model, isRequired);
+    // A learned redraw time changes no dot.
+    const key = recipeKey(recipe) + JSON.stringify({ ...model, refreshSeconds: 0 });
+    return this.frames.get(key, isRequired, async (signal) =>
+      frameFromPixels(await crop, recipe, model, createPace(signal)),
+    );
+  }
+
+  /** Kept apart, so that another look decodes nothing again. */
+  private crop(recipe: Recipe, model: DeviceModel, isRequired: boolean): Promise<FlatCrop> {
+    const key = [cropKey(recipe), recipe.margin, model.widthPx, model.heightPx].join();
+    return this.crops.get(key, isRequired, async (signal) => {
+      const pace = createPace(signal);
+      const pixels = await readCrop(this.picture, recipe, panelSize(model), pace);
+      return { ...pixels, wasTransparent: await flattenOnto(pixels, recipe.margin, pace) };
     });
-    return (this.latest = rendering);
   }
 }

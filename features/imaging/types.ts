@@ -38,14 +38,3 @@ export interface Picture extends ImageFile {
   id: string;
   format: 'png' | 'jpeg';
 }
-
-/** Relative to the picture, so that it carries over to any model. */
-export interface Crop {
-  /** The centre, as fractions of the picture. */
-  x: number;
-  y: number;
-  /** Zoom over a cover fit. */
-  scale: number;
-  /** Clockwise quarter turns, 0 to 3. */
-  rotation: number;
-}

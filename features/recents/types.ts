@@ -1,5 +1,6 @@
 import { colorModes } from '@/features/devices/types';
-import { isoTime, pixelCount, wholeNumber } from '@/utils/fields';
+import { recipeSchema } from '@/features/imaging/recipe';
+import { isoTime, pixelCount } from '@/utils/fields';
 import * as v from 'valibot';
 
 export const castRecordSchema = v.object({
@@ -15,12 +16,8 @@ export const castRecordSchema = v.object({
   imagePath: v.string(),
   imageWidthPx: pixelCount,
   imageHeightPx: pixelCount,
-  cropJson: v.object({
-    x: v.number(),
-    y: v.number(),
-    scale: v.number(),
-    rotation: v.pipe(wholeNumber, v.minValue(0), v.maxValue(3)),
-  }),
+  /** The whole recipe, under the name that it has always been stored by. */
+  cropJson: recipeSchema,
   status: v.picklist(['success', 'failed']),
   errorCode: v.nullable(v.string()),
 });

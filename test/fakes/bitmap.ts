@@ -1,14 +1,12 @@
 import type { Pixels } from '@/features/imaging/types';
-import { decode } from 'jpeg-js';
-import { fromPng } from '../support/raster';
+import { decodePicture } from '../support/raster';
 import { contentOf } from './file-system';
 
 /** The native objects that have not been released. */
 export const held = new Set<object>();
 
 export function decodeFile(uri: string): Pixels {
-  const bytes = contentOf(uri);
-  return bytes[0] === 0xff ? decode(bytes, { useTArray: true }) : fromPng(bytes);
+  return decodePicture(contentOf(uri));
 }
 
 export class NativeImage {

@@ -1,6 +1,8 @@
 import { findModel } from '@/features/devices/models';
+import { blendDots } from '@/features/imaging/blend-dots';
+import { dither } from '@/features/imaging/dither';
 import { decodePng } from '@/features/imaging/png/decode';
-import { encodeInkPng } from '@/features/imaging/png/encode';
+import { encodeColorPng, encodeInkPng } from '@/features/imaging/png/encode';
 import { buf as crc32 } from 'crc-32';
 import { decode, encode } from 'fast-png';
 import { createHash } from 'node:crypto';
@@ -185,21 +187,37 @@ describe('damaged files', () => {
 describe.each(['sign-4.2-bw', 'demo-gray4', 'sign-4.2-color4', 'demo-color6'])('encoding the inks of %s', (modelId) => {
   const { palette } = findModel(modelId);
 
+  const noisy = (width, height) => ({
+    width,
+    height,
+    palette,
+    indices: noise(width * height).map((byte) => byte % palette.length),
+  });
+
   test.each([
-    [1, 1, 1],
-    [WIDTH, HEIGHT, 1],
-    [WIDTH, HEIGHT, 2],
-    [WIDTH, HEIGHT, 3],
-    [WIDTH, HEIGHT, 7],
-    [400, 300, 3],
-  ])('%d×%d, enlarged %d times', async (width, height, enlargement) => {
-    const picture = { width, height, palette, indices: noise(width * height).map((byte) => byte % palette.length) };
-    const dots = inked(picture);
-    const expected = paint(width * enlargement, height * enlargement, (x, y) =>
-      colorAt(dots, (x / enlargement) | 0, (y / enlargement) | 0),
+    [1, 1, 1, 1],
+    [WIDTH, HEIGHT, WIDTH, HEIGHT],
+    [WIDTH, HEIGHT, WIDTH * 7, HEIGHT * 7],
+    [WIDTH, HEIGHT, 101, 63],
+    [400, 300, 1014, 761],
+  ])('%d×%d, drawn at %d×%d', async (dotsWide, dotsHigh, width, height) => {
+    const dots = inked(noisy(dotsWide, dotsHigh));
+    const expected = paint(width, height, (x, y) =>
+      colorAt(dots, (((x + 0.5) * dotsWide) / width) | 0, (((y + 0.5) * dotsHigh) / height) | 0),
     );
-    const file = await encodeInkPng(picture, enlargement, async () => {});
+    const file = await encodeInkPng(noisy(dotsWide, dotsHigh), { width, height }, async () => {});
     expectPixels(fromPng(file), expected);
     expectPixels(await decodePng(file), expected);
+  });
+
+  test('drawn smaller, a grey keeps its tone', async () => {
+    const indices = await dither(
+      paint(240, 416, () => [128, 128, 128]),
+      findModel(modelId),
+    );
+    const blended = await blendDots({ width: 240, height: 416, palette, indices }, { width: 23, height: 39 });
+    const { data } = fromPng(await encodeColorPng(blended));
+    const mean = data.reduce((sum, level, at) => sum + (at % 4 === 1 ? level : 0), 0) / (23 * 39);
+    expect(Math.abs(mean - 128)).toBeLessThan(3);
   });
 });

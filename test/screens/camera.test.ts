@@ -43,7 +43,7 @@ test('the permission is asked for only when Camera is tapped', async () => {
   expect(camera.prompts).toBe(1);
 });
 
-test('a shot goes to Preview with the camera off, and is recorded as a camera cast', async () => {
+test('a shot goes to Preview with the camera off, is recorded as a camera cast, and leads back to the viewfinder', async () => {
   await press('Camera');
   await press('Take photo');
   expect(cornersOf(await layOutPreview())).toEqual(Array(4).fill(RED));
@@ -54,6 +54,10 @@ test('a shot goes to Preview with the camera off, and is recorded as a camera ca
   await cast();
   await hasRecords(1);
   expect(records()[0].sourceType).toBe('camera');
+
+  await press('Close');
+  await press('Back');
+  expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
 });
 
 test('the toggle shoots with the front camera', async () => {

@@ -59,7 +59,7 @@ export async function press(label) {
 }
 
 export async function layOutPreview() {
-  const layout = { x: 0, y: 0, width: 212, height: 400 };
+  const layout = { x: 0, y: 0, width: 312, height: 480 };
   fireEvent(await screen.findByTestId('crop-stage'), 'layout', { nativeEvent: { layout } });
   return previewedPixels();
 }

@@ -1,33 +1,40 @@
 import { deviceModels, findModel } from '@/features/devices/models';
-import { turned, WHOLE_PICTURE } from '@/features/imaging/crop';
+import { FILLING_CROP, panelSize, turned, WHOLE } from '@/features/imaging/crop';
+import { makeFrame } from '@/features/imaging/frame';
 import { FrameSource } from '@/features/imaging/frame-source';
-import { renderFrame } from '@/features/imaging/render';
+import { refitted } from '@/features/imaging/refit';
 import { describePictureError, importPhoto } from '@/features/imaging/source/import-picture';
+import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
 import { saveToAlbum } from '@/features/preview/utils/save-to-album';
 import {
   clearRecords,
   deleteRecord,
-  pictureOf,
+  openRecord,
   recordCast,
   restoreRecents,
   useRecentsStore,
 } from '@/features/recents/stores/recents-store';
 import { clearTemporary, deleteTemporary } from '@/services/files';
 import { pickPhoto } from '@/services/pick-photo';
+import { createHash } from 'node:crypto';
 import { encode } from 'jpeg-js';
 import { decodeFile, held } from '../fakes/bitmap';
 import { disk, Paths, putInCache } from '../fakes/file-system';
 import { diskCache } from '../fakes/image';
+import { ImageManipulator } from '../fakes/image-manipulator';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
-import { colorAt, fromPng, paint, readPng, toPng } from '../support/raster';
+import { restoreFixture } from '../support/stored-fixture';
+import { colorAt, fromPng, paint, readPicture, toPng } from '../support/raster';
 
 jest.mock('@/services/notify', () => ({ notify: { success: jest.fn(), problem: jest.fn() } }));
 
 const [BLACK, WHITE, YELLOW, RED] = [0, 1, 2, 3];
 const sign = findModel('sign-4.2-color4');
 const FROM_ALBUM = { sourceType: 'album', sourceRef: null };
-const coffee = readPng(`${__dirname}/../fixtures/photos/coffee.png`);
+const FILLING = { ...FILLING_CROP, shape: 4 / 3, look: 'as-is', margin: 'white' };
+const renderFrame = (picture, recipe, model) => new FrameSource(picture).require(recipe, model);
+const coffee = readPicture(`${__dirname}/../fixtures/photos/coffee.png`);
 
 const quarters = (width, height) =>
   paint(width, height, (x, y) => sign.palette[(x < width / 2 ? 0 : 1) + (y < height / 2 ? 0 : 2)]);
@@ -69,14 +76,14 @@ beforeEach(async () => {
 
 describe('from a photo to a frame', () => {
   test('fills the panel upright', async () => {
-    const frame = await renderFrame(await openPng(quarters(1000, 600)), WHOLE_PICTURE, sign);
+    const frame = await renderFrame(await openPng(quarters(1000, 600)), FILLING, sign);
     expect(frame.bytes.length).toBe(30_000);
     expect(cornerInks(frame)).toEqual([BLACK, WHITE, YELLOW, RED]);
   });
 
   test('turns a quarter clockwise each time', async () => {
     const picture = await openPng(quarters(1000, 600));
-    let crop = WHOLE_PICTURE;
+    let crop = FILLING;
     for (const expected of [
       [YELLOW, BLACK, RED, WHITE],
       [RED, YELLOW, WHITE, BLACK],
@@ -92,7 +99,7 @@ describe('from a photo to a frame', () => {
     [77, 131],
   ])('keeps a crop at the far corner of %i × %i inside the picture', async (width, height) => {
     const picture = await openPng(quarters(width, height));
-    const frame = await renderFrame(picture, { x: 1, y: 1, scale: 3, rotation: 1 }, sign);
+    const frame = await renderFrame(picture, { ...FILLING, x: 1, y: 1, scale: 3, rotation: 1 }, sign);
     expect([...new Set(frame.shown.indices)]).toEqual([RED]);
   });
 
@@ -114,9 +121,34 @@ describe('from a photo to a frame', () => {
     expect(await openPng(quarters(16_400, 40))).toMatchObject({ width: 8200, height: 20 });
   });
 
+  test('every field of a recipe gives another frame, and another look decodes nothing again', async () => {
+    const frames = new FrameSource(await openPng(coffee));
+    let recipe = { ...FILLING, scale: 2 };
+    const seen = new Set([hex((await frames.preview(recipe, sign)).bytes)]);
+    const decodes = jest.spyOn(ImageManipulator, 'manipulate');
+    const changes = [{ x: 0.4 }, { y: 0.4 }, { rotation: 1 }, { scale: WHOLE }, { margin: 'black' }, { look: 'text' }];
+    for (const change of changes) {
+      decodes.mockClear();
+      recipe = { ...recipe, ...change };
+      seen.add(hex((await frames.preview(recipe, sign)).bytes));
+      expect(decodes).toHaveBeenCalledTimes(change.look ? 0 : 1);
+    }
+    expect(seen.size).toBe(changes.length + 1);
+  });
+
+  test('a newer recipe stops a preview, but never a frame that a cast is waiting for', async () => {
+    const frames = new FrameSource(await openPng(coffee));
+    const outcomes = await Promise.allSettled([
+      frames.preview({ ...FILLING, scale: 2 }, sign),
+      frames.require(FILLING, sign),
+      frames.preview({ ...FILLING, scale: 3 }, sign),
+    ]);
+    expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled']);
+  });
+
   test('leaves nothing but the working copy, and releases every bitmap', async () => {
     const picture = await openPng(coffee);
-    await renderFrame(picture, WHOLE_PICTURE, sign);
+    await renderFrame(picture, FILLING, sign);
     expect(temporaryFiles()).toEqual([picture.uri]);
     expect([held.size, diskCache.size]).toEqual([0, 0]);
     deleteTemporary(picture.uri);
@@ -152,24 +184,39 @@ describe('a photo that cannot be opened', () => {
 });
 
 describe('saving to the album', () => {
-  async function shown(view, model) {
+  async function shown(view, model, look = 'photo') {
     const picture = await openPng(coffee);
-    return { view, picture, frames: new FrameSource(picture), crop: { ...WHOLE_PICTURE, scale: 1.3 }, model };
+    return { view, picture, frames: new FrameSource(picture), recipe: { ...FILLING, scale: 1.3, look }, model };
   }
 
   test.each(deviceModels)('a saved dither for $name casts back to the identical frame', async (model) => {
     const preview = await shown('effect', model);
     expect(await saveToAlbum(preview)).toBe('saved');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
-    const again = await renderFrame(await open(fromPng(album.saved[0]), album.saved[0]), WHOLE_PICTURE, model);
-    expect(hex(again.bytes)).toBe(hex((await preview.frames.require(preview.crop, model)).bytes));
+    const saved = await open(fromPng(album.saved[0]), album.saved[0]);
+    const again = await renderFrame(saved, await openingRecipe(saved, { model, otherModels: [] }), model);
+    expect(hex(again.bytes)).toBe(hex((await preview.frames.require(preview.recipe, model)).bytes));
   });
 
   test('saves the original as the crop, at full sharpness', async () => {
     const picture = await openPng(quarters(1000, 600));
-    await saveToAlbum({ view: 'original', picture, crop: WHOLE_PICTURE, model: sign });
+    await saveToAlbum({ view: 'original', frames: new FrameSource(picture), recipe: FILLING, model: sign });
     const { width, height } = fromPng(album.saved[0]);
     expect([width, height]).toEqual([800, 600]);
+    expect(temporaryFiles()).toEqual([picture.uri]);
+  });
+
+  test.each([
+    ['beside a whole picture', quarters(1500, 1500), WHOLE, [1155, 866]],
+    ['behind a transparent one', paint(800, 600, (x) => [255, 255, 255, x < 100 ? 0 : 255]), 1, [800, 600]],
+  ])('saves the original with its margin %s', async (_, pixels, scale, size) => {
+    const picture = await openPng(pixels);
+    const recipe = { ...FILLING, scale, margin: 'black' };
+    await saveToAlbum({ view: 'original', frames: new FrameSource(picture), recipe, model: sign });
+    const saved = fromPng(album.saved[0]);
+    expect([saved.width, saved.height]).toEqual(size);
+    expect(colorAt(saved, 50, saved.height - 50)).toEqual([0, 0, 0, 255]);
+    expect(colorAt(saved, 750, 50)).toEqual([255, 255, 255, 255]);
     expect(temporaryFiles()).toEqual([picture.uri]);
   });
 
@@ -181,7 +228,7 @@ describe('saving to the album', () => {
 
   test('leaves no half-written file on a full disk', async () => {
     const preview = await shown('effect', sign);
-    await preview.frames.require(preview.crop, sign);
+    await preview.frames.require(preview.recipe, sign);
     disk.room = 0;
     await expect(saveToAlbum(preview)).rejects.toThrow('ENOSPC');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
@@ -191,24 +238,42 @@ describe('saving to the album', () => {
 describe('recent casts', () => {
   const strip = deviceModels.find(({ modelId }) => modelId === 'sign-2.9-bw');
 
+  let frame;
+  beforeAll(async () => void (frame = await makeFrame(new Uint8Array(296 * 128), strip)));
+
   async function cast() {
     const picture = await openPng(quarters(40, 30));
-    await recordCast(picture, FROM_ALBUM, WHOLE_PICTURE, strip);
+    await recordCast(picture, FROM_ALBUM, FILLING, frame);
     deleteTemporary(picture.uri);
     return records()[0];
   }
 
-  test('a record gives the same frame after a restart', async () => {
-    const crop = { x: 0.4, y: 0.6, scale: 1.5, rotation: 3 };
+  test('a record gives the same frame after a restart, and its thumbnail is that frame', async () => {
+    const recipe = { ...FILLING, x: 0.4, y: 0.6, scale: 0.8, rotation: 3, look: 'brighter', margin: 'black' };
     const picture = await openPng(coffee);
-    const first = await renderFrame(picture, crop, sign);
-    await recordCast(picture, FROM_ALBUM, crop, sign);
+    const first = await renderFrame(picture, recipe, sign);
+    await recordCast(picture, FROM_ALBUM, recipe, first);
     await restart();
     const [record] = records();
-    deleteTemporary(pictureOf(record).uri);
-    expect(hex((await renderFrame(pictureOf(record), record.cropJson, sign)).bytes)).toBe(hex(first.bytes));
-    const { width, height } = decodeFile(Paths.document.uri + record.thumbPath);
-    expect([width, height]).toEqual([288, 216]);
+    const reopened = await openRecord(record);
+    deleteTemporary(reopened.uri);
+    expect(hex((await renderFrame(reopened, record.cropJson, sign)).bytes)).toBe(hex(first.bytes));
+    const thumbnail = decodeFile(Paths.document.uri + record.thumbPath);
+    expect([thumbnail.width, thumbnail.height]).toEqual([200, 150]);
+    expect(colorAt(thumbnail, 5, 75)).toEqual([0, 0, 0, 255]);
+  });
+
+  test('each record of format 1 gives the very dots that version 1.0 cast', async () => {
+    restoreFixture('format-1');
+    await restart();
+    const hashes = [];
+    for (const record of records()) {
+      const model = findModel(record.modelId);
+      const picture = await openRecord(record);
+      const { shown } = await renderFrame(picture, refitted(record.cropJson, picture, panelSize(model)), model);
+      hashes.push(createHash('sha256').update(shown.indices).digest('hex').slice(0, 16));
+    }
+    expect(hashes).toEqual(['21f73707c53372be', '26e766983af8b2e9', '53f823197bc57c55', '222974596ede5439']);
   });
 
   test('keeps the newest 50, and removes the files of the rest', async () => {
@@ -223,7 +288,7 @@ describe('recent casts', () => {
 
   test('repeat casts share a picture until the last of them is deleted', async () => {
     const first = await cast();
-    await recordCast(pictureOf(first), FROM_ALBUM, WHOLE_PICTURE, strip);
+    await recordCast(await openRecord(first), FROM_ALBUM, FILLING, frame);
     expect(keptImages()).toHaveLength(3);
     await deleteRecord(first.id);
     expect(keptImages()).toEqual(imagesOf(records()));
@@ -233,14 +298,15 @@ describe('recent casts', () => {
 
   test.each([
     ['the picture', 0],
-    ['the rendered thumbnail', 1],
-    ['the kept thumbnail', 2],
-    ['the list', 3],
+    ['the drawn thumbnail', 1],
+    ['the compressed thumbnail', 2],
+    ['the kept thumbnail', 3],
+    ['the list', 4],
   ])('a disk that fills at %s keeps the old list', async (_, room) => {
     const old = [await cast()];
     const picture = await openPng(quarters(40, 30));
     disk.room = room;
-    await expect(recordCast(picture, FROM_ALBUM, WHOLE_PICTURE, strip)).rejects.toThrow('ENOSPC');
+    await expect(recordCast(picture, FROM_ALBUM, FILLING, frame)).rejects.toThrow('ENOSPC');
     expect(records()).toEqual(old);
     expect(keptImages()).toEqual(imagesOf(old));
     expect(temporaryFiles()).toEqual([picture.uri]);

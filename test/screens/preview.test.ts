@@ -89,10 +89,10 @@ test('a refused album permission leads to the system settings', async () => {
 
 test('a pinch zooms on the point between the fingers, a drag moves the picture, and the cast follows', async () => {
   await openPreview(cardPhoto);
-  const topRight = { focalX: 180, focalY: 15 };
+  const topRight = { focalX: 270, focalY: 22 };
   await gesture('crop-pinch', { ...topRight, scale: 1 }, { ...topRight, scale: 4 });
   await showsCorners([RED, RED, RED, RED]);
-  await gesture('crop-drag', { translationX: 0, translationY: 0 }, { translationX: 600, translationY: -450 });
+  await gesture('crop-drag', { translationX: 0, translationY: 0 }, { translationX: 900, translationY: -675 });
   await showsCorners([YELLOW, YELLOW, YELLOW, YELLOW]);
 
   const tag = placeDevice('sign-4.2-color4');
@@ -103,10 +103,10 @@ test('a pinch zooms on the point between the fingers, a drag moves the picture, 
 
 test('a screen reader can zoom and move the picture', async () => {
   await openPreview(cardPhoto);
-  for (const [actionName, times] of Object.entries({ zoomIn: 5, moveRight: 5, moveDown: 4 })) {
+  for (const [actionName, times] of Object.entries({ zoomIn: 5, moveRight: 8, moveDown: 6 })) {
     for (let step = 0; step < times; step++) {
       const event = { nativeEvent: { actionName } };
-      await act(async () => fireEvent(screen.getByTestId('crop-frame'), 'accessibilityAction', event));
+      await act(async () => fireEvent(screen.getByTestId('crop-viewport'), 'accessibilityAction', event));
     }
   }
   await showsCorners([BLACK, BLACK, BLACK, BLACK]);

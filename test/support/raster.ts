@@ -1,4 +1,7 @@
+import { FILLING_CROP } from '@/features/imaging/crop';
+import { planCrop, type Edit } from '@/features/imaging/source/edit-plan';
 import type { InkPicture, Pixels, Rect, Size } from '@/features/imaging/types';
+import { decode } from 'jpeg-js';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
@@ -39,10 +42,18 @@ export function turnClockwise(source: Pixels): Pixels {
   return paint(source.height, source.width, (x, y) => colorAt(source, y, source.height - 1 - x));
 }
 
-/** One bilinear step, as Android takes it: it aliases when it shrinks by more than half. */
+/** One bilinear step on premultiplied colours, as Android takes it: it aliases when it shrinks by more than half. */
 export function resample({ width: fromWidth, height: fromHeight, data }: Pixels, { width, height }: Size): Pixels {
   const { min, max, floor } = Math;
   const color = [0, 0, 0, 0];
+  const add = (y: number, x: number, share: number): void => {
+    const at = (y * fromWidth + x) * 4;
+    const weight = data[at + 3] * share;
+    color[0] += data[at] * weight;
+    color[1] += data[at + 1] * weight;
+    color[2] += data[at + 2] * weight;
+    color[3] += weight;
+  };
   return paint(width, height, (x, y) => {
     const fromX = max(0, ((x + 0.5) * fromWidth) / width - 0.5);
     const fromY = max(0, ((y + 0.5) * fromHeight) / height - 0.5);
@@ -51,24 +62,20 @@ export function resample({ width: fromWidth, height: fromHeight, data }: Pixels,
     const right = min(fromWidth - 1, left + 1);
     const bottom = min(fromHeight - 1, top + 1);
     const across = fromX - left;
-    for (let channel = 0; channel < 4; channel++) {
-      const above = top * fromWidth * 4 + channel;
-      const below = bottom * fromWidth * 4 + channel;
-      const upper = data[above + left * 4] * (1 - across) + data[above + right * 4] * across;
-      const lower = data[below + left * 4] * (1 - across) + data[below + right * 4] * across;
-      color[channel] = upper + (lower - upper) * (fromY - top) + 0.5;
-    }
+    const down = fromY - top;
+    color.fill(0);
+    add(top, left, (1 - down) * (1 - across));
+    add(top, right, (1 - down) * across);
+    add(bottom, left, down * (1 - across));
+    add(bottom, right, down * across);
+    for (let channel = 0; channel < 3; channel++) color[channel] = color[channel] / color[3] + 0.5;
+    color[3] += 0.5;
     return color;
   });
 }
 
 export function coverFit(source: Pixels, size: Size): Pixels {
-  const ratio = Math.min(source.width / size.width, source.height / size.height);
-  const [width, height] = [Math.round(size.width * ratio), Math.round(size.height * ratio)];
-  let result = cut(source, { left: (source.width - width) >> 1, top: (source.height - height) >> 1, width, height });
-  while (result.width > size.width * 2)
-    result = resample(result, { width: result.width >> 1, height: result.height >> 1 });
-  return resample(result, size);
+  return followPlan(source, planCrop(source, FILLING_CROP, size));
 }
 
 export function fromPng(bytes: Uint8Array): Pixels {
@@ -82,6 +89,21 @@ export function toPng({ width, height, data }: Pixels, filterType = -1): Uint8Ar
   return new Uint8Array(PNG.sync.write(png, { filterType, deflateLevel: 6, deflateStrategy: 1 }));
 }
 
-export function readPng(path: string): Pixels {
-  return fromPng(readFileSync(path));
+export function decodePicture(bytes: Uint8Array): Pixels {
+  return bytes[0] === 0xff ? decode(bytes, { useTArray: true }) : fromPng(bytes);
 }
+
+/** A PNG or a JPEG. */
+export function readPicture(path: string): Pixels {
+  return decodePicture(readFileSync(path));
+}
+
+/** What the phones' image manipulator makes of a plan. */
+export function followPlan(source: Pixels, edits: Edit[]): Pixels {
+  return edits.reduce((pixels, edit) => {
+    if ('crop' in edit) return cut(pixels, edit.crop);
+    if ('resize' in edit) return resample(pixels, edit.resize);
+    return Array.from({ length: edit.rotate / 90 }).reduce(turnClockwise, pixels);
+  }, source);
+}
+export const readPng = readPicture;

@@ -1,8 +1,9 @@
 import { PixelRatio, type ViewStyle } from 'react-native';
+import type { Size } from '../types';
 
-/** Phones only scale images smoothly, which darkens a dither, so it is enlarged to the screen's pixels first. */
-export function enlargementFor(dots: number, points: number): number {
-  return Math.max(1, Math.ceil((points * PixelRatio.get()) / dots));
+/** Phones only scale images smoothly, which darkens a dither, so it is drawn with exactly the view's pixels. */
+export function pixelsToDraw(_dots: Size, { width, height }: Size): Size {
+  return { width: PixelRatio.getPixelSizeForLayoutSize(width), height: PixelRatio.getPixelSizeForLayoutSize(height) };
 }
 
 export const crispStyle: ViewStyle = {};

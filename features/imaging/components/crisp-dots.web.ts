@@ -1,5 +1,7 @@
-export function enlargementFor(): number {
-  return 1;
+import type { Size } from '../types';
+
+export function pixelsToDraw(dots: Size): Size {
+  return dots;
 }
 
 export const crispStyle = { imageRendering: 'pixelated' };

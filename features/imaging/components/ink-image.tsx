@@ -1,11 +1,13 @@
+import { useResult } from '@/hooks/use-result';
 import { deleteTemporary, writeTemporary } from '@/services/files';
 import { createPace } from '@/utils/pace';
 import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { encodeInkPng } from '../png/encode';
+import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { blendDots } from '../blend-dots';
+import { encodeColorPng, encodeInkPng } from '../png/encode';
 import type { InkPicture, Size } from '../types';
-import { crispStyle, enlargementFor } from './crisp-dots';
+import { crispStyle, pixelsToDraw } from './crisp-dots';
 
 interface InkImageProps {
   picture: InkPicture;
@@ -15,31 +17,40 @@ interface InkImageProps {
   onError?(): void;
 }
 
-/** Square dots in the inks' own colours. It shows nothing rather than an earlier picture. */
-export function InkImage({ picture, size, label, testID, onError }: InkImageProps): ReactElement {
-  const [drawn, setDrawn] = useState<{ picture: InkPicture; uri: string } | null>(null);
-  const enlargement = enlargementFor(picture.width, size.width);
-  const reportError = useEffectEvent(() => onError?.());
+/** A size that layout will not round, wherever the view lies. */
+export function onWholePixels({ width, height }: Size): Size {
+  const [across, down] = [width, height].map((side) => PixelRatio.roundToNearestPixel(Math.max(1, side)));
+  return { width: across, height: down };
+}
 
+async function draw(picture: InkPicture, pixels: Size, signal: AbortSignal): Promise<string> {
+  const pace = createPace(signal);
+  // A little smaller, most dots still get a pixel of their own.
+  const blends = pixels.width < picture.width * 0.75;
+  return writeTemporary(
+    await (blends ? encodeColorPng(await blendDots(picture, pixels, pace), pace) : encodeInkPng(picture, pixels, pace)),
+  );
+}
+
+/** Square dots in the inks' own colours. It shows nothing rather than an earlier picture. */
+export function InkImage({ picture, size: wanted, label, testID, onError }: InkImageProps): ReactElement {
+  const size = onWholePixels(wanted);
+  const { width, height } = pixelsToDraw(picture, size);
+  const { value: uri, failure } = useResult(
+    useCallback((signal) => draw(picture, { width, height }, signal), [picture, width, height]),
+    deleteTemporary,
+  );
+  const reportError = useEffectEvent(() => onError?.());
   useEffect(() => {
-    const unwanted = new AbortController();
-    const file = encodeInkPng(picture, enlargement, createPace(unwanted.signal)).then(writeTemporary);
-    file.then(
-      (uri) => unwanted.signal.aborted || setDrawn({ picture, uri }),
-      () => unwanted.signal.aborted || reportError(),
-    );
-    return () => {
-      unwanted.abort();
-      file.then(deleteTemporary, () => {});
-    };
-  }, [picture, enlargement]);
+    if (failure) reportError();
+  }, [failure]);
 
   return (
     <View style={[size, crispStyle]}>
-      {drawn?.picture === picture && (
+      {uri && (
         <View testID={testID}>
           <Image
-            source={{ uri: drawn.uri }}
+            source={{ uri }}
             style={size}
             contentFit="fill"
             cachePolicy="none"

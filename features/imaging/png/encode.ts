@@ -2,24 +2,56 @@ import { inBands, type Pace } from '@/utils/pace';
 import { buf as crc32 } from 'crc-32';
 import { strToU8, Zlib } from 'fflate';
 import { bitsPerPixel } from '../frame';
-import type { InkPicture } from '../types';
+import type { InkPicture, Pixels, Size } from '../types';
 import { INDEXED, SIGNATURE, viewOf } from './chunks';
 
-/**
- * An indexed PNG, each dot `enlargement` pixels square. It is left uncompressed, since deflating would take longer
- * than the dither.
- */
-export async function encodeInkPng(picture: InkPicture, enlargement = 1, pace?: Pace): Promise<Uint8Array> {
-  const depth = bitsPerPixel(picture.palette.length);
-  const header = Uint8Array.of(0, 0, 0, 0, 0, 0, 0, 0, depth, INDEXED, 0, 0, 0);
-  viewOf(header).setUint32(0, picture.width * enlargement);
-  viewOf(header).setUint32(4, picture.height * enlargement);
-  const parts = [SIGNATURE, chunk('IHDR', header), chunk('PLTE', Uint8Array.from(picture.palette.flat()))];
+const RGBA = 6;
 
-  const stream = new Zlib({ level: 0 }, (piece) => parts.push(chunk('IDAT', piece)));
-  await inBands(picture.height, picture.width * enlargement, pace, (firstRow, endRow) =>
-    stream.push(packRows(picture, firstRow, endRow, depth, enlargement), endRow === picture.height),
+/** An indexed PNG of `size`, each pixel taking its nearest dot. */
+export function encodeInkPng(picture: InkPicture, size: Size = picture, pace?: Pace): Promise<Uint8Array> {
+  const depth = bitsPerPixel(picture.palette.length);
+  const dotAt = (dots: number, pixels: number) =>
+    Uint16Array.from({ length: pixels }, (_, at) => ((at + 0.5) * dots) / pixels);
+  const [columns, rows] = [dotAt(picture.width, size.width), dotAt(picture.height, size.height)];
+  const head = [header(size, depth, INDEXED), chunk('PLTE', Uint8Array.from(picture.palette.flat()))];
+  // Repeated rows are only copied.
+  const rowWork = size.width * Math.min(1, picture.height / size.height);
+  return encode(head, size.height, rowWork, pace, (firstRow, endRow) =>
+    packRows(picture, columns, rows.subarray(firstRow, endRow), depth),
   );
+}
+
+export function encodeColorPng({ width, height, data }: Pixels, pace?: Pace): Promise<Uint8Array> {
+  const rowBytes = width * 4;
+  return encode([header({ width, height }, 8, RGBA)], height, width, pace, (firstRow, endRow) => {
+    const rows = new Uint8Array((rowBytes + 1) * (endRow - firstRow));
+    for (let y = firstRow; y < endRow; y++)
+      rows.set(data.subarray(y * rowBytes, (y + 1) * rowBytes), (y - firstRow) * (rowBytes + 1) + 1);
+    return rows;
+  });
+}
+
+function header({ width, height }: Size, depth: number, colorType: number): Uint8Array {
+  const body = Uint8Array.of(0, 0, 0, 0, 0, 0, 0, 0, depth, colorType, 0, 0, 0);
+  viewOf(body).setUint32(0, width);
+  viewOf(body).setUint32(4, height);
+  return chunk('IHDR', body);
+}
+
+/**
+ * Left uncompressed, since deflating would take longer than the dither. Each row from `rowsOf` starts with a zero, for
+ * "no filter".
+ */
+async function encode(
+  head: Uint8Array[],
+  height: number,
+  rowWork: number,
+  pace: Pace | undefined,
+  rowsOf: (firstRow: number, endRow: number) => Uint8Array,
+): Promise<Uint8Array> {
+  const parts = [SIGNATURE, ...head];
+  const stream = new Zlib({ level: 0 }, (piece) => parts.push(chunk('IDAT', piece)));
+  await inBands(height, rowWork, pace, (firstRow, endRow) => stream.push(rowsOf(firstRow, endRow), endRow === height));
   parts.push(chunk('IEND', new Uint8Array()));
 
   const file = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
@@ -40,34 +72,28 @@ function chunk(name: string, body: Uint8Array): Uint8Array {
   return bytes;
 }
 
-/** Each row starts with a zero, for "no filter". */
-function packRows(
-  { width, indices }: InkPicture,
-  firstRow: number,
-  endRow: number,
-  depth: number,
-  enlargement: number,
-): Uint8Array {
-  const stride = Math.ceil((width * enlargement * depth) / 8) + 1;
-  const rows = new Uint8Array(stride * (endRow - firstRow) * enlargement);
-  for (let y = firstRow; y < endRow; y++) {
-    const rowStart = (y - firstRow) * enlargement * stride;
-    let written = rowStart + 1;
+/** `columns` and `rows` give the dot for each pixel. */
+function packRows({ width, indices }: InkPicture, columns: Uint16Array, rows: Uint16Array, depth: number): Uint8Array {
+  const pixels = columns.length;
+  const stride = Math.ceil((pixels * depth) / 8) + 1;
+  const packed = new Uint8Array(stride * rows.length);
+  for (let y = 0, start = 0; y < rows.length; y++, start += stride) {
+    if (rows[y] === rows[y - 1]) {
+      packed.set(packed.subarray(start - stride, start), start);
+      continue;
+    }
+    const dots = indices.subarray(rows[y] * width);
+    let written = start + 1;
     // The leading 1 reaches bit 8 when the byte is full.
     let byte = 1;
-    for (let at = y * width, end = at + width; at < end; at++) {
-      const index = indices[at];
-      for (let copies = enlargement; copies > 0; copies -= 1) {
-        byte = (byte << depth) | index;
-        if (byte > 255) {
-          rows[written++] = byte;
-          byte = 1;
-        }
+    for (let x = 0; x < pixels; x++) {
+      byte = (byte << depth) | dots[columns[x]];
+      if (byte > 255) {
+        packed[written++] = byte;
+        byte = 1;
       }
     }
-    if (byte > 1) rows[written] = byte << (Math.clz32(byte) - 23);
-    const row = rows.subarray(rowStart, rowStart + stride);
-    for (let copy = 1; copy < enlargement; copy++) rows.set(row, rowStart + copy * stride);
+    if (byte > 1) packed[written] = byte << (Math.clz32(byte) - 23);
   }
-  return rows;
+  return packed;
 }

@@ -17,7 +17,7 @@ export async function applyEdits(
     const earlier = bitmap;
     bitmap = await edited(earlier, edit).finally(() => earlier.close());
   }
-  const canvas = onWhite(bitmap, bitmap, 0);
+  const canvas = onCanvas(bitmap, bitmap, 0);
   bitmap.close();
   const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
   return { uri: URL.createObjectURL(blob), width: canvas.width, height: canvas.height };
@@ -26,14 +26,13 @@ export async function applyEdits(
 function edited(bitmap: ImageBitmap, edit: Edit): Promise<ImageBitmap> {
   if ('crop' in edit)
     return createImageBitmap(bitmap, edit.crop.left, edit.crop.top, edit.crop.width, edit.crop.height);
-  if ('rotate' in edit) return createImageBitmap(onWhite(bitmap, beforeTurning(bitmap, edit.rotate / 90), edit.rotate));
+  if ('rotate' in edit)
+    return createImageBitmap(onCanvas(bitmap, beforeTurning(bitmap, edit.rotate / 90), edit.rotate));
   return createImageBitmap(bitmap, { resizeWidth: edit.resize.width, resizeHeight: edit.resize.height });
 }
 
-function onWhite(bitmap: ImageBitmap, { width, height }: Size, degrees: number): OffscreenCanvas {
+function onCanvas(bitmap: ImageBitmap, { width, height }: Size, degrees: number): OffscreenCanvas {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
   context.setTransform(new DOMMatrix().translate(width / 2, height / 2).rotate(degrees));
   context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
   return context.canvas;

@@ -1,5 +1,6 @@
-import { beforeTurning, visibleRect } from '../crop';
-import type { Crop, Rect, Size } from '../types';
+import { beforeTurning, magnification, shownRect } from '../crop';
+import type { Crop } from '../recipe';
+import type { Rect, Size } from '../types';
 
 /** One step for the image manipulator, in whole pixels and inside the image, which it does not check itself. */
 export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
@@ -44,13 +45,15 @@ export function planWorkingCopy({ width, height }: Size): Edit[] {
 }
 
 /** A whole source pixel is large here, so it enlarges first and takes the exact cut from that. */
-function enlarge(rect: Rect, target: Size): { edits: Edit[]; size: Size } {
-  const factor = target.width / rect.width;
+function enlarge(rect: Rect, factor: number, target: Size): { edits: Edit[]; size: Size } {
   const [left, top] = [Math.floor(rect.left), Math.floor(rect.top)];
   // The allowance keeps rounding error from reaching past the picture's edge.
   const width = Math.ceil(rect.left + rect.width - 1e-6) - left;
   const height = Math.ceil(rect.top + rect.height - 1e-6) - top;
-  const large = { width: Math.round(width * factor), height: Math.round(height * factor) };
+  const large = {
+    width: Math.max(target.width, Math.round(width * factor)),
+    height: Math.max(target.height, Math.round(height * factor)),
+  };
   const exact = {
     left: Math.min(large.width - target.width, Math.round((rect.left - left) * factor)),
     top: Math.min(large.height - target.height, Math.round((rect.top - top) * factor)),
@@ -59,13 +62,20 @@ function enlarge(rect: Rect, target: Size): { edits: Edit[]; size: Size } {
   return { edits: [{ crop: { left, top, width, height } }, { resize: large }, { crop: exact }], size: target };
 }
 
-/** From a picture to its crop at `target` size. A picture that already has that size needs no step. */
-export function planCrop(picture: Size, crop: Crop, target: Size): Edit[] {
-  const rect = visibleRect(crop, picture, target);
-  const unturned = beforeTurning(target, crop.rotation);
-  const shrink = rect.width / unturned.width;
+/**
+ * From a picture to the part of it that `viewport` shows, which is smaller than `viewport` by any margin. A picture
+ * that already has that size needs no step.
+ */
+export function planCrop(picture: Size, crop: Crop, viewport: Size): Edit[] {
+  const rect = shownRect(crop, picture, viewport);
+  const factor = magnification(crop, picture, viewport);
+  const [width, height] = [rect.width, rect.height].map((side) => Math.max(1, Math.round(side * factor)));
+  const target = beforeTurning({ width, height }, crop.rotation);
+  const shrink = 1 / factor;
   const { edits, size } =
-    shrink < 1 - 1e-9 ? enlarge(rect, unturned) : cutAndHalve(rect, 2 ** Math.floor(Math.log2(shrink + 1e-9)), picture);
+    shrink < 1 - 1e-9
+      ? enlarge(rect, factor, { width, height })
+      : cutAndHalve(rect, 2 ** Math.floor(Math.log2(shrink + 1e-9)), picture);
   // iOS rounds a turned size down, so a turn is always followed by the exact size.
   if (crop.rotation !== 0) return [...edits, { rotate: crop.rotation * 90 }, { resize: target }];
   return isSameSize(size, target) ? edits : [...edits, { resize: target }];

@@ -1,3 +1,4 @@
+import { isDiskFull } from '@/services/disk-full';
 import { deleteTemporary, readStart } from '@/services/files';
 import { newId } from '@/utils/new-id';
 import type { ImageFile, Picture } from '../types';
@@ -11,7 +12,10 @@ const LOSSLESS_PIXELS = 1_000_000;
 export class PictureError extends Error {}
 
 export function describePictureError(error: unknown): string {
-  return error instanceof PictureError ? error.message : 'The picture could not be opened. Try it again, or another.';
+  if (error instanceof PictureError) return error.message;
+  return isDiskFull(error)
+    ? 'Storage is full. Free some space, then try again.'
+    : 'The picture could not be opened. Try it again, or another.';
 }
 
 /** Makes the working copy: a temporary file, which the caller deletes. `file` is left alone. */
@@ -23,9 +27,8 @@ export async function importPicture(file: ImageFile, format: Picture['format'] =
     );
   }
   const copy = await reduce(file, format).catch((cause: unknown) => {
-    const isFull = /ENOSPC|no space|enough space/i.test(String(cause));
-    const message = isFull
-      ? 'Storage is full. Free some space, then choose the picture again.'
+    const message = isDiskFull(cause)
+      ? describePictureError(cause)
       : 'This file is not a picture that the app can read. Choose a JPEG, PNG, WebP or HEIC.';
     throw new PictureError(message, { cause });
   });

@@ -1,12 +1,14 @@
 import { InkImage } from '@/features/imaging/components/ink-image';
 import { dragged, magnification, visibleRect, zoomed } from '@/features/imaging/crop';
-import type { Crop, Frame, Picture, Size } from '@/features/imaging/types';
+import { cropKey } from '@/features/imaging/recipe';
+import type { Frame, Picture, Size } from '@/features/imaging/types';
 import { Image } from 'expo-image';
 import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { RecipeEditor } from '../hooks/use-recipe';
 import { useWheelZoom } from '../hooks/use-wheel-zoom';
 
 /** Phones give a pinch's focus within the view, and browsers within the window. */
@@ -21,22 +23,21 @@ const STEP_ACTIONS = {
   moveDown: { label: 'Move down', factor: 1, dx: 0, dy: 40 },
 };
 
-interface CropFrameProps {
+interface CropViewportProps {
   picture: Picture;
   size: Size;
-  /** The crop on screen, which gestures change on the UI thread. */
-  liveCrop: SharedValue<Crop>;
-  /** The dither to show over the original, and the crop that it was made from. */
-  effect: { frame: Frame; crop: Crop } | null;
-  onCropEnd(crop: Crop): void;
+  editor: RecipeEditor;
+  /** The dither of the editor's recipe, to show over the original. */
+  effect: Frame | undefined;
   onEffectError(): void;
 }
 
-export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffectError }: CropFrameProps): ReactElement {
-  const frameRef = useRef<View>(null);
+export function CropViewport({ picture, size, editor, effect, onEffectError }: CropViewportProps): ReactElement {
+  const { recipe, live: liveCrop, settle } = editor;
+  const viewportRef = useRef<View>(null);
   const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const source = { width: picture.width, height: picture.height };
-  const effectCrop = effect?.crop;
+  const effectCrop = cropKey(recipe);
 
   const zoom = (factor: number, focus: { x: number; y: number }) => {
     'worklet';
@@ -48,7 +49,7 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
   };
   const end = () => {
     'worklet';
-    scheduleOnRN(onCropEnd, liveCrop.get());
+    scheduleOnRN(settle, liveCrop.get());
   };
   const gesture = Gesture.Simultaneous(
     Gesture.Pan()
@@ -69,17 +70,15 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
       })
       .onEnd(end),
   );
-  useWheelZoom(frameRef, zoom, end);
+  useWheelZoom(viewportRef, zoom, end);
 
   function step(name: string): void {
     const { factor, dx, dy } = STEP_ACTIONS[name as keyof typeof STEP_ACTIONS];
     const centre = { x: size.width / 2, y: size.height / 2 };
-    const crop = dragged(zoomed(liveCrop.get(), factor, centre, source, size), dx, dy, source, size);
-    liveCrop.set(crop);
-    onCropEnd(crop);
+    editor.reframe((framing) => dragged(zoomed(framing, factor, centre, source, size), dx, dy, source, size));
   }
 
-  // Laid out at about the frame's size and centred in it, so that the transforms turn about the frame's centre.
+  // Laid out at about the viewport's size and centred in it, so that the transforms turn about the viewport's centre.
   const base = Math.max(size.width / picture.width, size.height / picture.height);
   const layout = { width: picture.width * base, height: picture.height * base };
   const placement = useAnimatedStyle(() => {
@@ -95,23 +94,21 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
     };
   });
   const onlyOverItsCrop = useAnimatedStyle(() => {
-    const { x, y, scale, rotation } = liveCrop.get();
-    const isSame = effectCrop?.x === x && effectCrop.y === y && effectCrop.scale === scale;
-    return { opacity: isSame && effectCrop.rotation === rotation ? 1 : 0 };
+    return { opacity: cropKey(liveCrop.get()) === effectCrop ? 1 : 0 };
   });
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        ref={frameRef}
-        testID="crop-frame"
+        ref={viewportRef}
+        testID="crop-viewport"
         collapsable={false}
         accessible
         role="img"
         aria-label={`${effect ? 'Preview effect' : 'Original'}. Drag to move the picture, and pinch to zoom.`}
         accessibilityActions={Object.entries(STEP_ACTIONS).map(([name, { label }]) => ({ name, label }))}
         onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
-        style={[styles.frame, size]}
+        style={[styles.viewport, size, { backgroundColor: recipe.margin }]}
       >
         <Animated.View
           style={[
@@ -132,13 +129,7 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
         </Animated.View>
         <Animated.View style={[styles.layer, size, onlyOverItsCrop]}>
           {effect && (
-            <InkImage
-              testID="preview-effect"
-              picture={effect.frame.shown}
-              size={size}
-              label=""
-              onError={onEffectError}
-            />
+            <InkImage testID="preview-effect" picture={effect.shown} size={size} label="" onError={onEffectError} />
           )}
         </Animated.View>
       </View>
@@ -147,7 +138,6 @@ export function CropFrame({ picture, size, liveCrop, effect, onCropEnd, onEffect
 }
 
 const styles = StyleSheet.create({
-  // White in both themes, since the dither flattens transparency onto white.
-  frame: { overflow: 'hidden', backgroundColor: 'white' },
+  viewport: { overflow: 'hidden' },
   layer: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,43 +1,19 @@
 import { caster } from '@/features/cast/stores/cast-store';
 import type { DeviceModel } from '@/features/devices/types';
-import { frameKey, type FrameSource } from '@/features/imaging/frame-source';
-import type { Crop, Frame } from '@/features/imaging/types';
+import type { FrameSource } from '@/features/imaging/frame-source';
+import type { Recipe } from '@/features/imaging/recipe';
+import type { Frame } from '@/features/imaging/types';
+import { useResult, type Result } from '@/hooks/use-result';
 import { AbortedError } from '@/utils/timing';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
-interface PreviewedFrame {
-  /** Null until the frame for exactly this crop and model is ready. */
-  frame: Frame | null;
-  hasFailed: boolean;
-  fail(): void;
-  retry(): void;
-}
-
-export function usePreviewedFrame(frames: FrameSource, crop: Crop, model: DeviceModel): PreviewedFrame {
-  const [result, setResult] = useState<{ key: string; frame: Frame | null } | null>(null);
-  const [attempt, setAttempt] = useState(0);
-  const key = `${frameKey(crop, model)}#${attempt}`;
-
+/** It has no value until the frame for exactly this recipe and model is ready. */
+export function usePreviewedFrame(frames: FrameSource, recipe: Recipe, model: DeviceModel): Result<Frame> {
+  const result = useResult(useCallback(() => frames.preview(recipe, model), [frames, recipe, model]));
+  const { value: frame, failure } = result;
   useEffect(() => {
-    let isWanted = true;
-    frames.preview(crop, model).then(
-      (frame) => {
-        if (!isWanted) return;
-        setResult({ key, frame });
-        caster.prepare(frame);
-      },
-      (error: unknown) => isWanted && !(error instanceof AbortedError) && setResult({ key, frame: null }),
-    );
-    return () => {
-      isWanted = false;
-    };
-  }, [frames, crop, model, key]);
-
-  const current = result?.key === key ? result : null;
-  return {
-    frame: current?.frame ?? null,
-    hasFailed: current !== null && current.frame === null,
-    fail: () => setResult({ key, frame: null }),
-    retry: () => setAttempt(attempt + 1),
-  };
+    if (frame) caster.prepare(frame);
+  }, [frame]);
+  // A cast to another model has taken its place, and the preview is about to follow.
+  return failure?.cause instanceof AbortedError ? { ...result, failure: undefined } : result;
 }

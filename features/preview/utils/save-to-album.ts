@@ -1,8 +1,8 @@
 import type { DeviceModel } from '@/features/devices/types';
 import type { FrameSource } from '@/features/imaging/frame-source';
+import { writeOriginal } from '@/features/imaging/original';
 import { encodeInkPng } from '@/features/imaging/png/encode';
-import { renderCrop } from '@/features/imaging/render';
-import type { Crop, Picture } from '@/features/imaging/types';
+import type { Recipe } from '@/features/imaging/recipe';
 import { addToAlbum } from '@/services/add-to-album';
 import { deleteTemporary, writeTemporary } from '@/services/files';
 import { albumPermission } from '@/services/permissions';
@@ -10,11 +10,10 @@ import { createPace } from '@/utils/pace';
 
 export type PreviewView = 'original' | 'effect';
 
-interface Shown {
+export interface Shown {
   view: PreviewView;
-  picture: Picture;
   frames: FrameSource;
-  crop: Crop;
+  recipe: Recipe;
   model: DeviceModel;
 }
 
@@ -26,8 +25,8 @@ export async function saveToAlbum(shown: Shown): Promise<'saved' | 'denied'> {
   return 'saved';
 }
 
-async function writeShown({ view, picture, frames, crop, model }: Shown): Promise<string> {
-  if (view === 'original') return (await renderCrop(picture, crop, model)).uri;
-  const frame = await frames.require(crop, model);
-  return writeTemporary(await encodeInkPng(frame.shown, 1, createPace()));
+async function writeShown({ view, frames, recipe, model }: Shown): Promise<string> {
+  if (view === 'original') return writeOriginal(frames, recipe, model);
+  const { shown } = await frames.require(recipe, model);
+  return writeTemporary(await encodeInkPng(shown, shown, createPace()));
 }

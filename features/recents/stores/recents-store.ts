@@ -1,6 +1,7 @@
-import type { DeviceModel } from '@/features/devices/types';
-import { renderCrop } from '@/features/imaging/render';
-import type { Crop, Picture } from '@/features/imaging/types';
+import type { Recipe } from '@/features/imaging/recipe';
+import { PictureError } from '@/features/imaging/source/import-picture';
+import { writeThumbnail } from '@/features/imaging/thumbnail';
+import type { Frame, Picture } from '@/features/imaging/types';
 import { openDocument } from '@/services/document';
 import { putWhole, removeAllBut } from '@/services/file-store';
 import { deleteTemporary, keptFiles } from '@/services/files';
@@ -8,18 +9,23 @@ import { notify } from '@/services/notify';
 import { newId } from '@/utils/new-id';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { recentsMigrations } from '../migrations';
 import { castRecordSchema, type CastRecord, type CastSource } from '../types';
 
 const FOLDER = 'recents';
 const MAX_RECORDS = 50;
-const THUMB_BOUNDS = { width: 288, height: 288 };
+
+const filesOf = (records: CastRecord[]): string[] => records.flatMap((record) => [record.imagePath, record.thumbPath]);
 
 const stored = openDocument({
   files: keptFiles,
   folder: FOLDER,
   schema: v.array(castRecordSchema),
   empty: [],
-  onSetAside: () => notify.problem('Your recent casts could not be read. They were set aside, not deleted.'),
+  migrations: recentsMigrations,
+  salvage: (data) => v.parse(v.array(v.unknown()), data).filter((record) => v.is(castRecordSchema, record)),
+  filesOf,
+  onSetAside: () => notify.problem('Some recent casts could not be read. They were set aside, not deleted.'),
 });
 
 /** Newest first. */
@@ -28,17 +34,25 @@ export const useRecentsStore = create<{ records: CastRecord[] }>(() => ({ record
 /** Images are written before the list that names them, and deleted only after the list that drops them. */
 async function change(edit: (records: CastRecord[]) => CastRecord[] | Promise<CastRecord[]>): Promise<void> {
   const records = await stored.update(edit, (kept) => {
-    const used = new Set(kept.flatMap((record) => [record.imagePath, record.thumbPath]));
+    const used = new Set(filesOf(kept));
     return removeAllBut(keptFiles, FOLDER, (name) => name.endsWith('.json') || used.has(`${FOLDER}/${name}`));
   });
   useRecentsStore.setState({ records });
 }
 
-export function restoreRecents(): Promise<void> {
-  return change((records) => records);
+export async function restoreRecents(): Promise<void> {
+  useRecentsStore.setState({ records: await stored.load() });
+  // For the files that a crash left behind.
+  await change((records) => records).catch(() => {});
 }
 
-export function recordCast(picture: Picture, source: CastSource, crop: Crop, model: DeviceModel): Promise<void> {
+/** Resolves once every change asked for so far has been stored, or has failed. */
+export async function recordsSettled(): Promise<void> {
+  await stored.load().catch(() => {});
+}
+
+export function recordCast(picture: Picture, source: CastSource, recipe: Recipe, frame: Frame): Promise<void> {
+  const { model } = frame;
   const id = newId();
   const record: CastRecord = {
     id,
@@ -51,7 +65,7 @@ export function recordCast(picture: Picture, source: CastSource, crop: Crop, mod
     imagePath: `${FOLDER}/${picture.id}.${picture.format}`,
     imageWidthPx: picture.width,
     imageHeightPx: picture.height,
-    cropJson: crop,
+    cropJson: recipe,
     status: 'success',
     errorCode: null,
   };
@@ -59,8 +73,8 @@ export function recordCast(picture: Picture, source: CastSource, crop: Crop, mod
     if (!(await keptFiles.exists(record.imagePath))) {
       await putWhole(keptFiles, record.imagePath, (draft) => keptFiles.copyIn(picture.uri, draft));
     }
-    const thumb = await renderCrop(picture, crop, model, THUMB_BOUNDS);
-    await keptFiles.copyIn(thumb.uri, record.thumbPath).finally(() => deleteTemporary(thumb.uri));
+    const thumb = await writeThumbnail(frame);
+    await keptFiles.copyIn(thumb, record.thumbPath).finally(() => deleteTemporary(thumb));
     return [record, ...records].slice(0, MAX_RECORDS);
   });
 }
@@ -74,7 +88,10 @@ export async function clearRecords(): Promise<void> {
   await stored.dropSetAside();
 }
 
-export function pictureOf({ imagePath, imageWidthPx, imageHeightPx }: CastRecord): Picture {
+export async function openRecord({ imagePath, imageWidthPx, imageHeightPx }: CastRecord): Promise<Picture> {
+  if (!(await keptFiles.exists(imagePath))) {
+    throw new PictureError("This cast's picture is no longer in the app's storage. Choose the picture again.");
+  }
   const [id, format] = imagePath.slice(FOLDER.length + 1).split('.');
   return {
     id,

@@ -1,0 +1,54 @@
+import { openArtwork } from '@/features/artwork/utils/open-artwork';
+import { deviceModels } from '@/features/devices/models';
+import { targetModel } from '@/features/devices/stores/device-store';
+import type { Recipe } from '@/features/imaging/recipe';
+import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
+import type { Picture } from '@/features/imaging/types';
+import { openRecord, recordsSettled } from '@/features/recents/stores/recents-store';
+import type { CastSource } from '@/features/recents/types';
+import { useResult, type Result } from '@/hooks/use-result';
+import { deleteTemporary } from '@/services/files';
+import { useCallback } from 'react';
+import type { Previewed } from './routes';
+
+export interface OpenedPicture {
+  picture: Picture;
+  recipe: Recipe;
+  source: CastSource;
+}
+
+async function obtain(previewed: Previewed, signal: AbortSignal): Promise<Picture> {
+  if ('artwork' in previewed) return openArtwork(previewed.artwork, signal);
+  return 'record' in previewed ? openRecord(previewed.record) : previewed.photo;
+}
+
+async function survey(previewed: Previewed, picture: Picture, signal: AbortSignal): Promise<OpenedPicture> {
+  if ('record' in previewed) return { picture, recipe: previewed.record.cropJson, source: previewed.record };
+  const isArtwork = 'artwork' in previewed;
+  const opening = { model: targetModel(), otherModels: deviceModels, look: isArtwork ? ('as-is' as const) : undefined };
+  return {
+    picture,
+    recipe: await openingRecipe(picture, opening, signal),
+    source: isArtwork
+      ? { sourceType: 'artwork', sourceRef: previewed.artwork.id }
+      : { sourceType: previewed.sourceType, sourceRef: null },
+  };
+}
+
+/** The last record may still be copying the picture when the owner leaves. */
+function release({ uri }: Picture): void {
+  void recordsSettled().then(() => deleteTemporary(uri));
+}
+
+/** The one owner of a temporary picture: it deletes the file once its screen has closed or moved on to another. */
+export function useOpenedPicture(previewed: Previewed): Omit<Result<OpenedPicture | undefined>, 'fail'> {
+  const obtained = useResult(
+    useCallback((signal) => obtain(previewed, signal), [previewed]),
+    release,
+  );
+  const picture = obtained.value;
+  const surveyed = useResult(
+    useCallback(async (signal) => picture && survey(previewed, picture, signal), [previewed, picture]),
+  );
+  return picture ? surveyed : { failure: obtained.failure, retry: obtained.retry };
+}

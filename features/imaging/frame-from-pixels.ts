@@ -1,0 +1,33 @@
+import type { DeviceModel } from '@/features/devices/types';
+import type { Pace } from '@/utils/pace';
+import { panelSize } from './crop';
+import { dither } from './dither';
+import { makeFrame } from './frame';
+import { photoLook } from './looks/photo';
+import { measureTone } from './looks/photo-tone';
+import { textLook } from './looks/text';
+import { withMargin } from './margin';
+import type { Recipe } from './recipe';
+import type { Frame, Pixels } from './types';
+
+/** From an opaque crop at the panel's scale to its frame. A look only prepares pixels for the one dither. */
+export async function frameFromPixels(
+  crop: Pixels,
+  { look, margin }: Pick<Recipe, 'look' | 'margin'>,
+  model: DeviceModel,
+  pace?: Pace,
+): Promise<Frame> {
+  let pixels = crop;
+  let inks = model;
+  if (look === 'text') {
+    pixels = await textLook(crop, model, pace);
+  } else if (look !== 'as-is') {
+    const tone = measureTone(crop, look);
+    // Real inks vary, so a grey mixed from coloured dots shows a cast. Black and white come first in each palette.
+    if (tone.isGrey && model.colorMode !== 'bw_gray')
+      inks = { ...model, colorMode: 'bw_gray', palette: model.palette.slice(0, 2) };
+    pixels = await photoLook(crop, tone, inks, pace);
+  }
+  const placed = withMargin(pixels, panelSize(model), margin);
+  return makeFrame(await dither(placed, inks, pace), model, pace);
+}

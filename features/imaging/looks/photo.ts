@@ -1,0 +1,125 @@
+import type { DeviceModel, Rgb } from '@/features/devices/types';
+import { inBands, type Pace } from '@/utils/pace';
+import { pixelsOf, wordsOf } from '../pixels';
+import { fromLinear, linearOfByte } from '../srgb';
+import type { Pixels } from '../types';
+import type { Tone } from './photo-tone';
+import { meanSurroundings } from './surroundings';
+
+/**
+ * With no dark ink but black, a shadow is a few white dots: it needs more contrast to show a shape, and below `toe`
+ * the dots would read as specks.
+ */
+const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 48 };
+const FINE = { contrast: 0.6, shadowContrast: 1, toe: 0 };
+/** Differences much larger than this are edges already, and raising them would draw halos. */
+const EDGE = 50;
+/** Lightens blue where it can only be grey, or a noon sky would be night. */
+const BLUE_LIFT = 0.7 / 255;
+
+/** The boost for each difference from the surroundings, from −255. */
+const DETAIL = Array.from({ length: 511 }, (_, at) => (at - 255) / (1 + ((at - 255) / EDGE) ** 2));
+
+interface Plan extends Pick<Tone, 'levels' | 'chromas'> {
+  /** By luma. */
+  contrasts: number[];
+  blueLifts: number[];
+  /** By level. */
+  mostReds: number[];
+  toe: number;
+  lacksBlue: boolean;
+  isWarmOnly: boolean;
+}
+
+/**
+ * The most `u` that red and yellow dots can mix at each level. An orange beyond it would start true and then drift as
+ * the dither's error ran to its bound.
+ */
+function mostRedsOf([, , yellow, red]: readonly Rgb[]): number[] {
+  const most = new Array<number>(256).fill(255);
+  if (!red) return most;
+  for (let share = 0; share <= 1; share += 1 / 64) {
+    const [r, g] = [0, 1].map(
+      (at) => 255 * fromLinear(linearOfByte[red[at]] * (1 - share) + linearOfByte[yellow[at]] * share),
+    );
+    most.fill(r - g + 8, 0.2126 * r + 0.7874 * g);
+  }
+  return most;
+}
+
+function planFor({ levels, chromas }: Tone, { colorMode, palette }: DeviceModel): Plan {
+  const { contrast, shadowContrast, toe } = colorMode === 'color4' || palette.length === 2 ? COARSE : FINE;
+  return {
+    levels,
+    chromas,
+    contrasts: levels.map((level) => contrast + shadowContrast * (1 - level / 255) ** 2),
+    // Navy stays dark.
+    blueLifts: levels.map((level) => BLUE_LIFT * (255 - level) * Math.min(1, level / 70) ** 2),
+    mostReds: mostRedsOf(colorMode === 'bw_gray' ? [] : palette),
+    toe,
+    lacksBlue: colorMode !== 'color6',
+    isWarmOnly: colorMode === 'color4',
+  };
+}
+
+/** Tone and local contrast, and only colours that the inks can make. docs/pictures.md gives the reasons. */
+export async function photoLook(source: Pixels, tone: Tone, model: DeviceModel, pace?: Pace): Promise<Pixels> {
+  const { width, height } = source;
+  const words = wordsOf(source.data);
+  const out = new Int32Array(words.length);
+  const plan = planFor(tone, model);
+  const around = await meanSurroundings(source, tone.levels, pace);
+  const columns = (width + 1) >> 1;
+  await inBands(height, width, pace, (firstRow, endRow) => {
+    for (let row = firstRow; row < endRow; row++) {
+      const [from, to] = [row * width, (row + 1) * width];
+      developRow(words.subarray(from, to), around.subarray((row >> 1) * columns), out.subarray(from, to), plan);
+    }
+  });
+  return pixelsOf(source, out);
+}
+
+/** As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. */
+function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: Plan): void {
+  const { levels, chromas, contrasts, blueLifts, mostReds, toe, lacksBlue, isWarmOnly } = plan;
+  // Red ink is dark, so it draws a red shadow well.
+  const redShare = isWarmOnly ? 1 : 0;
+  const detail = DETAIL;
+  for (let x = 0, width = row.length; x < width; x++) {
+    const word = row[x];
+    let r = word & 255;
+    let g = (word >> 8) & 255;
+    let b = (word >> 16) & 255;
+    const luma = (r * 54 + g * 183 + b * 19) >> 8;
+    const chroma = chromas[luma];
+    let u = (r - g) * chroma;
+    let v = (b - g) * chroma;
+    let y = levels[luma];
+    y += detail[y - around[x >> 1] + 255] * contrasts[luma];
+
+    if (v > 0 && lacksBlue) {
+      if (v > u) y += (u < -v ? v + v : v - u) * blueLifts[luma];
+      u = v > u ? 0 : u - v;
+      v = 0;
+    } else if (u < 0 && isWarmOnly) {
+      u = 0;
+    }
+
+    if (y <= toe - u * redShare || y <= 0) {
+      out[x] = -0x1000000;
+    } else if (y >= 255) {
+      out[x] = -1;
+    } else {
+      const mostRed = mostReds[y | 0];
+      if (u > mostRed) u = mostRed;
+      g = y - 0.2126 * u - 0.0722 * v;
+      r = g + u;
+      b = g + v;
+      out[x] =
+        (r > 255 ? 255 : r < 0 ? 0 : r) |
+        ((g > 255 ? 255 : g < 0 ? 0 : g) << 8) |
+        ((b > 255 ? 255 : b < 0 ? 0 : b) << 16) |
+        -0x1000000;
+    }
+  }
+}

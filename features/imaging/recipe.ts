@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+
+export const looks = ['photo', 'brighter', 'text', 'as-is'] as const;
+export type Look = (typeof looks)[number];
+
+const cropSchema = v.object({
+  /** The centre, as fractions of the picture. */
+  x: v.number(),
+  y: v.number(),
+  /** Zoom over a cover fit. Under 1 there is a margin. */
+  scale: v.number(),
+  /** Clockwise quarter turns. */
+  rotation: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(3)),
+});
+
+/** All that decides a picture's frame on a given model. Whatever keeps or compares a recipe goes by this. */
+export const recipeSchema = v.object({
+  ...cropSchema.entries,
+  /** Width over height of the panel that the crop was made for. */
+  shape: v.pipe(v.number(), v.gtValue(0)),
+  look: v.picklist(looks),
+  /** The ink beside the picture, and behind its transparent parts. */
+  margin: v.picklist(['white', 'black']),
+});
+
+export type Crop = v.InferOutput<typeof cropSchema>;
+export type Recipe = v.InferOutput<typeof recipeSchema>;
+
+const CROP_FIELDS = Object.keys(cropSchema.entries);
+const RECIPE_FIELDS = Object.keys(recipeSchema.entries);
+
+/** The same for two recipes that cut the same part of a picture. */
+export function cropKey(crop: Crop): string {
+  'worklet';
+  return JSON.stringify(crop, CROP_FIELDS);
+}
+
+export function recipeKey(recipe: Recipe): string {
+  return JSON.stringify(recipe, RECIPE_FIELDS);
+}

@@ -1,0 +1,11 @@
+import { deleteTemporary, writeTemporary } from '@/services/files';
+import type { Pace } from '@/utils/pace';
+import { encodeColorPng } from '../png/encode';
+import type { Pixels } from '../types';
+import { applyEdits } from './apply-edits';
+
+/** A temporary PNG that is worth keeping. The system compresses it, far faster than JavaScript could. */
+export async function writePixels(pixels: Pixels, pace: Pace): Promise<string> {
+  const uncompressed = await writeTemporary(await encodeColorPng(pixels, pace));
+  return (await applyEdits(uncompressed, []).finally(() => deleteTemporary(uncompressed))).uri;
+}

@@ -1,0 +1,18 @@
+import { createPace } from '@/utils/pace';
+import { blendDots } from './blend-dots';
+import { writePixels } from './source/write-pixels';
+import type { Frame } from './types';
+
+const LONGEST_SIDE = 256;
+
+/** What the panel shows, seen from further off, as a temporary PNG. */
+export async function writeThumbnail({ shown }: Frame): Promise<string> {
+  const dots = Math.max(2, Math.ceil(Math.max(shown.width, shown.height) / LONGEST_SIDE));
+  const pace = createPace();
+  const pixels = await blendDots(
+    shown,
+    { width: Math.ceil(shown.width / dots), height: Math.ceil(shown.height / dots) },
+    pace,
+  );
+  return writePixels(pixels, pace);
+}

@@ -1,0 +1,14 @@
+import { defaultModel, findModel } from '@/features/devices/models';
+import type { Migration } from '@/services/document';
+import * as v from 'valibot';
+
+const formatOneRecord = v.looseObject({ modelId: v.string(), cropJson: v.looseObject({}) });
+
+/** Format 1 had no look and no margin, and made each crop for the record's own model. */
+function addRecipe(record: unknown): unknown {
+  if (!v.is(formatOneRecord, record)) return record;
+  const { widthPx, heightPx } = findModel(record.modelId) ?? defaultModel;
+  return { ...record, cropJson: { ...record.cropJson, shape: widthPx / heightPx, look: 'as-is', margin: 'white' } };
+}
+
+export const recentsMigrations: readonly Migration[] = [(data) => v.parse(v.array(v.unknown()), data).map(addRecipe)];
