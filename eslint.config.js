@@ -7,7 +7,8 @@ const screenFeatures = ['preview', 'camera', 'artwork', 'recents', 'shop', 'sett
 
 // A folder imports only from the layers after its own.
 const layers = [
-  ['./app'],
+  ['./server', './scripts'],
+  ['./index.ts', './app'],
   screenFeatures,
   ['./features/cast'],
   ['./features/nfc'],
@@ -27,6 +28,18 @@ module.exports = defineConfig([
   expo,
   { settings: { 'import/resolver': { typescript: true } } },
   { files: ['**/*.{ts,tsx}'], ignores: ['**/*.test.*'], rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    // The layer rule does not follow Metro's `require.context`.
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.object.name='require'] > Literal[value=/\\b(server|scripts)\\b/]",
+          message: 'The app bundles nothing from server/ or scripts/.',
+        },
+      ],
+    },
+  },
   {
     // These run in Node and on bare Hermes.
     files: [

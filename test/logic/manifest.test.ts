@@ -81,6 +81,15 @@ describe('iOS', () => {
     expect(infoPlist['com.apple.developer.nfc.readersession.iso7816.select-identifiers']).toEqual(['D2760000850101']);
   });
 
+  test('it adopts the scene life cycle, without which iOS 27 stops it at launch', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+      },
+    });
+  });
+
   test('it needs no NFC to install, and does nothing in the background', () => {
     expect(infoPlist.UIRequiredDeviceCapabilities).not.toContain('nfc');
     expect(infoPlist.UIBackgroundModes).toBeUndefined();
