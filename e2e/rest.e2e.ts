@@ -106,7 +106,7 @@ test('the whole journey sends only body-less GETs for our own content', async ()
   );
 
   const ours = new RegExp(
-    `^GET ${app.server.url}/(\\?case=[\\w.-]+|artwork|products|favicon.ico|(_expo|assets)/[^?]+|images/[\\w/.-]+\\?v=[\\d-]+)$`,
+    `^GET ${app.server.url}/(\\?case=[\\w.-]+|artwork|products|favicon.ico|(_expo|assets)/[^?]+|images/[\\w/.-]+\\?v=[\\da-f]+)$`,
   );
   assert.ok(requests.includes(`GET ${app.server.url}/products`));
   assert.deepEqual(

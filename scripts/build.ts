@@ -1,13 +1,14 @@
 import { buildSync } from 'esbuild';
-import { execFileSync } from 'node:child_process';
-import { cpSync, rmSync, writeFileSync } from 'node:fs';
-import { EXPO_CLI, expoEnvironment } from './expo';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { runExpo } from './expo';
 
 rmSync('dist', { recursive: true, force: true });
-execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', 'dist/web'], {
-  env: expoEnvironment,
-  stdio: 'inherit',
-});
+runExpo('export', '--platform', 'web', '--output-dir', 'dist/web');
+for (const name of readdirSync('dist/web', { recursive: true, encoding: 'utf8' })) {
+  const file = `dist/web/${name}`;
+  if (/\.(js|css|html|ttf)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+}
 buildSync({
   entryPoints: ['server/main.ts'],
   outfile: 'dist/server.js',

@@ -7,9 +7,9 @@ export const productSchema = v.object({
   description: v.string(),
   imageUrl: webAddress,
   priceMinor: v.pipe(wholeNumber, v.minValue(0)),
-  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 code, such as USD')),
+  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/i, 'Expected an ISO 4217 code, such as USD'), v.toUpperCase()),
   inStock: v.boolean(),
-  checkoutUrl: v.pipe(webAddress, v.regex(/^https:/i, 'Expected an https address')),
+  checkoutUrl: v.pipe(v.string(), v.regex(/^https:/i, 'Expected an https address'), webAddress),
 });
 
 export type Product = v.InferOutput<typeof productSchema>;

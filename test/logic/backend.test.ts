@@ -1,12 +1,16 @@
 import { createBackend } from '@/server/backend';
 import { optionsFromEnvironment } from '@/server/options';
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createWebApp } from '@/server/web-app';
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 let root, contentFolder, app, log;
 
 beforeEach(() => {
+  jest.useFakeTimers();
   root = mkdtempSync(join(tmpdir(), 'backend-'));
   contentFolder = join(root, 'content');
   cpSync(join(__dirname, '../../content'), contentFolder, { recursive: true });
@@ -24,7 +28,14 @@ const write = (path, content) => writeFileSync(join(contentFolder, path), conten
 const entries = (feed) => JSON.parse(read(`${feed}.json`).toString());
 const list = async (feed) => (await app.request(`/${feed}`)).json();
 const ids = (items) => items.map((item) => item.id);
+const bytesAt = async (url) => Buffer.from(await (await app.request(url)).arrayBuffer());
+const otherImage = () => read('artwork/thumbs/citrus.png');
 const withSecond = (fields) => (items) => JSON.stringify(items.with(1, { ...items[1], ...fields }));
+
+async function letImagesBeChecked() {
+  await jest.advanceTimersByTimeAsync(1000);
+  for (let turn = 0; turn < 3; turn++) await setImmediate();
+}
 
 test.each([
   ['artwork', ['thumbUrl', 'fullUrl']],
@@ -71,17 +82,90 @@ test.each([
 
 test('a replaced image gets a new address, and its old one is no longer cached for good', async () => {
   const [before] = await list('products');
-  write(entries('products')[0].imageUrl, 'other pixels');
+  write(entries('products')[0].imageUrl, otherImage());
+  await letImagesBeChecked();
   const [after] = await list('products');
   expect(after.imageUrl).not.toBe(before.imageUrl);
-  expect(await (await app.request(after.imageUrl)).text()).toBe('other pixels');
+  expect((await bytesAt(after.imageUrl)).equals(otherImage())).toBe(true);
   expect((await app.request(before.imageUrl)).headers.get('Cache-Control')).toBe('no-cache');
 });
 
+test('a redeploy, which changes only file times, keeps every address', async () => {
+  const before = await list('products');
+  for (const { imageUrl } of entries('products')) utimesSync(join(contentFolder, imageUrl), 1000, 1000);
+  app = createBackend({ contentFolder });
+  expect(await list('products')).toEqual(before);
+});
+
+test.each([
+  ['empty', () => '', /is empty, cut short/],
+  ['half copied', (whole) => whole.subarray(0, whole.length >> 1), /is empty, cut short/],
+  ['too large', (whole) => Buffer.concat([whole], 30e6 + 1), /is over the limit of 30 MB/],
+])('an image that is %s is neither listed nor served, until it is mended', async (_, spoil, cause) => {
+  const before = await list('products');
+  const whole = read('products/case.png');
+  write('products/case.png', spoil(whole));
+  await letImagesBeChecked();
+  expect((await app.request('/products')).status).toBe(500);
+  expect(log.mock.calls[0][0]).toMatch(new RegExp(`item 1: "products/case.png" ${cause.source}`));
+  expect((await app.request(before[0].imageUrl)).status).toBe(500);
+  write('products/case.png', whole);
+  expect(await list('products')).toEqual(before);
+});
+
+test('an unchanged feed is not read again', async () => {
+  const before = await list('artwork');
+  const readFile = jest.spyOn(jest.requireActual('node:fs/promises'), 'readFile');
+  await letImagesBeChecked();
+  expect(await list('artwork')).toEqual(before);
+  expect(readFile).not.toHaveBeenCalled();
+  write('artwork.json', '[]');
+  expect(await list('artwork')).toEqual([]);
+  expect(readFile).toHaveBeenCalledTimes(1);
+  readFile.mockRestore();
+});
+
+test('a feed is compressed for a caller that accepts it, and still answers 304', async () => {
+  const headers = { 'Accept-Encoding': 'gzip' };
+  const response = await app.request('/artwork', { headers });
+  expect(JSON.parse(gunzipSync(await response.arrayBuffer()))).toEqual(await list('artwork'));
+  const again = await app.request('/artwork', {
+    headers: { ...headers, 'If-None-Match': response.headers.get('ETag') },
+  });
+  expect([again.status, again.headers.get('Content-Encoding')]).toEqual([304, null]);
+});
+
+test('each origin gets its own image addresses', async () => {
+  for (const origin of ['http://localhost:1', 'http://localhost:2']) {
+    expect((await (await app.request(`${origin}/products`)).json())[0].imageUrl).toContain(origin);
+  }
+});
+
+test('a currency may be in small letters', async () => {
+  write('products.json', withSecond({ currency: 'jpy' })(entries('products')));
+  expect((await list('products'))[1].currency).toBe('JPY');
+});
+
+test('the web app is served as the build compressed it, for good if its name is hashed, whatever the range', async () => {
+  mkdirSync(join(contentFolder, '_expo'));
+  write('_expo/index-1a.js', 'code');
+  write('_expo/index-1a.js.gz', gzipSync('code'));
+  write('index.html', 'page');
+  app = createWebApp(contentFolder);
+  const bundle = await app.request('/_expo/index-1a.js', { headers: { 'Accept-Encoding': 'gzip' } });
+  expect(bundle.headers.get('Cache-Control')).toContain('immutable');
+  expect(String(gunzipSync(await bundle.arrayBuffer()))).toBe('code');
+  expect((await app.request('/_expo/gone.js')).headers.get('Cache-Control')).toBe('no-cache');
+  for (const Range of ['bytes=999-', 'bytes=3-1', 'nonsense']) {
+    const page = await app.request('/', { headers: { Range } });
+    expect([page.status, page.headers.get('Cache-Control'), await page.text()]).toEqual([200, 'no-cache', 'page']);
+  }
+});
+
 test.each(['été 夏.png', 'no #1?.PNG', '100%.png'])('an image may be named %s', async (name) => {
-  write(name, 'pixels');
+  write(name, otherImage());
   write('products.json', withSecond({ imageUrl: name })(entries('products')));
-  expect(await (await app.request((await list('products'))[1].imageUrl)).text()).toBe('pixels');
+  expect((await bytesAt((await list('products'))[1].imageUrl)).equals(otherImage())).toBe(true);
 });
 
 test('the public address goes before local images, and a full address is kept', async () => {
@@ -100,20 +184,22 @@ test('a file saved with a byte order mark and CRLF reads the same', async () => 
 
 test.each([
   ['a stray comma', 'artwork', () => '[{},]', /artwork\.json: .*JSON/],
-  ['no list', 'artwork', () => '{}', /artwork\.json: .*expected array/],
+  ['no list', 'artwork', () => '{}', /artwork\.json: Expected a list/],
   [
     'Latin-1 text',
     'artwork',
     (items) => Buffer.from(withSecond({ title: 'Été' })(items), 'latin1'),
     /artwork\.json: .*utf-8/,
   ],
-  ['no title', 'artwork', withSecond({ title: undefined }), /artwork\.json, item 2: .*title/],
+  ['no title', 'artwork', withSecond({ title: undefined }), /artwork\.json, item 2: title is missing/],
   ['a missing image', 'artwork', withSecond({ fullUrl: 'gone.png' }), /item 2: .*"gone\.png"/],
-  ['a date in words', 'artwork', withSecond({ publishedAt: '6 Jan 2027' }), /item 2: .*such as 2027.*publishedAt/],
+  ['a date in words', 'artwork', withSecond({ publishedAt: '6 Jan 2027' }), /item 2: publishedAt: .*such as 2027/],
   ['a repeated id', 'artwork', (items) => JSON.stringify([items[0], items[0]]), /item 2: the id ".+" is used twice/],
   ['a price in major units', 'products', withSecond({ priceMinor: 49.5 }), /products\.json, item 2: .*priceMinor/],
   ['a currency sign', 'products', withSecond({ currency: '$' }), /item 2: .*ISO 4217/],
-  ['an http checkout', 'products', withSecond({ checkoutUrl: 'http://example.com/' }), /item 2: .*https.*checkoutUrl/],
+  ['an http checkout', 'products', withSecond({ checkoutUrl: 'http://example.com/' }), /item 2: checkoutUrl: .*https/],
+  ['too many items', 'products', () => JSON.stringify(Array(20_001).fill(0)), /json: over the limit of 20000 items/],
+  ['too much text', 'products', withSecond({ description: 'a'.repeat(10e6) }), /json: over the limit of 10 MB/],
 ])('an edit with %s gives 500 and one log line, until it is mended', async (_, feed, edit, cause) => {
   const original = read(`${feed}.json`);
   write(`${feed}.json`, edit(entries(feed)));
@@ -136,7 +222,7 @@ test.each(['POST', 'PUT', 'PATCH', 'DELETE'])('%s is not served', async (method)
 });
 
 test.each(['gone.png', 'artwork.json', '..%2Foutside.png'])('/images/%s is not found', async (path) => {
-  writeFileSync(join(root, 'outside.png'), 'pixels');
+  writeFileSync(join(root, 'outside.png'), otherImage());
   expect((await app.request(`/images/${path}`)).status).toBe(404);
 });
 
@@ -158,6 +244,7 @@ describe('the environment', () => {
   });
 
   test('can delay them', async () => {
+    jest.useRealTimers();
     const start = performance.now();
     expect((await requestWith({ FEED_DELAY_MS: '400' })).status).toBe(200);
     expect(performance.now() - start).toBeGreaterThan(390);

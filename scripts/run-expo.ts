@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+runExpo(...process.argv.slice(2));
