@@ -1,26 +1,42 @@
 import type { Feed, FeedState } from '@/services/feed';
 import { useIsOffline } from '@/services/network';
-import { useCallback, useEffect, useState } from 'react';
+import { pause } from '@/utils/timing';
+import { useEffect, useState } from 'react';
 import { useOnReturn } from './use-on-return';
 
-interface LiveFeed<T> extends FeedState<T> {
+/** Offline, a try fails too soon for its spinner to be seen. */
+const SHORTEST_TRY_MS = 600;
+
+export interface LiveFeed<T> extends FeedState<T> {
   isOffline: boolean;
   /** For a list's pull to refresh, whose spinner shows only when the owner asked. */
   pull: { refreshing: boolean; onRefresh(): void };
+  /** For a Retry button. */
+  retry: { busy: boolean; onPress(): void };
 }
 
-/** The feed, refreshed when its screen is shown and when the connection comes back. */
+/** The feed, refreshed when its screen is shown and when the connection goes or comes back. */
 export function useLiveFeed<T>({ useFeed, refresh }: Feed<T>): LiveFeed<T> {
+  const state = useFeed();
   const isOffline = useIsOffline();
-  const [refreshing, setRefreshing] = useState(false);
+  const [isPulled, setIsPulled] = useState(false);
+  const [isJustTapped, setIsJustTapped] = useState(false);
   useOnReturn(refresh);
-  useEffect(() => {
-    if (!isOffline) void refresh();
-  }, [isOffline, refresh]);
+  useEffect(() => void refresh(), [isOffline, refresh]);
 
-  const onRefresh = useCallback(() => {
-    setRefreshing(true);
-    void refresh().then(() => setRefreshing(false));
-  }, [refresh]);
-  return { ...useFeed(), isOffline, pull: { refreshing, onRefresh } };
+  function onRefresh(): void {
+    setIsPulled(true);
+    void refresh().then(() => setIsPulled(false));
+  }
+  function onPress(): void {
+    setIsJustTapped(true);
+    void pause(SHORTEST_TRY_MS).then(() => setIsJustTapped(false));
+    void refresh();
+  }
+  return {
+    ...state,
+    isOffline,
+    pull: { refreshing: isPulled, onRefresh },
+    retry: { busy: isJustTapped || state.isRefreshing, onPress },
+  };
 }

@@ -38,6 +38,8 @@ interface StoredDocument<T> {
   load(): Promise<T>;
   /** Changes run in order, each on what the last one stored. `tidy` runs after the write, or its failure. */
   update(change: (stored: T) => T | Promise<T>, tidy?: (stored: T) => Promise<void>): Promise<T>;
+  /** Deletes the value and its folder's files. It writes nothing, so it works on a full disk. */
+  drop(): Promise<void>;
   /** Deletes the copies of whatever could not be opened. */
   dropSetAside(): Promise<void>;
 }
@@ -115,6 +117,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
         await repair(found).catch(() => {});
         return found.value;
       }),
+    drop: () => queue(() => removeAllBut(files, folder, () => false)),
     dropSetAside: () => queue(() => removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`))),
     update: (change, tidy) =>
       queue(async () => {

@@ -1,17 +1,18 @@
-import { strFromU8 } from 'fflate';
+import { MAX_FEED_ITEMS } from '@/constants/limits';
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { backendUrl, download } from './backend';
+import { downloadFeed } from './backend';
 import { openDocument } from './document';
+import { inTurn } from './download-queue';
 import { cachedFiles } from './files';
 import { createImageCache, type ImageCache } from './image-cache';
-
-const TIMEOUT_MS = 10_000;
 
 export interface FeedState<T> {
   /** Null until a list has been had, from the cache or the backend. */
   items: T[] | null;
+  /** How the last refresh ended. */
   status: 'loading' | 'fresh' | 'failed';
+  isRefreshing: boolean;
 }
 
 export interface Feed<T> {
@@ -29,7 +30,7 @@ export function createFeed<T extends { id: string }>(
   itemSchema: v.GenericSchema<unknown, T>,
   imagesOf: (item: T) => string[],
 ): Feed<T> {
-  const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading' }));
+  const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading', isRefreshing: false }));
   const images = createImageCache(`${name}-images`);
   const cache = openDocument({
     files: cachedFiles,
@@ -37,13 +38,11 @@ export function createFeed<T extends { id: string }>(
     schema: v.nullable(v.object({ feedCachedAt: v.string(), items: v.array(itemSchema) })),
     empty: null,
   });
-  let refreshing: Promise<void> | null = null;
+  let underWay: { calledOff: AbortController; done: Promise<void> } | null = null;
 
-  async function fetchItems(): Promise<T[]> {
-    const entries = v.parse(
-      v.array(v.unknown()),
-      JSON.parse(strFromU8(await download(`${backendUrl()}/${name}`, TIMEOUT_MS))),
-    );
+  async function fetchItems(signal: AbortSignal): Promise<T[]> {
+    const reply = await inTurn('feed', (stopped) => downloadFeed(name, stopped), signal);
+    const entries = v.parse(v.pipe(v.array(v.unknown()), v.maxLength(MAX_FEED_ITEMS)), reply);
     const items = new Map<string, T>();
     for (const entry of entries) {
       const { success, output } = v.safeParse(itemSchema, entry);
@@ -53,11 +52,12 @@ export function createFeed<T extends { id: string }>(
     return [...items.values()];
   }
 
-  async function refresh(): Promise<void> {
-    useFeed.setState({ status: 'loading' });
-    const items = await fetchItems().catch(() => null);
-    if (!items) return useFeed.setState({ status: 'failed' });
-    useFeed.setState({ items, status: 'fresh' });
+  async function refresh(signal: AbortSignal): Promise<void> {
+    const items = await fetchItems(signal).catch(() => null);
+    if (signal.aborted) return;
+    underWay = null;
+    if (!items) return useFeed.setState({ status: 'failed', isRefreshing: false });
+    useFeed.setState({ items, status: 'fresh', isRefreshing: false });
     // A cache that cannot be written costs only the offline list.
     await cache
       .update(() => ({ feedCachedAt: new Date().toISOString(), items }))
@@ -72,10 +72,19 @@ export function createFeed<T extends { id: string }>(
       const cached = await cache.load();
       useFeed.setState(({ items }) => ({ items: items ?? cached?.items ?? null }));
     },
-    refresh: () => (refreshing ??= refresh().finally(() => (refreshing = null))),
+    refresh() {
+      if (!underWay) {
+        const calledOff = new AbortController();
+        underWay = { calledOff, done: refresh(calledOff.signal) };
+        useFeed.setState({ isRefreshing: true });
+      }
+      return underWay.done;
+    },
     async clearCache() {
-      await cache.update(() => null);
-      await images.keepOnly([]);
+      underWay?.calledOff.abort();
+      underWay = null;
+      useFeed.setState(useFeed.getInitialState());
+      await Promise.all([cache.drop(), images.clear()]);
     },
   };
 }

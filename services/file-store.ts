@@ -3,6 +3,8 @@ export interface FileStore {
   /** The files under a folder, by their paths within it, or none if it is missing. */
   list(folder: string): Promise<string[]>;
   exists(path: string): Promise<boolean>;
+  /** In bytes. */
+  sizeOf(path: string): Promise<number>;
   read(path: string): Promise<Uint8Array>;
   write(path: string, content: Uint8Array): Promise<void>;
   /** Copies in the file at `uri`. */

@@ -14,6 +14,7 @@ function storeIn(root: Directory): FileStore {
       return directory.exists ? pathsIn(directory) : [];
     },
     exists: async (path) => fileAt(path).exists,
+    sizeOf: async (path) => fileAt(path).size,
     read: (path) => fileAt(path).bytes(),
     write: async (path, content) => withFolder(fileAt(path)).write(content),
     copyIn: (uri, path) => new File(uri).copy(withFolder(fileAt(path))),

@@ -40,6 +40,7 @@ function storeIn(name: string): FileStore {
       return paths.map((path) => path.slice(folder.length + 1));
     },
     exists: (path) => address(path).then(() => uris.has(path)),
+    sizeOf: async (path) => (await stored(path)).size,
     read: async (path) => bytesOf(await stored(path)),
     write: (path, content) => put(path, new Blob([content as BlobPart])),
     copyIn: async (uri, path) => put(path, await blobAt(uri)),

@@ -1,45 +1,95 @@
+import { MAX_CACHE_BYTES } from '@/constants/limits';
+import { createQueue } from '@/utils/queue';
+import { AbortedError } from '@/utils/timing';
+import { isWholeImage } from '@/utils/whole-image';
 import { v5 } from 'uuid';
-import { download } from './backend';
+import { downloadImage } from './backend';
+import { inTurn, type Purpose } from './download-queue';
 import { putWhole, removeAllBut } from './file-store';
-import { cachedFiles } from './files';
+import { cachedFiles, writeTemporary } from './files';
 
-const DOWNLOAD_MS = 30_000;
+/** What is left when room is made, so that the folder is seldom measured. */
+const TRIMMED_BYTES = MAX_CACHE_BYTES * 0.75;
 
 export interface ImageCache {
-  /** A local address for the image, downloaded if it has not been seen before. */
-  localUri(url: string): Promise<string>;
-  forget(url: string): Promise<void>;
+  /** A local address to show the image from, downloaded if it is not saved. */
+  localUri(url: string, purpose: Purpose, signal: AbortSignal): Promise<string>;
+  /** A temporary copy to decode, which the caller deletes. iOS never loads a path again once it has failed. */
+  freshCopy(url: string, signal?: AbortSignal): Promise<string>;
+  has(url: string): Promise<boolean>;
+  /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
+  distrust(url: string): void;
   keepOnly(urls: string[]): Promise<void>;
+  /** Downloads that are under way are not kept either. */
+  clear(): Promise<void>;
 }
 
 /** A changed image gets a new address from the backend, so a cached one never goes stale. */
 export function createImageCache(folder: string): ImageCache {
-  const pending = new Map<string, Promise<string>>();
   const nameOf = (url: string): string => v5(url, v5.URL);
+  const pathOf = (url: string): string => `${folder}/${nameOf(url)}`;
+  const changes = createQueue();
+  const distrusted = new Set<string>();
+  let timesCleared = 0;
+  /** The bytes that are known to fit. */
+  let room = 0;
 
-  async function fetchOnce(url: string): Promise<string> {
-    const path = `${folder}/${nameOf(url)}`;
-    if (!(await cachedFiles.exists(path))) {
-      const bytes = await download(url, DOWNLOAD_MS);
-      // A Wi-Fi login page answers any address with HTML.
-      if (bytes.length === 0 || /^\s*</.test(String.fromCharCode(...bytes.subarray(0, 16)))) {
-        throw new Error(`${url} is not an image`);
-      }
-      await putWhole(cachedFiles, path, (draft) => cachedFiles.write(draft, bytes));
+  /** The largest go first, which keeps the thumbnails. */
+  async function makeRoom(): Promise<void> {
+    const paths = (await cachedFiles.list(folder)).map((name) => `${folder}/${name}`);
+    const files = await Promise.all(paths.map(async (path) => ({ path, size: await cachedFiles.sizeOf(path) })));
+    let kept = 0;
+    for (const { path, size } of files.sort((a, b) => a.size - b.size)) {
+      if (kept + size > TRIMMED_BYTES) await cachedFiles.remove(path);
+      else kept += size;
     }
-    return cachedFiles.uriOf(path);
+    room = MAX_CACHE_BYTES - kept;
+  }
+
+  async function save(path: string, bytes: Uint8Array): Promise<void> {
+    if (bytes.length > room) await makeRoom();
+    room -= bytes.length;
+    await putWhole(cachedFiles, path, (draft) => cachedFiles.write(draft, bytes).then(() => cachedFiles.remove(path)));
+  }
+
+  async function readSaved(path: string): Promise<Uint8Array | null> {
+    const bytes = (await cachedFiles.exists(path)) ? await cachedFiles.read(path).catch(() => null) : null;
+    return bytes && isWholeImage(bytes) ? bytes : null;
+  }
+
+  async function obtain(url: string, purpose: Purpose, signal: AbortSignal): Promise<Uint8Array> {
+    const [path, clearedBefore] = [pathOf(url), timesCleared];
+    const saved = await readSaved(path);
+    if (saved && !distrusted.has(url)) return saved;
+    try {
+      const bytes = await inTurn(purpose, (stopped) => downloadImage(url, stopped), signal);
+      await changes(async () => {
+        if (timesCleared !== clearedBefore) throw new AbortedError();
+        // Another tile may have saved it meanwhile, and be showing that file.
+        if (saved || !(await readSaved(path))) await save(path, bytes);
+      });
+      distrusted.delete(url);
+      return bytes;
+    } catch (error) {
+      if (saved) return saved;
+      throw error;
+    }
+  }
+
+  function keepOnly(urls: string[]): Promise<void> {
+    const wanted = new Set(urls.map(nameOf));
+    return changes(() => removeAllBut(cachedFiles, folder, (name) => wanted.has(name)));
   }
 
   return {
-    localUri(url) {
-      const uri = pending.get(url) ?? fetchOnce(url).finally(() => pending.delete(url));
-      pending.set(url, uri);
-      return uri;
-    },
-    forget: (url) => cachedFiles.remove(`${folder}/${nameOf(url)}`),
-    keepOnly(urls) {
-      const wanted = new Set([...urls, ...pending.keys()].map(nameOf));
-      return removeAllBut(cachedFiles, folder, (name) => wanted.has(name.split('.')[0]));
+    localUri: (url, purpose, signal) => obtain(url, purpose, signal).then(() => cachedFiles.uriOf(pathOf(url))),
+    freshCopy: (url, signal = new AbortController().signal) => obtain(url, 'opened', signal).then(writeTemporary),
+    has: (url) => cachedFiles.exists(pathOf(url)),
+    distrust: (url) => void distrusted.add(url),
+    keepOnly,
+    clear() {
+      timesCleared++;
+      return keepOnly([]);
     },
   };
 }

@@ -10,3 +10,7 @@ function subscribe(onChange: () => void): () => void {
 export function useIsOffline(): boolean {
   return useSyncExternalStore(subscribe, () => !navigator.onLine);
 }
+
+export function onReconnect(listener: () => void): void {
+  window.addEventListener('online', listener);
+}

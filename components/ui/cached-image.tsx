@@ -1,27 +1,46 @@
 import { useResult } from '@/hooks/use-result';
-import type { ImageCache } from '@/services/image-cache';
+import type { Purpose } from '@/services/download-queue';
+import type { Feed } from '@/services/feed';
 import { Image } from 'expo-image';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 
-interface CachedImageProps {
-  cache: Pick<ImageCache, 'localUri'>;
+interface CachedImageProps<T> {
+  feed: Feed<T>;
   url: string;
-  /** An image that is missing is asked for again whenever this changes. */
-  attempt?: unknown;
+  purpose?: Purpose;
   className: string;
 }
 
-/** Decorative: the text beside it names it. */
-export function CachedImage({ cache, url, attempt, className }: CachedImageProps): ReactElement {
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  const { value: uri, failure } = useResult(useCallback(() => cache.localUri(url), [cache, url, attempt]));
+/** Decorative: the text beside it names it. A missing image is asked for again after each refresh of its feed. */
+export function CachedImage<T>({ feed, url, purpose = 'thumbnail', className }: CachedImageProps<T>): ReactElement {
+  const load = useCallback((signal: AbortSignal) => feed.images.localUri(url, purpose, signal), [feed, url, purpose]);
+  const { value: uri, failure, retry, fail } = useResult(load);
+  useEffect(
+    () => failure && feed.useFeed.subscribe(({ isRefreshing }) => isRefreshing || retry()),
+    [feed, failure, retry],
+  );
+
+  const hasFailedToShow = useRef(false);
+  function onError(): void {
+    feed.images.distrust(url);
+    if (hasFailedToShow.current) fail();
+    else retry();
+    hasFailedToShow.current = true;
+  }
+
   return (
     <View aria-hidden className={`items-center justify-center overflow-hidden bg-card ${className}`}>
       {failure && <Icon name="image" size={28} tone="line" />}
       {uri ? (
-        <Image source={{ uri }} cachePolicy="memory" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+          onError={onError}
+        />
       ) : null}
     </View>
   );

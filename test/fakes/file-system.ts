@@ -90,6 +90,10 @@ export class File {
     return disk.files.has(this.uri);
   }
 
+  get size(): number {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+
   get parentDirectory(): Directory {
     return new Directory(parentOf(this.uri));
   }

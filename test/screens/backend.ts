@@ -1,30 +1,70 @@
 // The real backend's replies, behind the app's `fetch`. Import this before the app, which reads the address as it loads.
 import { createBackend } from '@/server/backend';
+import { act } from '@testing-library/react-native';
 import { connection } from '../fakes/connection';
 
 const ADDRESS = 'https://backend.test';
 process.env.EXPO_PUBLIC_BACKEND_URL = ADDRESS;
 
-export const backend = { mood: 'well' as 'well' | 'failing' | 'silent', requests: [] as string[] };
+/** A body, or its parts as they arrive. As with Expo's `fetch` on Android, one that is cut off just ends. */
+type Reply = Uint8Array | AsyncGenerator<Uint8Array>;
 
+export const backend = {
+  mood: 'well' as 'well' | 'failing' | 'silent',
+  requests: [] as string[],
+  /** The addresses that are being fetched now. */
+  open: [] as string[],
+  /** Answers in the backend's place for the addresses that match. */
+  answer: (pattern: RegExp, reply: (real: Buffer) => Reply) => void answers.unshift({ pattern, reply }),
+  mend: () => void answers.splice(0),
+};
+
+const answers = [];
 /** Gathered first, since the tests' clock would outrun a read from the disk. */
-const replies = new Map<string, ArrayBuffer>();
+const replies = new Map<string, Buffer>();
 
 beforeAll(async () => {
+  // The backend's own timers would outlive this file.
+  jest.useFakeTimers();
   const app = createBackend({ contentFolder: 'content' });
-  const gather = async (url) => replies.set(url, await (await app.request(url)).arrayBuffer()).get(url);
+  const gather = async (url) => replies.set(url, Buffer.from(await (await app.request(url)).arrayBuffer())).get(url);
   for (const feed of ['artwork', 'products']) {
-    const list = Buffer.from(await gather(`${ADDRESS}/${feed}`)).toString();
+    const list = (await gather(`${ADDRESS}/${feed}`)).toString();
     for (const [url] of list.matchAll(/https:\/\/backend\.test[^"]+/g)) await gather(url);
   }
+  jest.useRealTimers();
 });
 
-beforeEach(() => void Object.assign(backend, { mood: 'well', requests: [] }));
+beforeEach(() => {
+  Object.assign(backend, { mood: 'well', requests: [], open: [] });
+  backend.mend();
+});
 
-globalThis.fetch = async (url, { method = 'GET', body } = {}) => {
+// Ends what a test left hanging.
+afterEach(async () => {
+  backend.mood = 'failing';
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+});
+
+async function* partsOf(reply: Reply) {
+  if (Symbol.asyncIterator in reply) yield* reply;
+  else yield reply;
+}
+
+globalThis.fetch = async (url, { method = 'GET', body, signal } = {}) => {
   backend.requests.push(`${method} ${url}${body ?? ''}`);
   if (!connection.isOn) throw new TypeError('Network request failed');
+  const { open } = backend;
+  open.push(url);
+  signal.addEventListener('abort', () => open.splice(open.indexOf(url), 1));
   if (backend.mood === 'silent') return new Promise(() => {});
   const status = backend.mood === 'failing' ? 503 : replies.has(url) ? 200 : 404;
-  return { ok: status === 200, status, arrayBuffer: async () => replies.get(url) };
+  const real = replies.get(url);
+  const parts = partsOf(answers.find(({ pattern }) => pattern.test(url))?.reply(real) ?? real);
+  return {
+    ok: status === 200,
+    status,
+    headers: new Headers(),
+    body: { getReader: () => ({ read: () => parts.next() }) },
+  };
 };

@@ -1,5 +1,16 @@
 import { backend } from './backend';
-import { advance, cast, hasRecords, layOutPreview, openPreview, press, records, restartApp, startApp } from './owner';
+import {
+  advance,
+  cast,
+  hasRecords,
+  layOutPreview,
+  leaveAndReturn,
+  openPreview,
+  press,
+  records,
+  restartApp,
+  startApp,
+} from './owner';
 
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -56,7 +67,44 @@ test('offline, the Store shows a banner and the cached list, and Buy waits for a
   await press(/^Sample sign/);
   expect(screen.getByLabelText('Buy')).toBeDisabled();
   await setConnected(true);
-  expect(screen.getByLabelText('Buy')).toBeEnabled();
+  await waitFor(() => expect(screen.getByLabelText('Buy')).toBeEnabled());
+});
+
+test('Product detail follows a return to the app, and says when it could not', async () => {
+  const changeAll = (fields) =>
+    backend.answer(/products$/, (real) =>
+      Buffer.from(JSON.stringify(JSON.parse(real).map((item) => ({ ...item, ...fields })))),
+    );
+  await startApp();
+  await press('Store');
+  await press(/^Sample sign/);
+  changeAll({ priceMinor: 1234, inStock: false });
+  await leaveAndReturn();
+  await screen.findByText('$12.34');
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
+
+  changeAll({ priceMinor: 5678 });
+  await leaveAndReturn();
+  await screen.findByText('$56.78');
+  backend.mood = 'silent';
+  await leaveAndReturn();
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
+  await screen.findByText('Could not refresh. Prices and stock may have changed.');
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
+  backend.mood = 'well';
+  await press('Retry');
+  await press('Buy');
+  expect(Linking.openURL).toHaveBeenCalledTimes(1);
+});
+
+test('from another backend, a product whose checkout is not https is left out, and the rest are shown', async () => {
+  backend.answer(/products$/, (real) =>
+    Buffer.from(String(real).replace(/https(?=[^"]+checkout\/sample-sign)/, 'http')),
+  );
+  await startApp();
+  await press('Store');
+  await screen.findByText('Sample case 3.7″');
+  expect(screen.queryByText('Sample sign 4.2″')).toBeNull();
 });
 
 test('feeds that are refused offer Retry, and Album still works', async () => {
@@ -104,7 +152,7 @@ test('casting artwork records its id, and the app asks only for its own content'
   await hasRecords(1);
   expect(records()[0]).toMatchObject({ sourceType: 'artwork', sourceRef: 'koi-pond' });
 
-  const ours = /^GET https:\/\/backend\.test\/(artwork|images\/[\w/.-]+\?v=[\d-]+)$/;
+  const ours = /^GET https:\/\/backend\.test\/(artwork|images\/[\w/.-]+\?v=[\da-f]+)$/;
   expect(backend.requests).toContain('GET https://backend.test/artwork');
   expect(backend.requests.filter((request) => !ours.test(request))).toEqual([]);
 });

@@ -1,21 +1,20 @@
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { CachedImage } from '@/components/ui/cached-image';
 import { EmptyState, Loading } from '@/components/ui/empty-state';
-import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { SIDE_MARGIN, TABLET_WIDTH } from '@/constants/layout';
-import { useLiveFeed } from '@/hooks/use-live-feed';
+import { useLiveFeed, type LiveFeed } from '@/hooks/use-live-feed';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { artworkFeed } from '../stores/artwork-store';
 import type { ArtworkItem } from '../types';
+import { ArtworkTile } from './artwork-tile';
 
 const GAP = 12;
 
 export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item: ArtworkItem): void }): ReactElement {
-  const { items, status, isOffline, pull } = useLiveFeed(artworkFeed);
+  const { items, status, isOffline, pull, retry } = useLiveFeed(artworkFeed);
   const ordered = useMemo(() => [...(items ?? [])].sort((a, b) => a.order - b.order), [items]);
   const [size, onLayout] = useMeasuredSize();
   const columns = size && size.width >= TABLET_WIDTH ? Math.floor(size.width / 190) : 2;
@@ -42,24 +41,15 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
                 icon="wifi-off"
                 text={`${isOffline ? 'You are offline' : 'Could not refresh'}. Showing saved artwork.`}
               >
-                <Button kind="plain" label="Retry" onPress={artworkFeed.refresh} />
+                <Button kind="plain" label="Retry" {...retry} />
               </Banner>
             )}
           </View>
         }
-        ListEmptyComponent={<NoArtwork status={items ? 'fresh' : status} />}
+        ListEmptyComponent={<NoArtwork status={items ? 'fresh' : status} retry={retry} />}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, paddingHorizontal: GAP / 2 }}>
-            <Pressable
-              aria-label={item.title}
-              onPress={() => onOpen(item)}
-              className="overflow-hidden rounded-xl bg-card"
-            >
-              <CachedImage cache={artworkFeed.images} url={item.thumbUrl} attempt={items} className="aspect-square" />
-              <Text kind="label" numberOfLines={1} className="px-3 py-2.5">
-                {item.title}
-              </Text>
-            </Pressable>
+            <ArtworkTile item={item} isOffline={isOffline} onPress={() => onOpen(item)} />
           </View>
         )}
       />
@@ -67,13 +57,13 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
   );
 }
 
-function NoArtwork({ status }: { status: 'loading' | 'fresh' | 'failed' }): ReactElement {
+function NoArtwork({ status, retry }: Pick<LiveFeed<ArtworkItem>, 'status' | 'retry'>): ReactElement {
   if (status === 'loading') return <Loading label="Loading artwork" />;
   if (status === 'fresh')
     return <EmptyState icon="image" message="No artwork yet. Cast a photo of your own from Album or Camera." />;
   return (
     <EmptyState icon="cloud-off" message="Album and Camera still work.">
-      <Button icon="refresh-cw" label="Artwork unavailable – retry" onPress={artworkFeed.refresh} />
+      <Button icon="refresh-cw" label="Artwork unavailable – retry" {...retry} />
     </EmptyState>
   );
 }

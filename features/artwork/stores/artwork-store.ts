@@ -12,9 +12,17 @@ function bundledFeed(): Feed<ArtworkItem> {
   const items = content.filter(({ thumbUrl, fullUrl }) =>
     [thumbUrl, fullUrl].every((url) => url.startsWith('artwork/')),
   );
+  const uriOf = async (path: string): Promise<string> => bundledImageUri(path);
   return {
-    useFeed: create(() => ({ items, status: 'fresh' })),
-    images: { localUri: async (path) => bundledImageUri(path), forget: nothingToDo, keepOnly: nothingToDo },
+    useFeed: create(() => ({ items, status: 'fresh', isRefreshing: false })),
+    images: {
+      localUri: uriOf,
+      freshCopy: uriOf,
+      has: async () => true,
+      distrust: nothingToDo,
+      keepOnly: nothingToDo,
+      clear: nothingToDo,
+    },
     restore: nothingToDo,
     refresh: nothingToDo,
     clearCache: nothingToDo,

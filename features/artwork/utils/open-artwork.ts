@@ -1,22 +1,32 @@
+import { MAX_IMAGE_BYTES } from '@/constants/limits';
 import { importPicture, PictureError } from '@/features/imaging/source/import-picture';
 import type { Picture } from '@/features/imaging/types';
+import { TooLargeError } from '@/services/backend';
+import { isDiskFull } from '@/services/disk-full';
+import { deleteTemporary } from '@/services/files';
 import { artworkFeed } from '../stores/artwork-store';
 import type { ArtworkItem } from '../types';
 
-/** Throws a `PictureError`. `signal` aborts once the picture is no longer wanted. */
+const DISK_FULL = 'Storage is full. Free some space, then retry.';
+
+function describeDownloadError(error: unknown): string {
+  if (isDiskFull(error)) return DISK_FULL;
+  if (error instanceof TooLargeError) return `This artwork is too large. The limit is ${MAX_IMAGE_BYTES / 1e6} MB.`;
+  return 'This artwork is not on your phone yet, and it could not be downloaded. Check your connection and retry.';
+}
+
+/** Throws a `PictureError`. `signal` aborts once the picture is no longer wanted, which ends its download. */
 export async function openArtwork({ fullUrl, widthPx, heightPx }: ArtworkItem, signal?: AbortSignal): Promise<Picture> {
-  const uri = await artworkFeed.images.localUri(fullUrl).catch((cause: unknown) => {
-    throw new PictureError(
-      'This artwork is not on your phone yet, and it could not be downloaded. Check your connection and retry.',
-      { cause },
-    );
+  const uri = await artworkFeed.images.freshCopy(fullUrl, signal).catch((cause: unknown) => {
+    throw new PictureError(describeDownloadError(cause), { cause });
   });
-  if (signal?.aborted) throw new PictureError('The artwork was closed before it opened.');
   try {
     return await importPicture({ uri, width: widthPx, height: heightPx });
-  } catch (error) {
-    // So that Retry downloads it again.
-    await artworkFeed.images.forget(fullUrl);
-    throw error;
+  } catch (cause) {
+    if (isDiskFull(cause)) throw new PictureError(DISK_FULL, { cause });
+    artworkFeed.images.distrust(fullUrl);
+    throw cause;
+  } finally {
+    deleteTemporary(uri);
   }
 }

@@ -3,17 +3,18 @@ import { CachedImage } from '@/components/ui/cached-image';
 import { EmptyScreen } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { COLUMN_LIST } from '@/constants/layout';
-import { useIsOffline } from '@/services/network';
+import { useLiveFeed } from '@/hooks/use-live-feed';
 import { notify } from '@/services/notify';
 import type { ReactElement } from 'react';
-import { Linking, ScrollView, View } from 'react-native';
+import { Linking, RefreshControl, ScrollView, View } from 'react-native';
 import { productFeed } from '../stores/shop-store';
 import { formatPrice } from '../utils/price';
-import { OfflineBanner, Stock } from './product-parts';
+import { StaleBanner, Stock } from './product-parts';
 
 export function ProductDetail({ id }: { id: string }): ReactElement {
-  const product = productFeed.useFeed(({ items }) => items?.find((item) => item.id === id));
-  const isOffline = useIsOffline();
+  const { items, status, isRefreshing, isOffline, pull, retry } = useLiveFeed(productFeed);
+  const product = items?.find((item) => item.id === id);
+  const isStale = isOffline || status === 'failed';
   if (!product) return <EmptyScreen icon="shopping-bag" message="This product is no longer on sale." />;
 
   // React Native's `Linking`, since Expo's would replace the app's own page in a browser.
@@ -21,9 +22,9 @@ export function ProductDetail({ id }: { id: string }): ReactElement {
     Linking.openURL(product.checkoutUrl).catch(() => notify.problem('No browser could open the checkout.'));
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={COLUMN_LIST}>
-        {isOffline && <OfflineBanner />}
-        <CachedImage cache={productFeed.images} url={product.imageUrl} className="aspect-square rounded-xl" />
+      <ScrollView tabIndex={0} contentContainerStyle={COLUMN_LIST} refreshControl={<RefreshControl {...pull} />}>
+        {isStale && <StaleBanner isOffline={isOffline} retry={retry} />}
+        <CachedImage feed={productFeed} url={product.imageUrl} purpose="opened" className="aspect-square rounded-xl" />
         <Text kind="title">{product.name}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text className="text-lg font-semibold">{formatPrice(product)}</Text>
@@ -36,7 +37,8 @@ export function ProductDetail({ id }: { id: string }): ReactElement {
           kind="primary"
           icon="external-link"
           label="Buy"
-          disabled={isOffline || !product.inStock}
+          disabled={isStale || !product.inStock}
+          busy={isRefreshing}
           onPress={buy}
         />
       </View>

@@ -1,4 +1,3 @@
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CachedImage } from '@/components/ui/cached-image';
 import { EmptyState, Loading } from '@/components/ui/empty-state';
@@ -6,41 +5,33 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { COLUMN_LIST } from '@/constants/layout';
-import { useLiveFeed } from '@/hooks/use-live-feed';
+import { useLiveFeed, type LiveFeed } from '@/hooks/use-live-feed';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { productFeed } from '../stores/shop-store';
 import type { Product } from '../types';
 import { formatPrice } from '../utils/price';
-import { OfflineBanner, Stock, stockLabel } from './product-parts';
+import { StaleBanner, Stock, stockLabel } from './product-parts';
 
 export function ProductList({ onOpen }: { onOpen(product: Product): void }): ReactElement {
-  const { items, status, isOffline, pull } = useLiveFeed(productFeed);
-  const staleBanner = items && status === 'failed' && (
-    <Banner icon="cloud-off" text="Could not refresh. Showing the saved list.">
-      <Button kind="plain" label="Retry" onPress={productFeed.refresh} />
-    </Banner>
-  );
+  const { items, status, isOffline, pull, retry } = useLiveFeed(productFeed);
   return (
     <FlatList
       data={items}
       keyExtractor={(product) => product.id}
       contentContainerStyle={{ ...COLUMN_LIST, maxWidth: undefined }}
       {...pull}
-      ListHeaderComponent={isOffline ? <OfflineBanner /> : staleBanner || null}
-      ListEmptyComponent={<NoProducts status={items ? 'fresh' : status} />}
+      ListHeaderComponent={
+        isOffline || (items && status === 'failed') ? <StaleBanner isOffline={isOffline} retry={retry} /> : null
+      }
+      ListEmptyComponent={<NoProducts status={items ? 'fresh' : status} retry={retry} />}
       renderItem={({ item }) => (
         <Pressable
           aria-label={`${item.name}, ${formatPrice(item)}, ${stockLabel(item)}`}
           onPress={() => onOpen(item)}
           className="flex-row items-center gap-3 rounded-xl bg-card p-2 pr-3"
         >
-          <CachedImage
-            cache={productFeed.images}
-            url={item.imageUrl}
-            attempt={items}
-            className="h-20 w-20 rounded-lg"
-          />
+          <CachedImage feed={productFeed} url={item.imageUrl} className="h-20 w-20 rounded-lg" />
           <View className="flex-1">
             <Text numberOfLines={2} className="font-medium">
               {item.name}
@@ -55,12 +46,12 @@ export function ProductList({ onOpen }: { onOpen(product: Product): void }): Rea
   );
 }
 
-function NoProducts({ status }: { status: 'loading' | 'fresh' | 'failed' }): ReactElement {
+function NoProducts({ status, retry }: Pick<LiveFeed<Product>, 'status' | 'retry'>): ReactElement {
   if (status === 'loading') return <Loading label="Loading the store" />;
   if (status === 'fresh') return <EmptyState icon="shopping-bag" message="Nothing is on sale just now." />;
   return (
     <EmptyState icon="cloud-off" message="The store could not be loaded.">
-      <Button icon="refresh-cw" label="Retry" onPress={productFeed.refresh} />
+      <Button icon="refresh-cw" label="Retry" {...retry} />
     </EmptyState>
   );
 }
