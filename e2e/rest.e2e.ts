@@ -124,6 +124,43 @@ test('every artwork shows its thumbnail', async () => {
   await eventually(async () => assert.equal(await countLoaded(), feed.length));
 });
 
+test('the web bundle comes compressed and cacheable, and a bad range is ignored', async () => {
+  const page = await fetch(app.server.url, { headers: { Range: 'bytes=999999-' } });
+  assert.equal(page.status, 200);
+  const bundle = await fetch(new URL(/src="([^"]+\.js)"/.exec(await page.text())![1], app.server.url));
+  assert.equal(bundle.headers.get('Content-Encoding'), 'gzip');
+  assert.match(bundle.headers.get('Cache-Control')!, /immutable/);
+  assert.ok(Number(bundle.headers.get('Content-Length')) < (await bundle.text()).length / 3);
+});
+
+test('thumbnails that scroll away give way to those in view', async () => {
+  let asked = 0;
+  const owner = await app.open('/', {}, async (page) => {
+    await page.route('**/artwork', async (route) => {
+      const [first] = await (await route.fetch()).json();
+      const json = Array.from({ length: 200 }, (_, order) => ({
+        ...first,
+        id: `${order}`,
+        title: `No. ${order}`,
+        thumbUrl: `${first.thumbUrl}&n=${order}`,
+        order,
+      }));
+      await route.fulfill({ json });
+    });
+    // The first ones never arrive, and would hold up the last for 30 s each if they were still wanted.
+    await page.route(/&n=\d+$/, (route) => {
+      const order = Number(route.request().url().split('=').pop());
+      if (order < 8 || order >= 150) return route.continue();
+      asked++;
+    });
+  });
+  await owner.button('No. 0').hover();
+  while (!(await owner.button('No. 199').count())) await owner.page.mouse.wheel(0, 2000);
+  await owner.button('No. 199').scrollIntoViewIfNeeded();
+  await owner.button('No. 199').locator('img').waitFor({ state: 'attached' });
+  assert.ok(asked > 0);
+});
+
 test('a feed slower than 10 seconds gives way to "Artwork unavailable – retry"', async () => {
   const owner = await app.open('/', {}, (page) => page.route('**/artwork', () => {}, { times: 1 }));
   await owner.sees('Artwork unavailable – retry');

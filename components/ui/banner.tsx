@@ -9,7 +9,7 @@ export function Banner({ icon, text, children }: { icon: IconName; text: string;
       role="status"
       className="min-h-11 flex-row flex-wrap content-center items-center justify-end rounded-xl bg-card px-3"
     >
-      <View className="grow basis-44 flex-row items-center gap-3">
+      <View className="grow basis-40 flex-row items-center gap-3">
         <Icon name={icon} size={18} tone="muted" />
         <Text kind="note" className="flex-1 py-2">
           {text}

@@ -141,9 +141,9 @@ test('each origin gets its own image addresses', async () => {
   }
 });
 
-test('a currency may be in small letters', async () => {
-  write('products.json', withSecond({ currency: 'jpy' })(entries('products')));
-  expect((await list('products'))[1].currency).toBe('JPY');
+test('a currency may be in small letters, and it or a checkout may have spaces around it', async () => {
+  write('products.json', withSecond({ currency: ' jpy ', checkoutUrl: ' https://example.com/ ' })(entries('products')));
+  expect((await list('products'))[1]).toMatchObject({ currency: 'JPY', checkoutUrl: 'https://example.com/' });
 });
 
 test('the web app is served as the build compressed it, for good if its name is hashed, whatever the range', async () => {

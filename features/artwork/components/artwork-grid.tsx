@@ -41,7 +41,7 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
                 icon="wifi-off"
                 text={`${isOffline ? 'You are offline' : 'Could not refresh'}. Showing saved artwork.`}
               >
-                <Button kind="plain" label="Retry" {...retry} />
+                <Button kind="plain" icon="refresh-cw" label="Retry" {...retry} />
               </Banner>
             )}
           </View>

@@ -21,7 +21,7 @@ export function StaleBanner({ isOffline, retry }: Pick<LiveFeed<Product>, 'isOff
   if (isOffline) return <Banner icon="wifi-off" text="You are offline. Connect to buy or to see current prices." />;
   return (
     <Banner icon="cloud-off" text="Could not refresh. Prices and stock may have changed.">
-      <Button kind="plain" label="Retry" {...retry} />
+      <Button kind="plain" icon="refresh-cw" label="Retry" {...retry} />
     </Banner>
   );
 }
