@@ -223,15 +223,17 @@ describe('what Home says', () => {
   });
 
   test('offline, the tiles that cannot open are marked', async () => {
-    const isMarked = (title) => within(screen.getByLabelText(title)).queryByText('Not saved') !== null;
+    const isMarked = (title) => screen.queryAllByHintText(/^Not saved/).includes(screen.getByLabelText(title));
+    const badges = () => screen.queryAllByText('Not saved', { includeHiddenElements: true });
     await startAndSettle();
     await opensKoi();
     await press('Back');
     await setConnected(false);
     await screen.findByText('You are offline. Showing saved artwork.');
     expect(['Koi Pond', 'Desert Road'].map(isMarked)).toEqual([false, true]);
+    expect(badges()).toHaveLength(screen.getAllByHintText(/^Not saved/).length);
     await setConnected(true);
-    expect(screen.queryByText('Not saved')).toBeNull();
+    expect(badges()).toEqual([]);
   });
 
   test('Retry shows that it is trying, even when it fails at once', async () => {

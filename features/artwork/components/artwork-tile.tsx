@@ -21,28 +21,34 @@ export function ArtworkTile({ item, isOffline, onPress }: ArtworkTileProps): Rea
     useCallback(async () => isOffline && !(await artworkFeed.images.has(item.fullUrl)), [isOffline, item.fullUrl]),
   );
   return (
-    <Pressable
-      aria-label={item.title}
-      accessibilityHint={cannotOpen ? `${NOT_SAVED}. It needs a connection.` : undefined}
-      onPress={onPress}
-      className="overflow-hidden rounded-xl bg-card"
-    >
-      <CachedImage
-        feed={artworkFeed}
-        url={item.thumbUrl}
-        className={`aspect-square ${cannotOpen ? 'opacity-40' : 'opacity-100'}`}
-      />
-      <Text kind="label" numberOfLines={1} className="px-3 py-2.5">
-        {item.title}
-      </Text>
+    <View>
+      <Pressable
+        aria-label={item.title}
+        accessibilityHint={cannotOpen ? `${NOT_SAVED}. It needs a connection.` : undefined}
+        onPress={onPress}
+        className="overflow-hidden rounded-xl bg-card"
+      >
+        <CachedImage
+          feed={artworkFeed}
+          url={item.thumbUrl}
+          className={`aspect-square ${cannotOpen ? 'opacity-40' : 'opacity-100'}`}
+        />
+        <Text kind="label" numberOfLines={1} className="px-3 py-2.5">
+          {item.title}
+        </Text>
+      </Pressable>
       {cannotOpen && (
-        <View className="absolute left-0 top-0 m-2 flex-row items-center gap-1 rounded-lg bg-card px-2 py-1">
+        <View
+          aria-hidden
+          style={{ pointerEvents: 'none' }}
+          className="absolute left-0 top-0 m-2 flex-row items-center gap-1 rounded-lg bg-card px-2 py-1"
+        >
           <Icon name="cloud-off" size={12} />
           <Text kind="caption" className="shrink">
             {NOT_SAVED}
           </Text>
         </View>
       )}
-    </Pressable>
+    </View>
   );
 }
