@@ -7,7 +7,7 @@ import type { Pixels } from '../types';
  */
 const LIFTS = {
   photo: { gainAim: 0.44, mostGain: 3, clipped: 0.005, gammaAim: 0.28, leastGamma: 0.6, mostGamma: 1 },
-  brighter: { gainAim: 0.52, mostGain: 5, clipped: 0.01, gammaAim: 0.52, leastGamma: 0.5, mostGamma: 0.75 },
+  brighter: { gainAim: 0.52, mostGain: 5, clipped: 0.01, gammaAim: 0.48, leastGamma: 0.5, mostGamma: 0.78 },
 };
 const SAMPLES = 2500;
 /** The most colour that a grey photo shows, from compression or a scanner's tint. */

@@ -14,8 +14,8 @@ const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 48 };
 const FINE = { contrast: 0.6, shadowContrast: 1, toe: 0 };
 /** Differences much larger than this are edges already, and raising them would draw halos. */
 const EDGE = 50;
-/** Lightens blue where it can only be grey, or a noon sky would be night. */
-const BLUE_LIFT = 0.7 / 255;
+/** Lightens blue where it can only be grey, or a noon sky would be night. With no colour, tone must still part it from a wall. */
+const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
 
 /** The boost for each difference from the surroundings, from −255. */
 const DETAIL = Array.from({ length: 511 }, (_, at) => (at - 255) / (1 + ((at - 255) / EDGE) ** 2));
@@ -54,7 +54,7 @@ function planFor({ levels, chromas }: Tone, { colorMode, palette }: DeviceModel)
     chromas,
     contrasts: levels.map((level) => contrast + shadowContrast * (1 - level / 255) ** 2),
     // Navy stays dark.
-    blueLifts: levels.map((level) => BLUE_LIFT * (255 - level) * Math.min(1, level / 70) ** 2),
+    blueLifts: levels.map((level) => (BLUE_LIFTS[colorMode] / 255) * Math.min(1, level / 70) ** 2),
     mostReds: mostRedsOf(colorMode === 'bw_gray' ? [] : palette),
     toe,
     lacksBlue: colorMode !== 'color6',
@@ -98,7 +98,7 @@ function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: 
     y += detail[y - around[x >> 1] + 255] * contrasts[luma];
 
     if (v > 0 && lacksBlue) {
-      if (v > u) y += (u < -v ? v + v : v - u) * blueLifts[luma];
+      if (v > u) y += (u < -v ? v + v : v - u) * blueLifts[luma] * (255 - y);
       u = v > u ? 0 : u - v;
       v = 0;
     } else if (u < 0 && isWarmOnly) {
