@@ -1,6 +1,6 @@
 import type { DeviceModel, Rgb } from '@/features/devices/types';
 import { inBands, type Pace } from '@/utils/pace';
-import { pixelsOf, wordsOf } from '../pixels';
+import { OPAQUE, pixelsOf, wordOf, wordsOf } from '../pixels';
 import { fromLinear, linearOfByte } from '../srgb';
 import type { Pixels } from '../types';
 import type { Tone } from './photo-tone';
@@ -10,12 +10,19 @@ import { meanSurroundings } from './surroundings';
  * With no dark ink but black, a shadow is a few white dots: it needs more contrast to show a shape, and below `toe`
  * the dots would read as specks.
  */
-const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 48 };
+const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 52 };
 const FINE = { contrast: 0.6, shadowContrast: 1, toe: 0 };
 /** Differences much larger than this are edges already, and raising them would draw halos. */
 const EDGE = 50;
 /** Lightens blue where it can only be grey, or a noon sky would be night. With no colour, tone must still part it from a wall. */
 const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
+
+/**
+ * The dither drops its error at true black, and the first dot after that is red, the darkest colour. So the dark
+ * strands of grey hair stop just short of black, which is kept for shadows that are deep all around.
+ */
+const ALMOST_BLACK = wordOf([0, 8, 0]);
+const DEEP_SHADOW = 52;
 
 /** The boost for each difference from the surroundings, from −255. */
 const DETAIL = Array.from({ length: 511 }, (_, at) => (at - 255) / (1 + ((at - 255) / EDGE) ** 2));
@@ -95,7 +102,8 @@ function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: 
     let u = (r - g) * chroma;
     let v = (b - g) * chroma;
     let y = levels[luma];
-    y += detail[y - around[x >> 1] + 255] * contrasts[luma];
+    const mean = around[x >> 1];
+    y += detail[y - mean + 255] * contrasts[luma];
 
     if (v > 0 && lacksBlue) {
       if (v > u) y += (u < -v ? v + v : v - u) * blueLifts[luma] * (255 - y);
@@ -106,7 +114,7 @@ function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: 
     }
 
     if (y <= toe - u * redShare || y <= 0) {
-      out[x] = -0x1000000;
+      out[x] = isWarmOnly && mean > DEEP_SHADOW ? ALMOST_BLACK : OPAQUE;
     } else if (y >= 255) {
       out[x] = -1;
     } else {

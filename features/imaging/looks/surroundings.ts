@@ -2,8 +2,8 @@ import { inBands, type Pace } from '@/utils/pace';
 import { wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 
-/** Samples to each side, so that the box is 10 pixels wide. */
-const REACH = 2;
+/** Samples to each side, so that the box is 14 pixels wide. */
+const REACH = 3;
 
 /**
  * The mean level around each 2×2 pixels, row by row. So wide a mean changes too slowly to need every pixel.
