@@ -37,14 +37,15 @@ function panel(
 
 const tileInks = { ...sixInks, inkCodes: [0, 1, 2, 3, 5, 6] };
 
+/** In the order that lists show them: cases first. */
 export const deviceModels: readonly DeviceModel[] = [
+  panel('case-3.7-color4', 'Case 3.7″', [240, 416], fourInks, [FUDAN, 0x1e0, 0x1a0], rows, 20),
+  panel('case-4.0-color4', 'Case 4.0″', [528, 768], fourInks, [FUDAN, 0x600, 0x210], mirrored(columns), 25),
   panel('sign-4.2-color4', 'Sign 4.2″', [400, 300], fourInks, [FUDAN, 0x258, 0x190], mirrored(rows), 25),
   panel('sign-2.9-color4', 'Sign 2.9″', [296, 128], fourInks, [FUDAN, 0x250, 0x80], columns, 20),
   panel('sign-4.2-bw', 'Sign 4.2″ Mono', [400, 300], twoGreys, [FUDAN, 0x190, 0x12c], rows, 5),
   panel('sign-2.9-bw', 'Sign 2.9″ Mono', [296, 128], twoGreys, [FUDAN, 0x80, 0x128], columns, 5),
   panel('badge-3.7-color4', 'Badge 3.7″', [240, 416], fourInks, [FUDAN, 0x340, 0xf0], mirrored(rows), 15),
-  panel('case-3.7-color4', 'Case 3.7″', [240, 416], fourInks, [FUDAN, 0x1e0, 0x1a0], rows, 20),
-  panel('case-4.0-color4', 'Case 4.0″', [528, 768], fourInks, [FUDAN, 0x600, 0x210], mirrored(columns), 25),
   panel('tile-1.54-color6', 'Tile 1.54″', [240, 240], tileInks, [FUDAN, 0x3c0, 0xf0], rows, 30),
   panel('demo-color6', 'Demo Color', [400, 600], sixInks, [DEMO_MAKER, 0x640, 0x258], rows, 30),
   panel('demo-gray4', 'Demo Gray', [240, 416], fourGreys, [DEMO_MAKER, 0x1e0, 0x1a0], rows, 4),

@@ -251,7 +251,7 @@ describe('format 1', () => {
     const { records } = recents.useRecentsStore.getState();
     expect(records).toHaveLength(4);
     expect(records).toMatchObject(dataIn('recents/1.json'));
-    expect(devices.useDeviceStore.getState()).toEqual(dataIn('settings/1.json'));
+    expect(devices.useDeviceStore.getState()).toEqual({ ...dataIn('settings/1.json'), redrawMs: {} });
     expect(devices.targetModel().modelId).toBe('sign-2.9-bw');
     expect((await Promise.all(records.map(recents.openRecord))).map(({ format }) => format)).toEqual([
       'png',
