@@ -15,7 +15,7 @@ module.exports = {
       {
         displayName: `${platform} radio`,
         preset: `jest-expo/${platform}`,
-        testMatch: [`<rootDir>/test/radio/{both,${platform}}*.test.ts`],
+        testMatch: [`<rootDir>/test/radio/{contract,${platform}}/*.test.ts`],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
       },

@@ -77,6 +77,38 @@ test('every model shows its preview, pixel for pixel', async () => {
   }
 });
 
+test('the demo case starts as Case 3.7″ and remembers its model, unless ?case= names another', async () => {
+  const owner = await app.open('/', { viewport: { width: 1280, height: 900 } });
+  const holds = (name: string) =>
+    owner.page.getByRole('complementary').getByRole('radio', { name, exact: true, checked: true }).waitFor();
+  await holds('Case 3.7″');
+  await owner.demo('radio', 'Sign 2.9″ Mono');
+  await owner.preview();
+  await owner.page.reload();
+  await holds('Sign 2.9″ Mono');
+  await owner.page.goto(`${app.server.url}?case=tile-1.54-color6`);
+  await holds('Tile 1.54″');
+});
+
+test('a swipe down in the redraw brings the sheet back with its warning, and the details can be copied', async () => {
+  const owner = await app.open('/', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await owner.demo('switch', 'Real refresh time');
+  await owner.tap('Hide demo controls');
+  await owner.preview();
+  await owner.tap('Cast Now');
+  await owner.sees('Refreshing');
+  const { x, y, width } = (await owner.button('Cancel').boundingBox())!;
+  await owner.drag({ x: (x + width) / 2, y: y - 14 }, 0, 300);
+  await owner.sees('The picture may be half drawn');
+  await owner.tap('Copy details');
+  await owner.sees('Details copied');
+  assert.match(
+    await owner.page.evaluate(() => navigator.clipboard.readText()),
+    /Companion \d[^]*Outcome: cancelled[^]*F0D48580/,
+  );
+  assert.deepEqual([await owner.records(), owner.consoleProblems], [[], []]);
+});
+
 const CARD = [
   [0, 0, 0],
   [204, 22, 0],

@@ -1,5 +1,7 @@
 export class AbortedError extends Error {}
-export class DeadlineError extends Error {}
+export class DeadlineError extends Error {
+  message = 'No answer in time';
+}
 
 /** Settles as `work` does, unless `limitMs` pass or `signal` aborts first. A late result is dropped. */
 export function within<T>(limitMs: number, work: Promise<T>, signal?: AbortSignal): Promise<T> {

@@ -1,140 +1,149 @@
-import { CancelledByOwner, CastFailure, StartOver } from '@/features/nfc/failure';
-import { COMMAND_MS } from '@/features/nfc/protocol/commands';
-import type { CastTransport, Ending } from '@/features/nfc/types';
-import { packetsFor } from '@/features/nfc/upload-plan';
+import type { Frame } from '@/features/imaging/types';
+import { CastFailure, isUnconfirmed, StartOver } from '@/features/nfc/failure';
+import type { CastTransport, Progress } from '@/features/nfc/types';
 import { AbortedError } from '@/utils/timing';
+import { Countdown } from './countdown';
 import type { CastJob, CastSession } from './types';
-import { systemSheetText } from './utils/wording';
+import { systemSheetText } from './utils/system-sheet';
 
 export const DETECT_MS = 30_000;
 const TICK_MS = 250;
-const SYSTEM_SHEET_MS = 1000;
 
 export function isActive(session: CastSession | null): boolean {
   return session !== null && session.state !== 'done' && session.state !== 'failed';
+}
+
+/** Whether ending the session now may leave a picture half drawn. */
+export function isRedrawing(session: CastSession | null): boolean {
+  return session !== null && (session.state === 'refreshing' || session.isOutwaiting);
+}
+
+/** What a Retry keeps of the session that failed, although the preview has since changed to the device's model. */
+export interface Adjustment {
+  previewedId: string;
+  adjusted: Frame | null;
 }
 
 /** One session, from `waiting` to its end. Once it has ended, it ignores whatever still arrives. */
 export class CastRun {
   isOver = false;
   private session: CastSession;
+  private countdown = new Countdown(Date.now() + DETECT_MS);
   private readonly ticker = setInterval(() => this.publish(), TICK_MS);
-  /** Written on every chunk, and published only on the tick. */
-  private transfer = { startedAt: 0, bytesSent: 0, expectedMs: 0 };
-  private shownAt = 0;
+  private frame: Frame | null = null;
+  private shown = '';
 
   constructor(
     private readonly job: CastJob,
     private readonly transport: CastTransport,
-    /** Null means that the session was cancelled. */
+    private readonly earlier: Adjustment,
+    /** Null means that the session was cancelled, with nothing to tell. */
     private readonly onChange: (session: CastSession | null) => void,
   ) {
-    const startedAt = Date.now();
     this.session = {
       state: 'waiting',
-      startedAt,
-      deadlineAt: startedAt + DETECT_MS,
-      secondsLeft: DETECT_MS / 1000,
+      isOutwaiting: false,
+      startedAt: Date.now(),
+      ...this.countdown.read(),
       bytesTotal: 0,
-      bytesSent: 0,
       deviceModelId: null,
-      adjusted: null,
+      adjusted: earlier.adjusted,
       failure: null,
     };
   }
 
-  async run(): Promise<void> {
-    const previewed = this.job.previewedModel();
-    // Ahead of the touch. If it fails, the session's own request reports that.
-    this.job
-      .frameFor(previewed)
-      .then(packetsFor)
-      .catch(() => {});
+  /** Null unless the session has failed. */
+  get adjustment(): Adjustment | null {
+    return this.session.failure && { ...this.earlier, adjusted: this.session.adjusted };
+  }
 
+  async run(): Promise<void> {
     while (!this.isOver) {
       try {
-        await this.castOnce(previewed.modelId);
+        await this.castOnce();
       } catch (error) {
-        if (error instanceof CancelledByOwner) this.cancel();
-        else if (!(error instanceof StartOver))
-          this.fail(error instanceof CastFailure ? error : new CastFailure('nfc-busy'));
+        if (error instanceof CastFailure) {
+          this.fail(error);
+        } else if (!(error instanceof StartOver)) {
+          this.transport.note('unexpected error', error);
+          this.fail(new CastFailure('unexpected'));
+        }
       }
     }
   }
 
-  cancel(): void {
-    if (this.end({ succeeded: false, text: 'Cancelled' })) this.onChange(null);
-  }
-
+  /** A cancel that can have spoiled nothing just closes the sheet. */
   fail({ code, panelCode }: CastFailure): void {
-    this.finish({ state: 'failed', failure: { code, panelCode } });
+    if (this.isOver) return;
+    const mayBeHalfDrawn = isRedrawing(this.session);
+    const failure = { code, panelCode, mayBeHalfDrawn, details: this.transport.details() };
+    this.finish({ state: 'failed', failure });
+    this.onChange(code === 'cancelled' && !mayBeHalfDrawn ? null : this.session);
   }
 
-  private async castOnce(previewedId: string): Promise<void> {
+  /** The owner says that an unconfirmed cast looks right. */
+  vouch(): void {
+    if (!isUnconfirmed(this.session.failure?.code)) return;
+    this.transport.vouch();
+    this.session = { ...this.session, state: 'done', failure: null };
+    this.announceDone();
+  }
+
+  private async castOnce(): Promise<void> {
     const { job, transport } = this;
-    this.enter({ state: 'waiting', deadlineAt: Date.now() + DETECT_MS, bytesSent: 0 });
-    const tag = await transport.detect(DETECT_MS);
-    this.enter({ state: 'connected', deviceModelId: tag.model.modelId });
-    job.onIdentified(tag.model);
+    this.countdown = new Countdown(Date.now() + DETECT_MS);
+    this.enter({ state: 'waiting', isOutwaiting: false });
+    const model = await transport.detect(DETECT_MS);
+    const adjusted = this.session.adjusted?.model.modelId === model.modelId ? this.session.adjusted : null;
+    this.enter({ state: 'connected', deviceModelId: model.modelId, adjusted });
+    job.onIdentified(model);
 
-    const frame = await job.frameFor(tag.model).catch(() => Promise.reject(new CastFailure('picture-failed')));
-    const packets = await packetsFor(frame, tag.compression);
-    const bytesTotal = frame.bytes.length;
-    this.transfer = { startedAt: Date.now(), bytesSent: 0, expectedMs: packets.length * COMMAND_MS };
-    this.enter({ state: 'transferring', bytesTotal, adjusted: tag.model.modelId === previewedId ? null : frame });
-    await transport.upload(tag, packets, (bytesSent) => {
-      if (bytesSent === 0) this.transfer.startedAt = Date.now();
-      this.transfer.bytesSent = bytesSent;
+    const frame = await job.frameFor(model).catch((error: unknown) => {
+      transport.note('no picture', error);
+      throw new CastFailure('picture-failed');
     });
+    this.frame = frame;
+    this.enter({ bytesTotal: frame.bytes.length, adjusted: model.modelId === this.earlier.previewedId ? null : frame });
+    await transport.draw(frame, (progress) => this.follow(progress));
+    if (this.isOver) return;
+    this.finish({ state: 'done' });
+    this.announceDone();
+  }
 
-    this.enter({
-      state: 'refreshing',
-      bytesSent: bytesTotal,
-      deadlineAt: Date.now() + tag.model.refreshSeconds * 1000,
-    });
-    await transport.refresh(tag);
-    if (this.finish({ state: 'done' })) job.onDone?.(frame);
+  /** Progress comes with every chunk, and is published only on the tick or with a new phase. */
+  private follow(progress: Progress): void {
+    const { phase } = progress;
+    const isNew = phase !== this.countdown.phase;
+    this.countdown.update(progress);
+    if (isNew)
+      this.enter({ state: phase === 'outwaiting' ? 'connected' : phase, isOutwaiting: phase === 'outwaiting' });
   }
 
   private enter(change: Partial<CastSession>): void {
     if (this.isOver) throw new AbortedError();
     this.session = { ...this.session, ...change };
-    this.shownAt = 0;
     this.publish();
   }
 
   private publish(): void {
-    const now = Date.now();
-    let { deadlineAt, bytesSent } = this.session;
-    if (this.session.state === 'transferring') {
-      const { startedAt, expectedMs } = this.transfer;
-      bytesSent = this.transfer.bytesSent;
-      const bytesLeft = this.session.bytesTotal - bytesSent;
-      deadlineAt = now + (bytesSent === 0 ? expectedMs : (bytesLeft * (now - startedAt)) / bytesSent);
-    }
-    const floor = this.session.state === 'waiting' ? 0 : 1;
-    const secondsLeft = Math.max(floor, Math.ceil((deadlineAt - now) / 1000));
-    this.session = { ...this.session, deadlineAt, bytesSent, secondsLeft };
-
-    if (now - this.shownAt >= SYSTEM_SHEET_MS) {
-      this.shownAt = now;
-      this.transport.show(systemSheetText(this.session));
-    }
+    this.session = { ...this.session, ...this.countdown.read() };
+    const { state, hold, secondsLeft } = this.session;
+    // The system's sheet is rewritten with each state, and then about once a second.
+    const moment = [state, hold?.secondsLeft ?? secondsLeft, hold?.isOverdue].join();
+    if (moment !== this.shown) this.transport.show(systemSheetText(this.session));
+    this.shown = moment;
     this.onChange(this.session);
   }
 
-  private finish(change: Partial<CastSession>): boolean {
-    const session = { ...this.session, ...change, secondsLeft: 0 };
-    if (!this.end({ succeeded: session.state === 'done', text: systemSheetText(session) })) return false;
-    this.onChange(session);
-    return true;
-  }
-
-  private end(ending: Ending): boolean {
-    if (this.isOver) return false;
+  private finish(change: Partial<CastSession>): void {
     this.isOver = true;
     clearInterval(this.ticker);
-    this.transport.close(ending);
-    return true;
+    this.session = { ...this.session, ...change, isOutwaiting: false, secondsLeft: 0, hold: null };
+    this.transport.close({ succeeded: this.session.state === 'done', text: systemSheetText(this.session) });
+  }
+
+  private announceDone(): void {
+    this.onChange(this.session);
+    this.job.onDone?.(this.frame!);
   }
 }

@@ -1,11 +1,9 @@
 import type { Frame } from '@/features/imaging/types';
 import { CastFailure } from '@/features/nfc/failure';
-import { TagTransport, type RadioMemory } from '@/features/nfc/transport';
-import type { RadioLink } from '@/features/nfc/types';
-import { packetsFor } from '@/features/nfc/upload-plan';
-import { CastRun } from './cast-run';
+import type { CastDriver } from '@/features/nfc/types';
+import { CastRun, type Adjustment } from './cast-run';
 import type { CastJob, CastSession } from './types';
-import { PROMPT } from './utils/wording';
+import { SYSTEM_PROMPT } from './utils/system-sheet';
 
 /** Touching a tag can send an Android app to the background for a moment. */
 const BACKGROUND_GRACE_MS = 1000;
@@ -15,43 +13,48 @@ export class Caster {
   private job: CastJob | null = null;
   private current: CastRun | null = null;
   private away: { since: number; timer: ReturnType<typeof setTimeout> } | null = null;
-  private readonly memory: RadioMemory = { redrawMayBeRunning: false };
 
   constructor(
-    private readonly link: RadioLink,
+    private readonly driver: CastDriver,
     /** Null means that the sheet is closed. */
     private readonly onChange: (session: CastSession | null) => void,
   ) {}
 
   /** A fitted case answers the moment Cast Now is tapped, so a previewed frame is made ready for it beforehand. */
   prepare(frame: Frame): void {
-    void packetsFor(frame);
+    this.driver.prepare(frame);
   }
 
   /** Does nothing while a session is active. */
   start(job: CastJob): void {
-    if (this.current?.isOver === false) return;
-    this.job = job;
-    this.current = new CastRun(job, new TagTransport(this.link.open(PROMPT), this.memory), (session) =>
-      session ? this.onChange(session) : this.dismiss(),
-    );
-    void this.current.run();
+    this.begin(job, null);
   }
 
   /** Retry, and "Cast again". */
   repeat(): void {
-    if (this.job) this.start(this.job);
+    if (this.job) this.begin(this.job, this.current?.adjustment ?? null);
   }
 
-  /** Ends any session, and turns the reader off. */
+  /** "It looks right". */
+  vouch(): void {
+    this.current?.vouch();
+  }
+
+  /** The owner's way out. It closes the sheet, unless that would hide a redraw that it has cut short. */
+  cancel(): void {
+    if (this.current?.isOver === false) this.current.fail(new CastFailure('cancelled'));
+    else this.dismiss();
+  }
+
+  /** Ends any session, closes the sheet, and turns the reader off. */
   dismiss(): void {
     if (this.away) clearTimeout(this.away.timer);
     this.away = null;
     if (!this.job) return;
-    this.job = null;
-    this.current?.cancel();
-    this.current = null;
-    this.link.rest();
+    const { current } = this;
+    this.job = this.current = null;
+    current?.fail(new CastFailure('cancelled'));
+    this.driver.rest();
     this.onChange(null);
   }
 
@@ -66,5 +69,24 @@ export class Caster {
       if (Date.now() - this.away.since >= BACKGROUND_GRACE_MS) interrupt();
       this.away = null;
     }
+  }
+
+  private begin(job: CastJob, earlier: Adjustment | null): void {
+    if (this.current?.isOver === false) return;
+    const previewed = job.previewedModel();
+    const adjustment = earlier ?? { previewedId: previewed.modelId, adjusted: null };
+    const run: CastRun = new CastRun(job, this.driver.open(SYSTEM_PROMPT), adjustment, (session) => {
+      if (run !== this.current) return;
+      if (session) this.onChange(session);
+      else this.dismiss();
+    });
+    this.job = job;
+    this.current = run;
+    void run.run();
+    // Ahead of the touch. If it fails, the session's own request reports that.
+    job.frameFor(previewed).then(
+      (frame) => this.prepare(frame),
+      () => {},
+    );
   }
 }

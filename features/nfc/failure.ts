@@ -1,21 +1,29 @@
 export type FailureCode =
   | 'no-device'
   | 'moved-away'
-  | 'moved-during-refresh'
   | 'unsupported'
   | 'low-power'
   | 'chunk-refused'
   | 'refresh-failed'
+  /** The tag's answers show neither that it drew the picture nor that it did not. */
+  | 'unconfirmed'
+  /** On our sheet or the system's. */
+  | 'cancelled'
   | 'nfc-off'
   | 'nfc-busy'
   /** iOS never released the last session, which no app can mend. */
   | 'nfc-stuck'
+  /** The build lacks iOS's entitlement. */
+  | 'nfc-forbidden'
   /** iOS's time ran out before the redraw began. */
   | 'time-limit'
   /** iOS's time ran out during the redraw. */
-  | 'unconfirmed'
+  | 'cut-short'
+  /** Even a fresh iOS session cannot hold this cast. */
+  | 'too-long'
   | 'interrupted'
-  | 'picture-failed';
+  | 'picture-failed'
+  | 'unexpected';
 
 export class CastFailure extends Error {
   constructor(
@@ -31,8 +39,15 @@ export function isFailure(error: unknown, code: FailureCode): boolean {
   return error instanceof CastFailure && error.code === code;
 }
 
-/** The owner cancelled on the system's own sheet. */
-export class CancelledByOwner extends Error {}
+/** Whether a search for a tag should just go on. */
+export function isLostContact(error: unknown): boolean {
+  return isFailure(error, 'moved-away') || isFailure(error, 'time-limit');
+}
+
+/** Whether only the owner can tell how the cast ended. */
+export function isUnconfirmed(code: FailureCode | undefined): boolean {
+  return code === 'unconfirmed' || code === 'cut-short';
+}
 
 /** The connection is new: the device must be identified and the whole frame uploaded again. */
 export class StartOver extends Error {}

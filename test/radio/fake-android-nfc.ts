@@ -1,61 +1,62 @@
-// The native half of react-native-nfc-manager on Android, after its NfcManager.java, with the phone's radio behind it.
-// Import this before the library, which looks for its native module at import.
+// The native half of react-native-nfc-manager on Android, after its NfcManager.java, with the system's NFC service
+// behind it. Import this before the library, which looks for its native module at import.
 import type { FieldTag } from '@/features/nfc/stand-in/stand-in-tag';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { FakePhone } from './fake-phone';
 
 const CALL_MS = 1;
-const COMMAND_MS = 35;
 const DEFAULT_TIMEOUT_MS = 618;
 const MAX_COMMAND_BYTES = 261;
-const DISCOVERY_MS = 20;
-const LATE_DISCOVERY_MS = 2000;
+const SYSTEM_PRESENCE_MS = 125;
 
 type Callback = (error?: string | null, result?: unknown) => void;
+type Timer = ReturnType<typeof setTimeout>;
 type Visit = { tag: FieldTag; isIsoDep: boolean; wasAnnounced: boolean };
-/** What discovery hands to the app. It is good for one visit at most. */
-type Handle = { visit: Visit; isStale: boolean };
-type Slot = { waiting?: Callback; handle?: Handle; isBroken?: boolean; timeoutMs: number };
-/** `silence` is a tag briefly lost, with its power kept. Bytes are a reply that the tag itself never gave. */
-export type Fault = 'silence' | number[] | undefined;
+/** One finding of a tag, by the system or under the app's reader. It lasts until the tag is dropped. */
+type Finding = { visit: Visit; presenceMs: number };
+type Slot = { waiting?: Callback; finding?: Finding; isBroken?: boolean; timeoutMs: number };
 
-export class FakeAndroidNfc {
-  /** When a tag in the field is announced: whenever the reader comes on (at once, or late), once a visit, or never. */
-  announces: 'at-once' | 'late' | 'once' | 'never' = 'once';
-  goesStaleOnUnregister = false;
-  goesStaleOnPause = false;
+/** The defaults are what Android's own source does. The switches are other phones, reported or feared. */
+export class FakeAndroidNfc extends FakePhone {
+  commandMs = 40;
+  /** From a tag's arrival, or from a change of reader mode, to its being found. */
+  discoveryMs = 150;
+  /** Whenever it is found under the reader; whenever the reader comes on, too; once a visit; or never. */
+  announces: 'when-found' | 'when-on' | 'once' | 'never' = 'when-found';
+  /** Turning reader mode off, or pausing, drops the tag, which is then found afresh. */
+  dropsTagWithReader = true;
+  /** Before the patch of December 2022, an old handle may reach a tag that the system has found again. */
+  takesOldHandles = false;
   /** Some phones reset the field when a connection closes. */
   closeDropsPower = false;
-  hasNfc = true;
-  /** Runs as each command goes out, and may stand in for the tag's answer. */
-  onCommand: (command: number[]) => Fault | void = () => {};
-  /** Runs as each reply of the tag's own reaches JavaScript, and may replace it. */
-  onReply: (command: number[], reply: number[]) => number[] | void = () => {};
-  /** Runs as JavaScript makes each call. */
-  onCall: (method: string) => void = () => {};
+  /** How long a busy JavaScript thread leaves each result waiting. */
+  resultDelayMs = 0;
 
-  readonly calls: string[] = [];
-  readonly commands: { bytes: number[]; at: number }[] = [];
   announcements = 0;
   systemTagScreens = 0;
-  /** Connects and requests made while the one slot was taken. */
-  slotClashes = 0;
   registration: Record<string, unknown> | null = null;
   slot: Slot | null = null;
 
+  private slotClashes = 0;
   private isEnabled = true;
   private isResumed = true;
   private isStarted = false;
   private isReading = false;
   private visit: Visit | null = null;
-  private lastSeen: Handle | null = null;
-  private discovery?: ReturnType<typeof setTimeout>;
+  private finding: Finding | null = null;
+  private lastAnnounced: Finding | null = null;
+  private discovery?: Timer;
+  private presenceCheck?: Timer;
   private readonly backlog: (() => void)[] = [];
 
+  get held(): string[] {
+    return [this.slot && 'slot', this.registration && 'reader', this.slotClashes && 'slot clashes'].filter(Boolean);
+  }
+
   place(tag: FieldTag | null, { isIsoDep = true } = {}): void {
-    this.dropField(true);
+    this.cutPower();
     this.visit = tag && { tag, isIsoDep, wasAnnounced: false };
-    if (tag && this.isEnabled && !this.isReading) this.systemTagScreens++;
-    this.discover();
+    this.dropTag();
   }
 
   setEnabled(isEnabled: boolean): void {
@@ -63,14 +64,14 @@ export class FakeAndroidNfc {
     this.isEnabled = isEnabled;
     // The registration stands, but nothing arms the reader again.
     this.isReading = false;
-    this.dropField(true);
     if (this.visit) this.visit.wasAnnounced = false;
+    this.dropTag();
     if (this.isStarted) DeviceEventEmitter.emit('NfcManagerStateChanged', { state: isEnabled ? 'on' : 'off' });
   }
 
   pause(): void {
     this.isResumed = false;
-    this.stopReading(this.goesStaleOnPause);
+    this.stopReading();
   }
 
   resume(): void {
@@ -81,8 +82,9 @@ export class FakeAndroidNfc {
 
   /** One native thread: a call waits for all before it, a running command included. */
   receive(method: string, args: unknown[]): void {
-    const callback = args.pop() as Callback;
-    this.calls.push(method);
+    const deliver = args.pop() as Callback;
+    const callback: Callback = (...outcome) =>
+      this.resultDelayMs ? void setTimeout(() => deliver(...outcome), this.resultDelayMs) : deliver(...outcome);
     this.backlog.push(() => {
       const next = () => {
         this.backlog.shift();
@@ -99,7 +101,7 @@ export class FakeAndroidNfc {
       }
     });
     if (this.backlog.length === 1) setTimeout(this.backlog[0], CALL_MS);
-    this.onCall(method);
+    this.logCall(method);
   }
 
   private run(method: string, argument, callback: Callback): void {
@@ -120,8 +122,8 @@ export class FakeAndroidNfc {
         this.startReading();
         return callback();
       case 'unregisterTagEvent':
+        this.stopReading();
         this.registration = null;
-        this.stopReading(this.goesStaleOnUnregister);
         return callback();
       case 'requestTechnology':
         if (!this.registration) return callback('you should requestTagEvent first');
@@ -130,16 +132,16 @@ export class FakeAndroidNfc {
         return;
       case 'connect':
         if (this.slot) return this.clash(callback);
-        if (!this.lastSeen) return callback('no reference available');
-        if (!this.reaches(this.lastSeen)) return callback('unsupported tag api');
-        this.slot = { handle: this.lastSeen, timeoutMs: DEFAULT_TIMEOUT_MS };
+        if (!this.lastAnnounced) return callback('no reference available');
+        if (!this.reaches(this.lastAnnounced)) return callback('unsupported tag api');
+        this.slot = { finding: this.finding, timeoutMs: DEFAULT_TIMEOUT_MS };
         return callback(null, null);
       case 'setTimeout':
-        if (!this.slot?.handle) return callback('no tech request available');
+        if (!this.slot?.finding) return callback('no tech request available');
         this.slot.timeoutMs = argument;
         return callback();
       case 'cancelTechnologyRequest':
-        if (this.slot?.handle && this.closeDropsPower) this.dropField(false);
+        if (this.slot?.finding && this.closeDropsPower) this.cutPower();
         this.slot?.waiting?.('cancelled');
         this.slot = null;
         return callback();
@@ -153,73 +155,93 @@ export class FakeAndroidNfc {
 
   private transceive(bytes: number[], callback: Callback): void {
     const { slot } = this;
-    if (!slot?.handle) return callback('no tech request available');
-    const { handle } = slot;
-    const isLive = () => !slot.isBroken && this.reaches(handle);
-    const failAfter = (ms: number) => void setTimeout(() => callback('transceive fail'), ms);
+    if (!slot?.finding) return callback('no tech request available');
+    const { finding } = slot;
+    const isLive = () => !slot.isBroken && finding === this.finding;
+    const settleAfter = (ms: number, reply = (): number[] => null) =>
+      void setTimeout(() => {
+        const heard = isLive() && reply();
+        this.checkPresenceLater();
+        if (heard) callback(null, heard);
+        else callback('transceive fail');
+      }, ms);
 
-    this.commands.push({ bytes, at: Date.now() });
-    const fault = this.onCommand(bytes);
-    if (!isLive() || bytes.length > MAX_COMMAND_BYTES) return failAfter(COMMAND_MS);
-    if (fault === 'silence') return failAfter(slot.timeoutMs);
-
-    const { reply, workMs } = fault ? { reply: fault, workMs: 0 } : handle.visit.tag.answer(Uint8Array.from(bytes));
-    if (COMMAND_MS + workMs > slot.timeoutMs) return failAfter(slot.timeoutMs);
-    setTimeout(() => {
-      if (!isLive()) return callback('transceive fail');
-      callback(null, fault || this.onReply(bytes, [...reply]) || [...reply]);
-    }, COMMAND_MS + workMs);
+    clearTimeout(this.presenceCheck);
+    const fault = this.logCommand(bytes);
+    const airMs = this.commandMs - CALL_MS;
+    if (!isLive() || bytes.length > MAX_COMMAND_BYTES) return settleAfter(airMs);
+    const { isSilent, workMs, reply } = this.pass(bytes, finding.visit.tag, fault);
+    if (isSilent || airMs + workMs > slot.timeoutMs) settleAfter(slot.timeoutMs);
+    else settleAfter(airMs + workMs, reply);
   }
 
-  private reaches({ visit, isStale }: Handle): boolean {
-    return this.isEnabled && !isStale && visit === this.visit && visit.isIsoDep;
+  /** Only the first check after a command can matter, since only a command starts a redraw. */
+  private checkPresenceLater(): void {
+    const tag = this.finding?.visit.tag;
+    if (!tag?.missesPresenceCheck) return;
+    this.presenceCheck = setTimeout(() => tag.missesPresenceCheck && this.dropTag(), this.finding.presenceMs);
+  }
+
+  private reaches(handle: Finding): boolean {
+    const isSameTag = this.finding?.visit === handle.visit && handle.visit.isIsoDep;
+    return isSameTag && (handle === this.finding || this.takesOldHandles);
   }
 
   private startReading(): void {
     if (!this.registration || !this.isResumed || !this.isEnabled || this.isReading) return;
     this.isReading = true;
+    if (this.announces === 'when-on') this.dropTag();
+    else this.discover();
+  }
+
+  private stopReading(): void {
+    if (!this.isReading) return;
+    this.isReading = false;
+    if (this.dropsTagWithReader && this.registration.isReaderModeEnabled) this.dropTag();
+    else if (this.finding) this.systemTagScreens++;
+  }
+
+  private cutPower(): void {
+    this.visit?.tag.losePower();
+    if (this.slot?.finding) this.slot.isBroken = true;
+  }
+
+  private dropTag(): void {
+    this.cutPower();
+    clearTimeout(this.presenceCheck);
+    this.finding = null;
     this.discover();
   }
 
-  private stopReading(goesStale: boolean): void {
-    if (!this.isReading) return;
-    this.isReading = false;
-    if (this.visit) this.systemTagScreens++;
-    clearTimeout(this.discovery);
-    if (goesStale) this.dropField(true);
-  }
-
-  private dropField(goesStale: boolean): void {
-    this.visit?.tag.losePower();
-    if (this.slot?.handle) this.slot.isBroken = true;
-    if (!goesStale) return;
-    clearTimeout(this.discovery);
-    if (this.lastSeen) this.lastSeen.isStale = true;
-  }
-
+  /** Nothing is looked for while a tag is held. */
   private discover(): void {
-    const { visit, announces } = this;
-    if (!visit || !this.isReading || announces === 'never' || (announces === 'once' && visit.wasAnnounced)) return;
-    this.discovery = setTimeout(() => this.announce(visit), announces === 'late' ? LATE_DISCOVERY_MS : DISCOVERY_MS);
+    clearTimeout(this.discovery);
+    if (this.visit && this.isEnabled && !this.finding) this.discovery = setTimeout(() => this.find(), this.discoveryMs);
   }
 
-  private announce(visit: Visit): void {
+  private find(): void {
+    const { visit, announces, isReading, registration, slot } = this;
+    const presenceMs =
+      isReading && registration.isReaderModeEnabled ? registration.readerModeDelay : SYSTEM_PRESENCE_MS;
+    this.finding = { visit, presenceMs: presenceMs as number };
+    if (!isReading) this.systemTagScreens++;
+    if (!isReading || announces === 'never' || (announces === 'once' && visit.wasAnnounced)) return;
+
     visit.wasAnnounced = true;
     this.announcements++;
-    this.lastSeen = { visit, isStale: false };
-    const { slot } = this;
+    this.lastAnnounced = this.finding;
     // Outside reader mode, JavaScript hears of no tag while the slot is taken.
-    if (this.registration.isReaderModeEnabled || !slot) {
+    if (registration.isReaderModeEnabled || !slot) {
       const techTypes = ['NfcA', visit.isIsoDep ? 'IsoDep' : 'MifareUltralight'];
       DeviceEventEmitter.emit('NfcManagerDiscoverTag', {
-        id: '1D2C3B4A',
+        id: '5A3CC3A5',
         techTypes: techTypes.map((tech) => `android.nfc.tech.${tech}`),
       });
     }
     if (!slot?.waiting) return;
     const { waiting } = slot;
     slot.waiting = undefined;
-    if (visit.isIsoDep) slot.handle = this.lastSeen;
+    if (visit.isIsoDep) slot.finding = this.finding;
     waiting(null, visit.isIsoDep ? 'IsoDep' : null);
   }
 }
@@ -227,7 +249,7 @@ export class FakeAndroidNfc {
 let current: FakeAndroidNfc;
 
 /** Puts a phone that has just started behind the library. */
-export function installFakeAndroidNfc(): FakeAndroidNfc {
+export function installFake(): FakeAndroidNfc {
   return (current = new FakeAndroidNfc());
 }
 

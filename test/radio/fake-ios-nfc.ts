@@ -1,5 +1,6 @@
 import type { FieldTag } from '@/features/nfc/stand-in/stand-in-tag';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { FakePhone } from './fake-phone';
 
 // The native half of react-native-nfc-manager on iOS, after its Swift source. Import it before the library.
 
@@ -7,7 +8,7 @@ type Callback = (...result: unknown[]) => void;
 type Timer = ReturnType<typeof setTimeout>;
 
 export const BRIDGE_MS = 1;
-const COMMAND_MS = 35;
+const SILENCE_MS = 300;
 const DETECT_MS = 100;
 const SESSION_MS = 60_000;
 const CONTACT_MS = 20_000;
@@ -48,10 +49,13 @@ function send(callback: Callback | null, ...result: unknown[]): void {
   if (callback) setTimeout(() => callback(...result), BRIDGE_MS);
 }
 
-export class FakeIosNfc {
-  hasNfc = true;
+/** The defaults are what is reported. */
+export class FakeIosNfc extends FakePhone {
+  commandMs = 35;
+  hasEntitlement = true;
   /** Infinity is a close that the system never confirms. */
   closeMs = 2500;
+  /** It is said to, and nobody has published a measurement. So the contract suite runs both ways. */
   pendingRefreshSurvives = true;
   /** Reports differ on whether polling again restarts the 20 s of contact. */
   pollingResetsContact = false;
@@ -59,13 +63,8 @@ export class FakeIosNfc {
   cutCode = 103;
   /** Requests before this time get 203. */
   busyUntil = 0;
-  /** Runs before the tag hears a command. A result stands in for the tag's reply. */
-  onCommand: ((command: number[], index: number) => number[] | void) | null = null;
-  /** Runs as the tag's confirmation of a redraw reaches JavaScript. */
-  onConfirmed: (() => void) | null = null;
 
   readonly sheets: Sheet[] = [];
-  readonly commands: number[][] = [];
   readonly requests: { at: number; refusal?: string }[] = [];
 
   private tag: FieldTag | null = null;
@@ -76,18 +75,17 @@ export class FakeIosNfc {
     return this.session !== null;
   }
 
-  place(tag: FieldTag, tech = 'IsoDep'): void {
-    this.remove();
-    this.tag = tag;
-    this.tagTech = tech;
-    this.poll();
+  get held(): string[] {
+    return this.session ? ['session'] : [];
   }
 
-  remove(): void {
+  place(tag: FieldTag | null, { isIsoDep = true } = {}): void {
     this.tag?.losePower();
-    this.tag = null;
     if (this.session?.connection) this.session.connection.isLost = true;
     this.failPending(100);
+    this.tag = tag;
+    this.tagTech = isIsoDep ? 'IsoDep' : 'mifare';
+    this.poll();
   }
 
   /** The Cancel button of the system's sheet. A command can fail before the event gives the true reason. */
@@ -133,6 +131,7 @@ export class FakeIosNfc {
         deadCode: null,
         timers: [],
       };
+      if (!this.hasEntitlement) return void this.end('system', 2, 103, 20);
       if (refusal) return void this.end('system', 203, 103, 20);
       this.sheets.push(sheet);
       this.after(SESSION_MS, () => this.cut(201));
@@ -168,6 +167,11 @@ export class FakeIosNfc {
     sendCommandAPDUBytes: (bytes: number[], callback: Callback) => this.transceive(bytes, callback),
   };
 
+  receive(method: string, args: unknown[]): void {
+    send(this.methods[method], ...args);
+    this.logCall(method);
+  }
+
   private transceive(bytes: number[], callback: Callback): void {
     const { session } = this;
     if (!session) return send(callback, 'Not even registered');
@@ -176,26 +180,20 @@ export class FakeIosNfc {
     if (!isApdu(bytes)) return send(callback, 'RNNfcTechSwiftService:5');
     if (session.pending) throw new Error('A command was sent while another was running');
 
-    const injected = this.onCommand?.(bytes, this.commands.length);
-    this.commands.push(bytes);
+    const fault = this.logCommand(bytes);
     if (session.deadCode) return send(callback, nfcError(session.deadCode));
     if (!this.tag || session.connection.isLost) return send(callback, nfcError(100));
 
-    const { reply, workMs } = injected ? { reply: injected, workMs: 0 } : this.tag.answer(Uint8Array.from(bytes));
-    const data = Array.from(reply);
-    const [sw1, sw2] = data.splice(-2);
-    const isRefresh = bytes[1] === REFRESH;
-    const deliver = () => {
-      if (isRefresh && sw1 === 0x90) this.onConfirmed?.();
-      callback(null, data, sw1, sw2);
-    };
+    const { isSilent, workMs, reply } = this.pass(bytes, this.tag, fault);
     const finish = () => {
       session.pending = null;
-      // Core NFC reports a reply with no status word as an error.
-      if (reply.length < 2) send(callback, nfcError(102));
-      else send(deliver);
+      const heard = isSilent ? null : reply();
+      // Core NFC reports silence, and a reply with no status word, as an error.
+      if (!heard || heard.length < 2) send(callback, nfcError(102));
+      else send(callback, null, heard.slice(0, -2), ...heard.slice(-2));
     };
-    session.pending = { callback, isRefresh, timer: setTimeout(finish, COMMAND_MS - 2 * BRIDGE_MS + workMs) };
+    const timer = setTimeout(finish, isSilent ? SILENCE_MS : this.commandMs - 2 * BRIDGE_MS + workMs);
+    session.pending = { callback, isRefresh: bytes[1] === REFRESH, timer };
   }
 
   private after(ms: number, action: () => void): Timer {
@@ -253,12 +251,12 @@ export class FakeIosNfc {
 let phone = new FakeIosNfc();
 
 /** The library keeps the module that it found at import, so a fresh phone goes behind the same one. */
-export function resetIosNfc(): FakeIosNfc {
+export function installFake(): FakeIosNfc {
   phone = new FakeIosNfc();
   return phone;
 }
 
 NativeModules.NfcManager = { addListener() {}, removeListeners() {} };
-for (const name of Object.keys(phone.methods) as (keyof FakeIosNfc['methods'])[]) {
-  NativeModules.NfcManager[name] = (...args: unknown[]) => send(phone.methods[name] as Callback, ...args);
+for (const name of Object.keys(phone.methods)) {
+  NativeModules.NfcManager[name] = (...args: unknown[]) => phone.receive(name, args);
 }

@@ -92,6 +92,16 @@ test('a tag of another kind is unsupported, and Retry on the case finishes the c
   await hasRecords(1);
 });
 
+test('"Adjusted for…" stays through a Retry', async () => {
+  placeDevice('case-3.7-color4').packetsToRefuse = 4;
+  await press('Cast Now');
+  await screen.findByText('The device refused part of the picture');
+  await press('Retry');
+  expect(screen.getByText('Adjusted for Case 3.7″')).toBeOnTheScreen();
+  await screen.findByText('Done');
+  expect(screen.getByText('Adjusted for Case 3.7″')).toBeOnTheScreen();
+});
+
 test('Cast Now is disabled during a session, and works at once after Cancel', async () => {
   await press('Cast Now');
   expect(screen.getByLabelText('Cast Now', { includeHiddenElements: true })).toBeDisabled();
@@ -114,7 +124,14 @@ test('each state is felt and heard, and the screen stays on for just the session
   const heard = jest
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.map(([text]) => text.split('. ')[0]);
-  expect(heard).toEqual([PROMPT, 'Connected', 'Transferring', 'Refreshing', 'Done']);
+  expect(heard.filter((text) => !text.startsWith('Keep holding'))).toEqual([
+    PROMPT,
+    'Connected',
+    'Transferring',
+    'Refreshing',
+    'Done',
+  ]);
+  expect(heard.filter((text) => /^Keep holding for \d+ seconds$/.test(text))).toHaveLength(1);
   expect(impactAsync).toHaveBeenCalledTimes(1);
   expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);

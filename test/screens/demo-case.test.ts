@@ -1,5 +1,6 @@
-import { cast, hasRecords, openPreview, press, RED, startApp } from './owner';
+import { advance, cast, hasRecords, openPreview, press, RED, restartApp, startApp } from './owner';
 
+import { useDeviceStore } from '@/features/devices/stores/device-store';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { contentOf } from '../fakes/file-system';
 import { cornersOf, fromPng } from '../support/raster';
@@ -26,4 +27,31 @@ test('a build that asks for the demo case casts to it, says so, and leaves the r
   await press('Fail a chunk');
   await press('Cast again');
   expect(await screen.findByText('The device refused part of the picture')).toBeOnTheScreen();
+});
+
+test("its count is true from the first cast, and teaches nothing of a real device's time", async () => {
+  await startApp();
+  await openPreview();
+  await press('Cast Now');
+  await screen.findByText('Refreshing');
+  expect(screen.getByLabelText('2 seconds left to hold')).toBeOnTheScreen();
+  await screen.findByText('Done');
+  await hasRecords(1);
+  expect(useDeviceStore.getState().redrawMs).toEqual({});
+
+  await press('Show demo controls');
+  await press('Real refresh time');
+  await press('Cast again');
+  await screen.findByText('Refreshing');
+  expect(screen.getByLabelText('20 seconds left to hold')).toBeOnTheScreen();
+});
+
+test('it starts as Case 3.7″, and remembers the last model but not an empty field', async () => {
+  const panel = () => within(screen.getByLabelText('Demo case'));
+  await startApp();
+  expect(panel().getByText('Case 3.7″')).toBeOnTheScreen();
+  for (const label of ['Show demo controls', 'Sign 2.9″', 'No tag']) await press(label);
+  await advance(100);
+  await restartApp();
+  expect(panel().getByText('Sign 2.9″')).toBeOnTheScreen();
 });

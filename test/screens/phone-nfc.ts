@@ -1,27 +1,26 @@
 import { panels } from '@/features/nfc/stand-in/panels';
 import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
-import { Platform } from 'react-native';
+import { installPhone } from '../radio/install-phone';
 
-/** The library looks for its native module as it loads. One phone serves a whole file, as the app has one radio. */
-export const nfc =
-  Platform.OS === 'ios'
-    ? jest.requireActual('../radio/fake-ios-nfc').resetIosNfc()
-    : jest.requireActual('../radio/fake-android-nfc').installFakeAndroidNfc();
+/** One phone serves a whole file, as the app has one radio. */
+export const nfc = installPhone();
 
+/** A quick panel. It says that it is busy, since an iPhone would not believe so early a word that it had finished. */
 export function placeDevice(modelId) {
   const tag = new StandInTag(panels[modelId]);
   tag.refreshMs = 1500;
+  tag.habits.heldRefresh = { isEarly: true, draws: true, data: [1] };
   nfc.place(tag);
   return tag;
 }
 
 export function removeDevice() {
-  if (Platform.OS === 'ios') nfc.remove();
-  else nfc.place(null);
+  nfc.place(null);
 }
 
 export function resetNfc() {
   removeDevice();
+  nfc.clearFaults();
   nfc.hasNfc = true;
   nfc.setEnabled?.(true);
 }

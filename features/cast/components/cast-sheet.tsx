@@ -4,21 +4,21 @@ import { Text } from '@/components/ui/text';
 import { InkImage } from '@/features/imaging/components/ink-image';
 import { fitInside } from '@/features/imaging/crop';
 import { radio } from '@/features/nfc/radio';
-import { openNfcSettings } from '@/features/nfc/stores/nfc-status-store';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { DETECT_MS, isActive } from '../cast-run';
 import { useCastFeedback } from '../hooks/use-cast-feedback';
 import { caster, useCastStore } from '../stores/cast-store';
 import type { CastSession } from '../types';
 import { adjustmentNote, describeSession } from '../utils/wording';
+import { CastActions, type WayOn } from './cast-actions';
 import { CastGauge } from './cast-gauge';
 
 const HINT_AFTER_SECONDS = 8;
 
 interface CastSheetProps {
   /** The ways on from a cast that is done. */
-  next: { label: string; onPress(): void }[];
+  next: WayOn[];
 }
 
 export function CastSheet(props: CastSheetProps): ReactElement | null {
@@ -31,20 +31,26 @@ function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSessio
   const { title, advice } = describeSession(session);
   const isSlowToFind = state === 'waiting' && secondsLeft <= DETECT_MS / 1000 - HINT_AFTER_SECONDS;
   const hint = isSlowToFind || session.failure?.code === 'no-device' ? radio.searchHint : undefined;
-  const dismiss = () => caster.dismiss();
+  const [dismissals, setDismissals] = useState(0);
   useCastFeedback(session, hint);
 
+  // A sheet that was swiped away during a redraw has to come back, to say what that did.
+  function dismiss(): void {
+    caster.cancel();
+    setDismissals(dismissals + 1);
+  }
+
   return (
-    <Sheet label="Cast" onDismiss={dismiss} ignoresBackdrop={isActive(session)}>
+    <Sheet key={dismissals} label="Cast" onDismiss={dismiss} ignoresBackdrop={isActive(session)}>
       {/* Cancel stands well away from Cast Now and Retry, so that a double tap cannot land on it. */}
       <View className="-mr-3 flex-row items-center justify-between">
         <Text kind="label" tone="muted" className="shrink">
           {radio.isDemo ? 'Casting to the Demo case' : 'Casting over NFC'}
         </Text>
-        <Button kind="plain" label={isActive(session) ? 'Cancel' : 'Close'} onPress={dismiss} />
+        <Button kind="plain" label={isActive(session) ? 'Cancel' : 'Close'} onPress={() => caster.cancel()} />
       </View>
 
-      <View className="h-32 items-center justify-center">
+      <View className="min-h-32 items-center justify-center">
         <CastGauge session={session} />
       </View>
       <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} className="min-h-20 gap-1 pt-1">
@@ -69,21 +75,7 @@ function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSessio
         </View>
       )}
 
-      {!isActive(session) && (
-        <View className="gap-1 pt-4">
-          <Button kind="primary" label={state === 'done' ? 'Cast again' : 'Retry'} onPress={() => caster.repeat()} />
-          {state === 'done' && (
-            <View className="flex-row flex-wrap">
-              {next.map((way) => (
-                <Button key={way.label} kind="plain" className="grow" {...way} />
-              ))}
-            </View>
-          )}
-          {session.failure?.code === 'nfc-off' && radio.openSettings && (
-            <Button kind="plain" label="Open NFC settings" onPress={openNfcSettings} />
-          )}
-        </View>
-      )}
+      {!isActive(session) && <CastActions failure={session.failure} next={next} />}
     </Sheet>
   );
 }

@@ -3,15 +3,24 @@ import { useColors } from '@/hooks/use-colors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { spokenSeconds } from '../utils/wording';
 
 const SIZE = 112;
 const STROKE = 6;
 const ring = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * ring.r;
 
-export function CountdownRing({ seconds, totalSeconds }: { seconds: number; totalSeconds: number }): ReactElement {
+interface CountdownRingProps {
+  /** Null while it cannot be told. */
+  seconds: number | null;
+  totalSeconds: number;
+  /** Under the number: what the time is for. */
+  purpose?: string;
+}
+
+export function CountdownRing({ seconds, totalSeconds, purpose }: CountdownRingProps): ReactElement {
   const colors = useColors();
-  const label = `${seconds} ${seconds === 1 ? 'second' : 'seconds'} left`;
+  const label = seconds === null ? 'Working out the time' : [spokenSeconds(seconds), 'left', purpose].join(' ').trim();
   return (
     <View accessible role="timer" aria-label={label} className="items-center justify-center">
       <Svg width={SIZE} height={SIZE} style={{ transform: [{ rotate: '-90deg' }] }}>
@@ -20,12 +29,19 @@ export function CountdownRing({ seconds, totalSeconds }: { seconds: number; tota
           {...ring}
           stroke={colors.primary}
           strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-          strokeDashoffset={CIRCUMFERENCE * (1 - Math.min(1, seconds / totalSeconds))}
+          strokeDashoffset={CIRCUMFERENCE * (1 - Math.min(1, (seconds ?? totalSeconds) / totalSeconds))}
         />
       </Svg>
-      <Text maxFontSizeMultiplier={1.2} className="absolute font-digits text-3xl">
-        {seconds}
-      </Text>
+      <View className="absolute items-center">
+        <Text maxFontSizeMultiplier={1.2} className="font-digits text-3xl">
+          {seconds ?? '…'}
+        </Text>
+        {purpose && (
+          <Text maxFontSizeMultiplier={1.2} kind="caption" tone="muted">
+            {purpose}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

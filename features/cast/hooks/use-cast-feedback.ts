@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { isActive } from '../cast-run';
 import { useCastStore } from '../stores/cast-store';
 import type { CastSession, CastState } from '../types';
-import { adjustmentNote, describeSession } from '../utils/wording';
+import { adjustmentNote, describeSession, spokenSeconds } from '../utils/wording';
 
 const KEEP_AWAKE_TAG = 'cast';
 
@@ -29,9 +29,11 @@ export function useCastFeedback(session: CastSession, hint: string | undefined):
   // From the store, since React may never render a state as brief as `connected`.
   useEffect(() => {
     const mark = (current: CastSession | null, previous: CastSession | null): void => {
-      if (!current || current.state === previous?.state) return;
-      HAPTICS[current.state]?.().catch(ignore);
-      announceState(current);
+      if (!current) return;
+      const isNewState = current.state !== previous?.state;
+      if (isNewState) HAPTICS[current.state]?.().catch(ignore);
+      if (isNewState || current.isOutwaiting !== previous?.isOutwaiting) announceState(current);
+      if (current.hold && !previous?.hold) announce(`Keep holding for ${spokenSeconds(current.hold.secondsLeft)}`);
     };
     mark(useCastStore.getState().session, null);
     return useCastStore.subscribe((current, previous) => mark(current.session, previous.session));

@@ -1,6 +1,7 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
+import { isRedrawing } from '../cast-run';
 import { caster, useCastStore } from '../stores/cast-store';
 
 /** Whether this screen's Cast sheet is open. Leaving the screen, or the app, ends its session. */
@@ -14,6 +15,8 @@ export function useCastSheet(): boolean {
       };
     }, []),
   );
-  const hasSession = useCastStore((store) => store.session !== null);
-  return useIsFocused() && hasSession;
+  const isFocused = useIsFocused();
+  // A swipe back during a redraw stays on the screen, so that the sheet can say what it has done.
+  usePreventRemove(useCastStore((store) => isRedrawing(store.session)) && isFocused, () => caster.cancel());
+  return useCastStore((store) => store.session !== null) && isFocused;
 }

@@ -1,3 +1,5 @@
+import { learnRedrawTime, measuredRedrawMs } from '@/features/devices/stores/device-store';
+import { createDriver } from '@/features/nfc/driver/tag-driver';
 import { radio } from '@/features/nfc/radio';
 import { create } from 'zustand';
 import { Caster } from '../caster';
@@ -5,4 +7,6 @@ import type { CastSession } from '../types';
 
 export const useCastStore = create<{ session: CastSession | null }>(() => ({ session: null }));
 
-export const caster = new Caster(radio, (session) => useCastStore.setState({ session }));
+const driver = createDriver(radio, { measuredMs: measuredRedrawMs, learn: learnRedrawTime });
+
+export const caster = new Caster(driver, (session) => useCastStore.setState({ session }));

@@ -1,7 +1,8 @@
 import type { FailureCode } from '@/features/nfc/failure';
-import type { CastSession, CastState } from '../types';
+import type { CastSession, CastState, Failure } from '../types';
 
 export const PROMPT = "Hold the phone's back to the device";
+const HALF_DRAWN = 'The picture may be half drawn';
 
 interface Message {
   title: string;
@@ -13,14 +14,7 @@ const FAILURES: Record<FailureCode, Message> = {
     title: 'Cast failed: no device',
     advice: "Nothing answered in 30 seconds. Lay the phone's back flat on the device and retry.",
   },
-  'moved-away': {
-    title: 'Cast failed: moved away',
-    advice: 'Contact was lost before the picture was sent. Hold still and retry.',
-  },
-  'moved-during-refresh': {
-    title: 'Cast failed: moved away during the refresh',
-    advice: 'The picture may be half drawn. Retry, and hold still until the tick shows.',
-  },
+  'moved-away': { title: 'Cast failed: moved away', advice: 'Retry, and hold still until the tick shows.' },
   unsupported: {
     title: 'Unsupported device',
     advice: 'The app cannot cast to this tag. Move any cards or other tags aside and retry.',
@@ -35,45 +29,70 @@ const FAILURES: Record<FailureCode, Message> = {
   },
   'refresh-failed': {
     title: 'The refresh failed',
-    advice: 'The picture was sent, but the device did not redraw. Shift the phone a little and retry.',
+    advice: 'The device did not finish redrawing, or never began. Shift the phone a little and retry.',
   },
+  unconfirmed: {
+    title: 'Sent but not confirmed',
+    advice: 'The device did not say that it finished. Look at it, and retry if it is not right.',
+  },
+  'cut-short': {
+    title: 'Sent but not confirmed',
+    advice: "iPhone's time limit ended the refresh. Look at the device, and retry if it is not right.",
+  },
+  cancelled: { title: 'Cancelled', advice: 'Cast again, and hold still until the tick shows.' },
   'nfc-off': { title: 'NFC is off', advice: "Turn NFC on in the phone's settings, then retry." },
   'nfc-busy': { title: 'NFC is busy', advice: 'The phone is using NFC for something else. Wait a moment and retry.' },
   'nfc-stuck': {
     title: 'NFC is still busy',
     advice: 'The system has not released NFC. Retry, and if it stays busy, restart the phone.',
   },
+  'nfc-forbidden': {
+    title: 'This build may not use NFC',
+    advice: 'It lacks the NFC entitlement. Copy the details for whoever built the app.',
+  },
   'time-limit': {
     title: "iPhone's time limit ran out",
     advice: 'The picture on the device is unchanged. Put the phone in place first, then retry.',
   },
-  unconfirmed: {
-    title: 'Sent but not confirmed',
-    advice: "iPhone's time limit ended the cast during the refresh. Check the case, and retry if it is half drawn.",
+  'too-long': {
+    title: 'Too long for an iPhone',
+    advice: 'This cast needs more time than iPhone allows, so the device is unchanged. A plainer picture sends faster.',
   },
-  interrupted: {
-    title: 'The cast was interrupted',
-    advice: 'The picture may be unchanged or half drawn. Retry, and keep the app open until the tick shows.',
-  },
+  interrupted: { title: 'The cast was interrupted', advice: 'Retry, and keep the app open until the tick shows.' },
   'picture-failed': {
     title: 'The picture could not be prepared',
     advice: 'Nothing was sent. Free some storage and retry, or choose the picture again.',
+  },
+  unexpected: {
+    title: 'Something went wrong in the app',
+    advice: 'It is not your doing. Retry, and if it happens again, copy the details and report them.',
   },
 };
 
 const PROGRESS: Record<Exclude<CastState, 'failed'>, Message> = {
   waiting: { title: PROMPT, advice: 'It connects by itself as soon as they touch.' },
   connected: { title: 'Connected', advice: 'Hold still.' },
-  transferring: { title: 'Transferring', advice: 'Hold still while the picture goes across.' },
-  refreshing: { title: 'Refreshing', advice: 'The screen is redrawing, so keep holding.' },
+  transferring: { title: 'Transferring', advice: 'The screen will flash next. Keep holding until the tick shows.' },
+  refreshing: { title: 'Refreshing', advice: 'The screen flashes as it redraws. Keep holding until the tick shows.' },
   done: { title: 'Done', advice: 'The picture stays on the screen, with no power.' },
 };
 
-export function describeSession({ state, failure }: CastSession): Message {
-  if (state !== 'failed') return PROGRESS[state];
-  const { title, advice } = FAILURES[failure!.code];
-  if (!failure?.panelCode) return { title, advice };
-  return { title, advice: `This model is not known yet. To have it added, report the code ${failure.panelCode}.` };
+const OUTWAITING: Message = {
+  title: 'Finishing the last redraw',
+  advice: 'The screen is still flashing from the last cast. Keep holding: this picture goes next.',
+};
+
+export function describeSession({ state, failure, isOutwaiting, hold }: CastSession): Message {
+  if (state === 'failed') return describeFailure(failure!);
+  if (hold?.isOverdue) return { ...PROGRESS[state], advice: 'It is taking longer than expected. Keep holding.' };
+  return isOutwaiting ? OUTWAITING : PROGRESS[state];
+}
+
+function describeFailure({ code, panelCode, mayBeHalfDrawn }: Failure): Message {
+  const { title, advice } = FAILURES[code];
+  if (panelCode)
+    return { title, advice: `This model is not known yet. To have it added, report the code ${panelCode}.` };
+  return { title, advice: mayBeHalfDrawn ? `${HALF_DRAWN}. ${advice}` : advice };
 }
 
 export function adjustmentNote({ adjusted }: CastSession): string | null {
@@ -84,16 +103,6 @@ export function percentSent({ bytesSent, bytesTotal }: CastSession): number {
   return bytesTotal === 0 ? 0 : Math.floor((100 * bytesSent) / bytesTotal);
 }
 
-/** For the iPhone's own sheet, which covers ours. */
-export function systemSheetText(session: CastSession): string {
-  const { title, advice } = describeSession(session);
-  if (session.state === 'failed') return `${title}. ${advice}`;
-  const countdown = `${session.secondsLeft} s`;
-  return {
-    waiting: `${title} · ${countdown}`,
-    connected: title,
-    transferring: `${adjustmentNote(session) ?? 'Sending'} · ${percentSent(session)}% · ${countdown}`,
-    refreshing: `Refreshing, keep holding · ${countdown}`,
-    done: title,
-  }[session.state];
+export function spokenSeconds(seconds: number): string {
+  return `${seconds} ${seconds === 1 ? 'second' : 'seconds'}`;
 }

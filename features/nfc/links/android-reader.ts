@@ -2,7 +2,8 @@ import { createQueue } from '@/utils/queue';
 import { AbortedError, within } from '@/utils/timing';
 import NfcManager, { NfcAdapter, NfcEvents, NfcTech, type TagEvent } from 'react-native-nfc-manager';
 import { CastFailure } from '../failure';
-import type { NfcAvailability } from '../types';
+import type { NfcAvailability, Note } from '../types';
+import { isRadioError, nameOf } from './library-errors';
 
 const COMMAND_TIMEOUT_MS = 5000;
 /** Any native call may have to wait for a command that is timing out. */
@@ -22,6 +23,7 @@ const READER_MODE = {
  */
 export class AndroidReader {
   onTag: ((isIsoDep: boolean) => void) | null = null;
+  note: Note | null = null;
   private readonly queue = createQueue();
   private isRegistered = false;
   /** Switching NFC off and on disarms a registered reader. */
@@ -43,25 +45,35 @@ export class AndroidReader {
     await within(CALL_LIMIT_MS, NfcManager.goToNfcSetting());
   }
 
-  /** With `cycle`, off and on again, which makes some phones announce a tag that never left. */
-  async turnOn({ cycle }: { cycle: boolean }, signal: AbortSignal): Promise<void> {
+  /** False if it was on already. */
+  async turnOn(signal: AbortSignal): Promise<boolean> {
     if (!(await this.call(() => NfcManager.isEnabled(), signal))) {
       this.isArmed = false;
       throw new CastFailure('nfc-off');
     }
-    if (cycle) this.turnOff();
-    if (this.isArmed) return;
+    if (this.isArmed) return false;
     await this.call(() => NfcManager.start(), signal);
     await this.call(() => {
       this.isRegistered = true;
       return NfcManager.registerTagEvent(READER_MODE);
     }, signal);
     this.isArmed = !signal.aborted;
+    this.note?.('reader on');
+    return true;
+  }
+
+  /** Off and on in one turn: if JavaScript were busy in between, the system would find the tag first. */
+  async cycle(signal: AbortSignal): Promise<void> {
+    await this.call(
+      () => Promise.all([NfcManager.unregisterTagEvent(), NfcManager.registerTagEvent(READER_MODE)]),
+      signal,
+    );
+    this.note?.('reader cycled');
   }
 
   turnOff(): void {
     this.isArmed = false;
-    void this.attempt(async () => {
+    this.tidy(async () => {
       if (!this.isRegistered) return;
       this.isRegistered = false;
       await NfcManager.unregisterTagEvent();
@@ -70,25 +82,31 @@ export class AndroidReader {
 
   /** Connects to the last tag seen, with no new discovery. */
   async connect(signal: AbortSignal): Promise<boolean> {
-    const isConnected =
-      (await this.attempt(() => NfcManager.connect([NfcTech.IsoDep]), signal)) &&
-      (await this.attempt(() => NfcManager.setTimeout(COMMAND_TIMEOUT_MS), signal));
-    // A connect that answered too late, or lost its tag at once, still holds the one slot.
-    if (!isConnected) await this.release(signal);
-    return isConnected;
-  }
-
-  async exchange(command: Uint8Array, signal: AbortSignal): Promise<Uint8Array> {
     try {
-      return Uint8Array.from(await this.call(() => NfcManager.isoDepHandler.transceive(Array.from(command)), signal));
+      await this.call(() => NfcManager.connect([NfcTech.IsoDep]), signal);
+      await this.call(() => NfcManager.setTimeout(COMMAND_TIMEOUT_MS), signal);
+      return true;
     } catch (error) {
-      // A lost tag, a timeout and a stale handle all look the same.
-      throw error instanceof AbortedError ? error : new CastFailure('moved-away');
+      if (!isRadioError(error)) throw error;
+      this.note?.('no connection', nameOf(error));
+      // A connect that answered too late, or lost its tag at once, still holds the one slot.
+      this.release();
+      return false;
     }
   }
 
-  async release(signal?: AbortSignal): Promise<void> {
-    await this.attempt(() => NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 }), signal);
+  async exchange(command: Uint8Array, signal: AbortSignal): Promise<Uint8Array | 'silent'> {
+    try {
+      return Uint8Array.from(await this.call(() => NfcManager.isoDepHandler.transceive(Array.from(command)), signal));
+    } catch (error) {
+      if (!isRadioError(error)) throw error;
+      // A lost tag, a timeout and a stale handle all look the same.
+      return 'silent';
+    }
+  }
+
+  release(): void {
+    this.tidy(() => NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 }));
   }
 
   /** Calls run in order. One whose cast has ended is not made, or has its result dropped. */
@@ -99,13 +117,8 @@ export class AndroidReader {
     });
   }
 
-  private async attempt(native: () => Promise<unknown>, signal?: AbortSignal): Promise<boolean> {
-    try {
-      await this.call(native, signal);
-      return true;
-    } catch (error) {
-      if (error instanceof AbortedError) throw error;
-      return false;
-    }
+  /** For a call that nothing waits on. If it fails, so will the next that needed it. */
+  private tidy(native: () => Promise<unknown>): void {
+    this.call(native).catch((error: unknown) => this.note?.('tidying failed', nameOf(error)));
   }
 }

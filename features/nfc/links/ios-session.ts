@@ -1,60 +1,77 @@
 import { AbortedError, DeadlineError, waitUpTo, within } from '@/utils/timing';
 import NfcManager, { NfcError, NfcTech } from 'react-native-nfc-manager';
-import { CancelledByOwner, CastFailure } from '../failure';
-import type { Ending } from '../types';
+import { CastFailure, isFailure } from '../failure';
+import type { Silence } from '../protocol/replies';
+import type { Allowance, Ending, Note } from '../types';
+import { failureOf, whatWasLost } from './ios-errors';
+import { nameOf } from './library-errors';
 
-const SESSION_MS = 60_000;
-/** iOS cuts contact with a tag after about 20 s. */
+export const LIMITS: Allowance = { sessionMs: 60_000, contactMs: 20_000 };
+/** The limit on contact is only roughly known. */
 const CONTACT_CUT_MS = { from: 18_000, to: 23_000 };
 export const CALL_LIMIT_MS = 5000;
 /** How long a command's error waits for the event that may carry its true reason. */
-const REASON_WAIT_MS = { lostTag: 150, lostSession: 3500 };
+const REASON_WAIT_MS = { tag: 150, session: 3500 };
 
 /** One showing of the system's NFC sheet. */
 export class IosSession {
   private readonly startedAt = Date.now();
   private contact: { first: number; last: number } | null = null;
   private end: { reason: unknown; at: number } | null = null;
+  /** Why the tag has not answered, ever since it last did. */
+  private silence: Silence | null = null;
   private announceEnd = () => {};
   private readonly ended = new Promise<void>((resolve) => (this.announceEnd = resolve));
 
-  constructor(private readonly signal: AbortSignal) {}
+  constructor(
+    private readonly signal: AbortSignal,
+    private readonly note: Note,
+  ) {}
 
-  timeLeftMs(): number {
-    return this.startedAt + SESSION_MS - Date.now();
+  /** None once a limit has ended the session. It throws if anything else has. */
+  timeLeft(): Allowance {
+    const now = Date.now();
+    const failure = this.end && this.failureAt(this.end.at);
+    if (failure && !isFailure(failure, 'time-limit')) throw failure;
+    if (failure) return { sessionMs: 0, contactMs: 0 };
+    // Polling again does not reliably restart the contact's clock.
+    const contactMs = (this.contact?.first ?? now) + LIMITS.contactMs - now;
+    return { sessionMs: this.startedAt + LIMITS.sessionMs - now, contactMs };
   }
 
   /** Rejects with the library's own error if the system will not start the session. */
   async begin(prompt: string): Promise<void> {
     // `Ndef` matches any tag, which would otherwise be ignored in silence.
     const request = NfcManager.requestTechnology([NfcTech.IsoDep, NfcTech.Ndef], { alertMessage: prompt });
-    this.noteContact(await within(SESSION_MS, request, this.signal));
+    this.noteContact(await within(LIMITS.sessionMs, request, this.signal));
   }
 
   /** False if no tag comes in time. */
   async pollAgain(limitMs: number): Promise<boolean> {
     this.assertOpen();
+    this.note('polling again');
+    let technology: NfcTech | null;
     try {
-      this.noteContact(await within(limitMs, NfcManager.restartTechnologyRequestIOS(), this.signal));
-      return true;
+      technology = await within(limitMs, NfcManager.restartTechnologyRequestIOS(), this.signal);
     } catch (error) {
       if (error instanceof DeadlineError) return false;
-      throw await this.explain(error);
+      await this.explain(error);
+      throw failureOf(error);
     }
+    this.noteContact(technology);
+    return true;
   }
 
-  async exchange(command: Uint8Array, expectedMs = 0): Promise<Uint8Array> {
+  async exchange(command: Uint8Array, expectedMs = 0): Promise<Uint8Array | Silence> {
     this.assertOpen();
     try {
       const reply = NfcManager.isoDepHandler.transceive(Array.from(command));
-      return Uint8Array.from(await within(expectedMs + CALL_LIMIT_MS, reply, this.signal));
+      const bytes = Uint8Array.from(await within(expectedMs + CALL_LIMIT_MS, reply, this.signal));
+      this.silence = null;
+      return bytes;
     } catch (error) {
-      throw await this.explain(error);
+      return this.explain(error);
     }
-  }
-
-  get isOver(): boolean {
-    return this.end !== null;
   }
 
   /** The last session's event can come after this one has begun, so the native side is asked whose it is. */
@@ -62,6 +79,7 @@ export class IosSession {
     const at = Date.now();
     if (!this.contact || (await within(CALL_LIMIT_MS, NfcManager.isTagSessionAvailableIOS()).catch(() => true))) return;
     this.end = { reason: reason ?? new NfcError.UserCancel(), at };
+    this.note('session ended', nameOf(this.end.reason));
     this.announceEnd();
   }
 
@@ -84,30 +102,39 @@ export class IosSession {
 
   private assertOpen(): void {
     if (this.signal.aborted) throw new AbortedError();
-    if (this.end) throw this.classify(this.end.reason, this.end.at);
+    if (this.end) throw this.failureAt(this.end.at);
   }
 
   private noteContact(technology: NfcTech | null): void {
+    this.note(technology === NfcTech.IsoDep ? 'tag found' : 'tag found, without ISO-DEP');
     if (technology !== NfcTech.IsoDep) throw new CastFailure('unsupported');
     this.contact = { first: this.contact?.first ?? Date.now(), last: Date.now() };
+    this.silence = null;
   }
 
-  private async explain(error: unknown): Promise<unknown> {
-    if (error instanceof AbortedError || error instanceof CastFailure) return error;
+  /** A call's error is silence from the tag, unless the session turns out to have ended. */
+  private async explain(error: unknown): Promise<Silence> {
+    const lost = whatWasLost(error);
+    if (!lost) throw failureOf(error);
     const at = Date.now();
-    const lostTag = [NfcError.TagConnectionLost, NfcError.RetryExceeded, NfcError.TagResponseError, DeadlineError].some(
-      (kind) => error instanceof kind,
-    );
-    await waitUpTo(lostTag ? REASON_WAIT_MS.lostTag : REASON_WAIT_MS.lostSession, this.ended, this.signal);
-    return this.classify(this.end?.reason ?? error, at);
+    if (!this.silence) this.note('call failed', nameOf(error));
+    if (error instanceof NfcError.UserCancel) throw failureOf(error);
+    await waitUpTo(REASON_WAIT_MS[lost], this.ended, this.signal);
+    if (this.end) throw this.failureAt(at);
+    const isNearCut = this.isPastContact(at) && at - this.contact!.last <= CONTACT_CUT_MS.to;
+    return (this.silence ??= isNearCut ? 'maybe-cut' : 'silent');
   }
 
-  private classify(reason: unknown, at: number): Error {
-    if (reason instanceof NfcError.UserCancel) return new CancelledByOwner();
-    const { first, last } = this.contact ?? { first: at, last: at };
-    const isNearCut = at - first >= CONTACT_CUT_MS.from && at - last <= CONTACT_CUT_MS.to;
-    if (reason instanceof NfcError.Timeout || isNearCut) return new CastFailure('time-limit');
-    const lostSession = this.end !== null && !(reason instanceof NfcError.TagConnectionLost);
-    return new CastFailure(lostSession ? 'interrupted' : 'moved-away');
+  private failureAt(at: number): unknown {
+    const { reason } = this.end!;
+    if (reason instanceof NfcError.UserCancel) return failureOf(reason);
+    // The tag had gone well before the session did.
+    if (this.silence === 'silent') return new CastFailure('moved-away');
+    if (this.isPastContact(at)) return new CastFailure('time-limit');
+    return whatWasLost(reason) === 'tag' ? new CastFailure('moved-away') : failureOf(reason);
+  }
+
+  private isPastContact(at: number): boolean {
+    return this.contact !== null && at - this.contact.first >= CONTACT_CUT_MS.from;
   }
 }

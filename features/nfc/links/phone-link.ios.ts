@@ -1,13 +1,14 @@
 import { AbortedError, pause, within } from '@/utils/timing';
 import NfcManager, { NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
-import { CancelledByOwner, CastFailure } from '../failure';
-import type { Ending, RadioChannel, RadioLink } from '../types';
-import { CALL_LIMIT_MS, IosSession } from './ios-session';
+import { CastFailure, isLostContact } from '../failure';
+import type { Ending, Note, RadioChannel, RadioLink } from '../types';
+import { failureOf, isLastStillOpen } from './ios-errors';
+import { CALL_LIMIT_MS, IosSession, LIMITS } from './ios-session';
+import { nameOf } from './library-errors';
 
 /** The system stays busy for about 3 s after a session is cut. */
 const BUSY_BACKOFF_MS = [250, 500, 750, 1000, 1000, 1500, 2000];
 const RECONNECT_MS = 2000;
-const SEARCH_MS = 60_000;
 
 /** iOS has one session, and takes seconds to close it. */
 interface SharedRadio {
@@ -20,15 +21,16 @@ export function createPhoneLink(): RadioLink {
   NfcManager.setEventListener(NfcEvents.SessionClosed, (reason) => void radio.session?.onClosedEvent(reason));
   return {
     isDemo: false,
+    commandMs: 35,
     availability: async () =>
       (await within(CALL_LIMIT_MS, NfcManager.isSupported(NfcTech.IsoDep))) ? 'ready' : 'missing',
-    open: (prompt) => openChannel(radio, prompt),
+    open: (prompt, note) => openChannel(radio, prompt, note),
     // Each cast closes its own session.
     rest() {},
   };
 }
 
-function openChannel(radio: SharedRadio, prompt: string): RadioChannel {
+function openChannel(radio: SharedRadio, prompt: string, note: Note): RadioChannel {
   const closing = new AbortController();
   const { signal } = closing;
   let isFreshlyConnected = false;
@@ -43,38 +45,47 @@ function openChannel(radio: SharedRadio, prompt: string): RadioChannel {
     radio.session = null;
   }
 
+  function renew(): void {
+    if (signal.aborted) throw new AbortedError();
+    note('starting over in a new session');
+    release({ succeeded: false, text: 'Keep holding. Starting again…' });
+  }
+
   async function begin(): Promise<void> {
     await radio.released;
     for (let attempt = 0; ; attempt++) {
       if (signal.aborted) throw new AbortedError();
-      radio.session = new IosSession(signal);
+      radio.session = new IosSession(signal, note);
+      note('session asked for');
       try {
         return await radio.session.begin(prompt);
       } catch (error) {
-        if (error instanceof AbortedError || error instanceof CastFailure || signal.aborted) throw error;
+        if (error instanceof CastFailure || signal.aborted) throw error;
         radio.session = null;
-        if (error instanceof NfcError.UserCancel) throw new CancelledByOwner();
-        if (error instanceof NfcError.RadioDisabled) throw new CastFailure('nfc-off');
-        if (error instanceof NfcError.Unexpected) throw new CastFailure('interrupted');
-        const isLastStillOpen = error instanceof Error && error.message === 'Duplicated registration';
-        const mayPass = isLastStillOpen || error instanceof NfcError.SystemBusy;
-        if (!mayPass || attempt === BUSY_BACKOFF_MS.length) {
-          throw new CastFailure(isLastStillOpen ? 'nfc-stuck' : 'nfc-busy');
-        }
+        note('no session', nameOf(error));
+        const mayPass = isLastStillOpen(error) || error instanceof NfcError.SystemBusy;
+        if (!mayPass || attempt === BUSY_BACKOFF_MS.length) throw failureOf(error);
         await pause(BUSY_BACKOFF_MS[attempt], signal);
       }
     }
   }
 
-  return {
-    // Polling through a long redraw gets cut; a pending command is said to keep the connection alive.
-    holdsRefreshOpen: true,
+  async function searchOn(): Promise<void> {
+    try {
+      await current().pollAgain(LIMITS.sessionMs);
+    } catch (error) {
+      // A tag that only brushed past has started the contact's clock, and the owner still has their 30 s.
+      if (!isLostContact(error)) throw error;
+      renew();
+      await begin();
+    }
+  }
 
+  return {
     async find() {
       if (signal.aborted) throw new AbortedError();
       if (isFreshlyConnected) isFreshlyConnected = false;
-      else if (radio.session && !radio.session.isOver) await radio.session.pollAgain(SEARCH_MS);
-      else await begin();
+      else await (radio.session ? searchOn() : begin());
     },
 
     exchange: async (command, expectedMs) => current().exchange(command, expectedMs),
@@ -85,8 +96,9 @@ function openChannel(radio: SharedRadio, prompt: string): RadioChannel {
     },
 
     systemSession: {
-      timeLeftMs: () => current().timeLeftMs(),
-      renew: () => release({ succeeded: false, text: 'Keep holding. Starting again…' }),
+      limits: LIMITS,
+      timeLeft: () => current().timeLeft(),
+      renew,
       show: (text) => radio.session?.show(text),
     },
 

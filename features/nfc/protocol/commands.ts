@@ -1,9 +1,6 @@
 // Every command that the app can send. F0 DB, F0 DA and F0 D7 must never join them: they overwrite the factory's
 // panel program, and the device would never redraw again.
 
-/** One command and its reply, as published for an iPhone. */
-export const COMMAND_MS = 35;
-
 export const DEVICE_INFO = Uint8Array.of(0x00, 0xd1, 0x00, 0x00, 0x00);
 export const READ_MARKER = Uint8Array.of(0xf0, 0xd8, 0x00, 0x00, 0x05, 0x00, 0x00, 0x00, 0x00, 0x0e);
 export const UNLOCK = Uint8Array.of(0x00, 0x20, 0x00, 0x01, 0x04, 0x20, 0x09, 0x12, 0x10);

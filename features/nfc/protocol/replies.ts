@@ -1,4 +1,7 @@
-type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'refused';
+/** No reply. It is `maybe-cut` when the system's limit on contact is the likely reason. */
+export type Silence = 'silent' | 'maybe-cut';
+
+export type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'no-redraw' | 'refused' | Silence;
 
 export interface Reply {
   status: Status;
@@ -14,12 +17,22 @@ const STATUS_WORDS: Partial<Record<number, Status>> = {
   0x6502: 'low-power',
   0x6995: 'out-of-step',
   0x6992: 'out-of-step',
+  0x68cb: 'no-redraw',
+  0x6454: 'no-redraw',
+  0x6455: 'no-redraw',
+  0x68c6: 'no-redraw',
+  0x6986: 'no-redraw',
 };
 
-export function parseReply(bytes: Uint8Array): Reply {
+export function parseReply(bytes: Uint8Array | Silence): Reply {
+  if (typeof bytes === 'string') return { status: bytes, data: new Uint8Array() };
   const end = bytes.length - 2;
   const status = end < 0 ? undefined : STATUS_WORDS[(bytes[end] << 8) | bytes[end + 1]];
   return { status: status ?? 'refused', data: bytes.subarray(0, Math.max(0, end)) };
+}
+
+export function isSilence({ status }: Reply): boolean {
+  return status === 'silent' || status === 'maybe-cut';
 }
 
 export function panelActivity({ status, data }: Reply): 'busy' | 'idle' | 'unknown' {

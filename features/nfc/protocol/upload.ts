@@ -8,7 +8,7 @@ export const MAX_RAW_BYTES = 256 * CHUNK_BYTES;
 
 export interface Packet {
   command: Uint8Array;
-  /** How much of the frame has gone once the tag takes this packet. */
+  /** The frame's bytes are counted evenly over its packets, so that they go at one pace however they compress. */
   frameBytesSent: number;
 }
 
@@ -17,37 +17,39 @@ interface UploadOptions {
   compression: boolean;
 }
 
-/** The upload in the fewest commands: all raw or all compressed. */
-export async function planUpload(frame: Uint8Array, { compression }: UploadOptions, pace?: Pace): Promise<Packet[]> {
-  const fitsRaw = frame.length <= MAX_RAW_BYTES;
-  if (compression) {
-    const packets = await compressedPackets(frame, pace);
-    if (!fitsRaw || packets.length < Math.ceil(frame.length / CHUNK_BYTES)) return packets;
-  }
-  if (!fitsRaw) throw new RangeError(`A frame of over ${MAX_RAW_BYTES} bytes needs a tag that takes compression`);
-  return cut(frame, CHUNK_BYTES).map((data, sequence) => ({
-    command: rawPacket(sequence, data),
-    frameBytesSent: sequence * CHUNK_BYTES + data.length,
+export async function planUpload(frame: Uint8Array, options: UploadOptions, pace?: Pace): Promise<Packet[]> {
+  const commands = await uploadCommands(frame, options, pace);
+  return commands.map((command, index) => ({
+    command,
+    frameBytesSent: Math.round((frame.length * (index + 1)) / commands.length),
   }));
 }
 
-export async function uploadCommands(frame: Uint8Array, options: UploadOptions): Promise<Uint8Array[]> {
-  return (await planUpload(frame, options)).map((packet) => packet.command);
+/** The upload in the fewest commands: all raw or all compressed. */
+export async function uploadCommands(
+  frame: Uint8Array,
+  { compression }: UploadOptions,
+  pace?: Pace,
+): Promise<Uint8Array[]> {
+  const fitsRaw = frame.length <= MAX_RAW_BYTES;
+  if (compression) {
+    const commands = await compressedCommands(frame, pace);
+    if (!fitsRaw || commands.length < Math.ceil(frame.length / CHUNK_BYTES)) return commands;
+  }
+  if (!fitsRaw) throw new RangeError(`A frame of over ${MAX_RAW_BYTES} bytes needs a tag that takes compression`);
+  return cut(frame, CHUNK_BYTES).map((data, sequence) => rawPacket(sequence, data));
 }
 
-async function compressedPackets(frame: Uint8Array, pace?: Pace): Promise<Packet[]> {
-  const packets: Packet[] = [];
+async function compressedCommands(frame: Uint8Array, pace?: Pace): Promise<Uint8Array[]> {
+  const commands: Uint8Array[] = [];
   for (const [blockNumber, block] of cut(frame, BLOCK_BYTES).entries()) {
     const fragments = cut(compressBlock(block), CHUNK_BYTES);
     fragments.forEach((data, index) =>
-      packets.push({
-        command: compressedPacket(blockNumber, index, index === fragments.length - 1, data),
-        frameBytesSent: blockNumber * BLOCK_BYTES + Math.round((block.length * (index + 1)) / fragments.length),
-      }),
+      commands.push(compressedPacket(blockNumber, index, index === fragments.length - 1, data)),
     );
     await pace?.();
   }
-  return packets;
+  return commands;
 }
 
 function cut(bytes: Uint8Array, size: number): Uint8Array[] {

@@ -1,6 +1,6 @@
 import type { Frame } from '@/features/imaging/types';
 import { createPace } from '@/utils/pace';
-import { planUpload, type Packet } from './protocol/upload';
+import { planUpload, type Packet } from '../protocol/upload';
 
 const compressedPlans = new WeakMap<Frame, Promise<Packet[]>>();
 

@@ -1,0 +1,79 @@
+import { pause } from '@/utils/timing';
+import { CastFailure, isLostContact, StartOver } from '../failure';
+import { DEVICE_INFO } from '../protocol/commands';
+import { isSilence, parseReply, type Reply } from '../protocol/replies';
+import type { RadioChannel } from '../types';
+import type { CastLog } from './cast-log';
+import { PATIENCE_MS } from './redraw-watch';
+
+const RETRIES = 3;
+/** Android checks for a tag after 125 ms of quiet, and drops one that is redrawing. */
+const POLL_MS = 100;
+
+/** Commands and replies on one channel, with the retries that are safe before a refresh. */
+export class Conversation {
+  private hasResumed = false;
+  private lastSentAt = 0;
+
+  constructor(
+    private readonly channel: RadioChannel,
+    private readonly log: CastLog,
+    private readonly signal: AbortSignal,
+    /** Whether the panel may be drawing an earlier cast, which is worth a longer wait than three retries. */
+    private readonly mayBeDrawing: () => boolean,
+  ) {}
+
+  /** Exactly once. */
+  async send(command: Uint8Array, expectedMs?: number): Promise<Reply> {
+    this.lastSentAt = Date.now();
+    this.log.sent(command);
+    const reply = await this.channel.exchange(command, expectedMs);
+    this.log.answered(reply);
+    return parseReply(reply);
+  }
+
+  /** As `send`, but a poll's interval after the last command. */
+  async poll(command: Uint8Array): Promise<Reply> {
+    const waitMs = Math.min(POLL_MS, this.lastSentAt + POLL_MS - Date.now());
+    if (waitMs > 0) await pause(waitMs, this.signal);
+    return this.send(command);
+  }
+
+  /** The device info of the first tag that answers. */
+  async firstAnswer(): Promise<Reply> {
+    for (;;) {
+      await this.channel.find();
+      try {
+        const reply = await this.send(DEVICE_INFO);
+        if (!isSilence(reply)) return reply;
+      } catch (error) {
+        if (!isLostContact(error)) throw error;
+      }
+    }
+  }
+
+  /** Retries silence, low power and whatever `isRefusal`. Only a refusal that lasts is returned. */
+  async ask(command: Uint8Array, isRefusal: (reply: Reply) => boolean = () => false): Promise<Reply> {
+    let reply = await this.send(command);
+    const patientUntil = this.mayBeDrawing() ? Date.now() + PATIENCE_MS : 0;
+    for (let retries = 0; isSilence(reply) || reply.status === 'low-power' || isRefusal(reply); retries++) {
+      if (retries < RETRIES) reply = await this.send(command);
+      else if (Date.now() < patientUntil) reply = await this.poll(command);
+      else break;
+    }
+    if (reply.status === 'maybe-cut') throw new CastFailure('time-limit');
+    if (reply.status === 'silent') throw await this.explainSilence();
+    if (reply.status === 'low-power') throw new CastFailure('low-power');
+    return reply;
+  }
+
+  private async explainSilence(): Promise<Error> {
+    const connection = this.hasResumed ? 'gone' : await this.channel.reconnect();
+    if (connection === 'resumable') {
+      this.hasResumed = true;
+      return new StartOver();
+    }
+    const isStillThere = connection === 'probe' && !isSilence(await this.send(DEVICE_INFO));
+    return new CastFailure(isStillThere ? 'chunk-refused' : 'moved-away');
+  }
+}

@@ -1,0 +1,198 @@
+// What owners report of redraws (docs/radio.md), on a case that takes 15 s, which is within an iPhone's 20 s of contact.
+import { advance, ASK_BUSY, CASE, isAndroid, LOW_POWER, OK, REFRESH, REFUSAL, Rig, shows, SMALL } from '../rig';
+
+const PHONES = isAndroid ? [{}] : [{ pendingRefreshSurvives: true }, { pendingRefreshSurvives: false }];
+const STILL_DRAWING = { isEarly: true, draws: true, data: [1] };
+
+describe.each(PHONES)('on a phone with %j', (switches) => {
+  /** An iPhone polls only when the refresh answers before its end, so this tag's does. */
+  function polledRig(habits = {}) {
+    const rig = new Rig(CASE, switches);
+    rig.tag.refreshMs = 15_000;
+    Object.assign(rig.tag.habits, { heldRefresh: STILL_DRAWING }, habits);
+    return rig;
+  }
+  const glitch = (answer, polls, more = {}) => ({ answer, polls, afterMs: 4000, ...more });
+  const refreshAt = (rig) => rig.phone.commands.find(({ bytes }) => bytes[1] === REFRESH).at;
+
+  async function expectDone(rig: Rig) {
+    let wasWhole = false;
+    rig.onChange = (session) => (wasWhole = session.state === 'done' && shows(rig.tag, 1));
+    expect([await rig.cast(), wasWhole, rig.records.length]).toEqual(['done', true, 1]);
+    expectOnlyPollsAfterRefresh(rig);
+  }
+
+  async function expectFailure(rig: Rig, code: string) {
+    expect([await rig.cast(), rig.records.length, rig.redrawMs.size]).toEqual([code, 0, 0]);
+    expect(rig.words).toContain('The picture may be half drawn');
+    expectOnlyPollsAfterRefresh(rig);
+  }
+
+  function expectOnlyPollsAfterRefresh({ phone }: Rig) {
+    const instructions = phone.commands.map(({ bytes }) => bytes[1]);
+    expect(instructions.slice(instructions.indexOf(REFRESH) + 1).filter((later) => later !== ASK_BUSY)).toEqual([]);
+    expect(phone.calls.filter((method) => /^(connect|re(quest|start)Technology)/.test(method))).toHaveLength(1);
+  }
+
+  describe('a presence check drops a tag that is redrawing', () => {
+    test.each([700, 2300])('so polls come every 100 ms, from an answer after %i ms', async (acceptMs) => {
+      const rig = polledRig({ acceptMs });
+      await expectDone(rig);
+      const polls = rig.phone.commands.filter(({ bytes }) => bytes[1] === ASK_BUSY).map(({ at }) => at);
+      expect(polls[0] - refreshAt(rig)).toBeLessThan(acceptMs + 100);
+      expect(new Set(polls.slice(1).map((at, last) => at - polls[last]))).toEqual(new Set([100]));
+    });
+  });
+
+  describe('idle before any busy', () => {
+    test('is no failure in the first 3 s', () => expectDone(polledRig({ idleAtFirstMs: 3500 })));
+
+    test('ends the cast after them', async () => {
+      const rig = polledRig();
+      rig.phone.onCommand = (command) => (command[1] === REFRESH ? OK : undefined);
+      // The iPhone's form of the refresh says that it has ended, which leaves room for doubt.
+      await expectFailure(rig, isAndroid ? 'refresh-failed' : 'unconfirmed');
+      expect(Date.now() - refreshAt(rig)).toBeGreaterThanOrEqual(3000);
+      expect(Date.now() - refreshAt(rig)).toBeLessThan(3300);
+    });
+  });
+
+  describe('Done is busy, then three idles in a row', () => {
+    test.each([1, 2])('so %i stray idle(s) do not end it', (polls) =>
+      expectDone(polledRig({ glitches: [glitch('idle', polls)] })),
+    );
+
+    test('and strays do not add up', () =>
+      expectDone(polledRig({ glitches: [4000, 5000, 6000].map((afterMs) => glitch('idle', 2, { afterMs })) })));
+  });
+
+  describe.each([
+    ['silence', 'moved-away'],
+    ['low-power', 'low-power'],
+  ])('a poll that meets %s', (answer, code) => {
+    test('and then busy again means that all is well', () => expectDone(polledRig({ glitches: [glitch(answer, 1)] })));
+
+    test('and then only idle is unconfirmed, if the panel lost power', async () => {
+      const rig = polledRig({ glitches: [glitch(answer, 1, { losesPower: true })] });
+      await expectFailure(rig, 'unconfirmed');
+      expect(shows(rig.tag, 1)).toBe(false);
+    });
+
+    test('and then only idle is unconfirmed, if the panel finished', async () => {
+      const rig = polledRig({ glitches: [glitch(answer, 1, { afterMs: 14_901 })] });
+      await expectFailure(rig, 'unconfirmed');
+      expect(shows(rig.tag, 1)).toBe(true);
+    });
+
+    test('for good is that failure', async () => {
+      const rig = polledRig({ glitches: [glitch(answer, Infinity)] });
+      rig.tag.refreshMs = 18_000;
+      await expectFailure(rig, code);
+    });
+  });
+
+  test('low power is borne for just under 3 s', () => expectDone(polledRig({ glitches: [glitch('low-power', 29)] })));
+
+  test('a tag that is taken away has moved away after 3 s', async () => {
+    const rig = polledRig();
+    let removedAt = 0;
+    setTimeout(() => (rig.phone.place(null), (removedAt = Date.now())), 5000);
+    await expectFailure(rig, 'moved-away');
+    expect(Date.now() - removedAt).toBeGreaterThanOrEqual(3000);
+    expect(Date.now() - removedAt).toBeLessThan(3500);
+  });
+
+  describe('the refresh itself', () => {
+    test.each([
+      ['is lost', 'silence'],
+      ['says low power', LOW_POWER],
+    ])('is not sent again when its reply %s, and polls confirm its redraw', async (_, reply) => {
+      const rig = polledRig();
+      rig.phone.onReply = (command) => (command[1] === REFRESH ? reply : undefined);
+      await expectDone(rig);
+    });
+
+    test.each([
+      ['silence', 'unconfirmed'],
+      [LOW_POWER, 'low-power'],
+      [[0x68, 0xcb], 'refresh-failed'],
+      [REFUSAL, 'refresh-failed'],
+    ])('that meets %j and starts nothing is %s', async (fault, code) => {
+      const rig = polledRig();
+      rig.phone.onCommand = (command) => (command[1] === REFRESH ? fault : undefined);
+      await expectFailure(rig, code);
+    });
+
+    test('that is refused, though the panel draws, is held to its end and left unconfirmed', async () => {
+      const rig = polledRig();
+      rig.phone.onReply = (command) => (command[1] === REFRESH ? REFUSAL : undefined);
+      await expectFailure(rig, 'unconfirmed');
+      expect(shows(rig.tag, 1)).toBe(true);
+    });
+  });
+
+  test('a panel whose polls make no sense is held until it must have finished', async () => {
+    const rig = polledRig();
+    rig.phone.onCommand = (command) => (command[1] === ASK_BUSY ? [0x6d, 0] : undefined);
+    await expectFailure(rig, isAndroid ? 'unconfirmed' : 'cut-short');
+    expect(shows(rig.tag, 1)).toBe(true);
+  });
+
+  test('a redraw that never ends is given up at its time limit', async () => {
+    const rig = polledRig();
+    rig.tag.refreshMs = 600_000;
+    await expectFailure(rig, isAndroid ? 'refresh-failed' : 'cut-short');
+    expect(Date.now() - refreshAt(rig)).toBeLessThan(50_200);
+  });
+
+  test('a confirmed cast teaches its redraw time', async () => {
+    const rig = polledRig();
+    await expectDone(rig);
+    expect(rig.redrawMs.get(CASE)).toBeCloseTo(Date.now() - refreshAt(rig), -1);
+  });
+
+  test('"It looks right" keeps one record, and only for an unconfirmed cast', async () => {
+    const rig = polledRig({ glitches: [glitch('silence', 1, { afterMs: 14_901 })] });
+    rig.tag.packetsToRefuse = 4;
+    expect(await rig.cast()).toBe('chunk-refused');
+    rig.caster.vouch();
+    expect(await rig.retry()).toBe('unconfirmed');
+    expect(rig.records).toEqual([]);
+    rig.caster.vouch();
+    rig.caster.vouch();
+    expect([rig.outcome, rig.records.length, rig.redrawMs.size]).toEqual(['done', 1, 0]);
+    expect(await rig.retry()).toBe('done');
+  });
+});
+
+describe('whatever ends a redraw early', () => {
+  test.each([
+    ['Cancel', 'cancelled', ({ caster }) => caster.cancel()],
+    ['leaving the app', 'interrupted', ({ caster }) => caster.onAppState('background')],
+    ['taking the tag away', 'moved-away', ({ phone }) => phone.place(null)],
+  ])('%s says that the picture may be half drawn, and casting again works', async (_, code, end) => {
+    const rig = new Rig();
+    rig.start();
+    await rig.reach('refreshing');
+    await advance(1000);
+    end(rig);
+    expect(await rig.ending()).toBe(code);
+    expect(rig.words).toContain('The picture may be half drawn');
+    expect(rig.records).toEqual([]);
+
+    rig.caster.onAppState('active');
+    rig.phone.place(rig.tag);
+    expect([await rig.retry(), shows(rig.tag, 1)]).toEqual(['done', true]);
+    await rig.expectCleanClose();
+  });
+
+  test.each(['waiting', 'transferring'])('but Cancel while %s just closes the sheet', async (state) => {
+    const rig = new Rig(SMALL);
+    rig.start('noise');
+    await rig.reach(state);
+    rig.caster.cancel();
+    expect(rig.states).not.toContain('failed');
+    expect(rig.outcome).toBe('closed');
+    await rig.expectCleanClose();
+  });
+});
