@@ -20,7 +20,7 @@ export class Conversation {
     private readonly log: CastLog,
     private readonly signal: AbortSignal,
     /** Whether the panel may be drawing an earlier cast, which is worth a longer wait than three retries. */
-    private readonly mayBeDrawing: () => boolean,
+    readonly mayBeDrawing: () => boolean,
   ) {}
 
   /** Exactly once. */

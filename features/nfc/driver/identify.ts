@@ -20,7 +20,10 @@ export class Identifier {
   constructor(private readonly tag: Conversation) {}
 
   async identify(firstReply: Reply): Promise<IdentifiedTag> {
-    const info = parseDeviceInfo(firstReply.status === 'low-power' ? await this.tag.ask(DEVICE_INFO) : firstReply);
+    // A refusal from a panel that may still be drawing does not make it a stranger.
+    const mayPass = ({ status }: Reply): boolean =>
+      status === 'low-power' || (status !== 'ok' && this.tag.mayBeDrawing());
+    const info = parseDeviceInfo(mayPass(firstReply) ? await this.tag.ask(DEVICE_INFO, mayPass) : firstReply);
     const unsupported = new CastFailure('unsupported', info?.panelCode);
     if (!info?.model) throw unsupported;
 

@@ -1,5 +1,5 @@
 // Android keeps the field on while the Cast sheet shows, so a cancelled redraw can still be running at the next cast.
-import { advance, COMPRESSED, DEVICE_INFO, LOW_POWER, MARKER, Rig, shows, SIGN } from '../rig';
+import { advance, COMPRESSED, DEVICE_INFO, LOW_POWER, MARKER, REFUSAL, Rig, shows, SIGN } from '../rig';
 
 async function cancelledInRedraw(switches = {}, refreshMs = 25_000) {
   const rig = new Rig(SIGN, switches);
@@ -38,15 +38,16 @@ test('a slow one is waited out past its expected time, and through stray idles',
   expect([await rig.cast(2), shows(rig.tag, 2)]).toEqual(['done', true]);
 });
 
-test.each([DEVICE_INFO, MARKER])(
-  'a second of low power at instruction %i does not end the wait',
-  async (instruction) => {
-    const rig = await cancelledInRedraw();
-    const until = Date.now() + 1000;
-    rig.phone.onCommand = (command) => (command[1] === instruction && Date.now() < until ? LOW_POWER : undefined);
-    expect(await rig.cast(2)).toBe('done');
-  },
-);
+test.each([
+  [DEVICE_INFO, LOW_POWER],
+  [DEVICE_INFO, REFUSAL],
+  [MARKER, LOW_POWER],
+])('a second in which instruction %i gets %j does not end the wait', async (instruction, reply) => {
+  const rig = await cancelledInRedraw();
+  const until = Date.now() + 1000;
+  rig.phone.onCommand = (command) => (command[1] === instruction && Date.now() < until ? reply : undefined);
+  expect(await rig.cast(2)).toBe('done');
+});
 
 test('Cancel in that wait says again that the picture may be half drawn', async () => {
   const rig = await cancelledInRedraw();
