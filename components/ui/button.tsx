@@ -27,11 +27,13 @@ interface ButtonProps {
   iconOnly?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** For an action that an owner may want twice in quick succession. */
+  repeats?: boolean;
   className?: string;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, kind = 'secondary', icon, iconOnly, disabled, busy, className } = props;
+  const { label, onPress, kind = 'secondary', icon, iconOnly, disabled, busy, repeats, className } = props;
   const tone = kind === 'primary' || kind === 'danger' ? 'inverse' : 'body';
   const color = useColors()[tone];
   return (
@@ -39,6 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeats={repeats}
       onPress={() => onPress()}
       className={buttonStyle({ kind, class: className })}
     >

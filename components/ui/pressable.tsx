@@ -1,3 +1,4 @@
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { createPressable } from '@gluestack-ui/core/pressable/creator';
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { forwardRef, type ReactElement } from 'react';
@@ -17,8 +18,20 @@ const Root = forwardRef<View, RootProps>(function Root({ states, className, ...p
 
 const StatefulPressable = createPressable({ Root });
 
-/** At least 44 points square, and dimmed while pressed. */
-export function Pressable({ role = 'button', ...props }: PressableProps): ReactElement {
+/** At least 44 points square, dimmed while pressed, and deaf to a double tap's second half unless it `repeats`. */
+export function Pressable({
+  role = 'button',
+  onPress,
+  repeats,
+  ...props
+}: PressableProps & { repeats?: boolean }): ReactElement {
+  const onSingleTap = useSingleTap(onPress, repeats);
   // iOS has no trait for a tab, so VoiceOver would not say that it can be tapped.
-  return <StatefulPressable role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role} {...props} />;
+  return (
+    <StatefulPressable
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      onPress={onSingleTap}
+      {...props}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { COLUMN_WIDTH, MOTION_MS, SIDE_MARGIN } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useSingleTap } from '@/hooks/use-single-tap';
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
@@ -20,6 +21,7 @@ const TIMING = { duration: MOTION_MS };
 /** Open for as long as it is mounted. With no closing animation to wait for, it can always reopen at once. */
 export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const onBackdrop = useSingleTap(ignoresBackdrop ? undefined : () => onDismiss());
   const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
@@ -41,12 +43,7 @@ export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProp
       className="absolute inset-0 items-center"
     >
       <Motion from={{ opacity: 0 }} to={{ opacity: 1 }} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={ignoresBackdrop ? undefined : onDismiss}
-          className="flex-1 cursor-default bg-black/50"
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={onBackdrop} className="flex-1 cursor-default bg-black/50" />
       </Motion>
       <View style={styles.column}>
         <BottomSheet

@@ -82,7 +82,13 @@ export function PreviewStage(props: PreviewStageProps): ReactElement {
               Drag to move, pinch to zoom
             </Text>
           )}
-          <Button icon="rotate-cw" iconOnly label="Rotate a quarter turn" onPress={() => editor.reframe(turned)} />
+          <Button
+            icon="rotate-cw"
+            iconOnly
+            repeats
+            label="Rotate a quarter turn"
+            onPress={() => editor.reframe(turned)}
+          />
         </View>
       </View>
     </View>

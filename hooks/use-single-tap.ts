@@ -1,0 +1,27 @@
+import { useId } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+/** A second tap this soon and this near was on its way before the owner could see what the first had done. */
+const DOUBLE_TAP = { ms: 350, points: 32 };
+
+type OnPress = (event: GestureResponderEvent) => void;
+
+let last = { control: '', at: 0, x: 0, y: 0 };
+
+/**
+ * Drops the second tap of a double tap, whichever control it lands on. A tap anywhere else acts at once, and so does
+ * a key or a screen reader, which have no place. A control that `repeats` takes both of its own taps.
+ */
+export function useSingleTap(onPress: OnPress | null | undefined, repeats = false): OnPress {
+  const control = useId();
+  return (event) => {
+    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    if (x !== 0 || y !== 0) {
+      const at = Date.now();
+      const isSecond = Math.abs(at - last.at) < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
+      if (isSecond && !(repeats && control === last.control)) return;
+      last = { control, at, x, y };
+    }
+    onPress?.(event);
+  };
+}
