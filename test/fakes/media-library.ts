@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { contentOf } from './file-system';
 
 export const album = {
@@ -22,7 +23,8 @@ export function requestPermissionsAsync(writeOnly = false) {
 
 export const Asset = {
   async create(uri: string): Promise<void> {
-    if (album.status !== 'granted') throw new Error('Missing permission to add to the album');
+    const needsPermission = Platform.OS === 'ios' || Platform.Version < 30;
+    if (needsPermission && album.status !== 'granted') throw new Error('Missing permission to add to the album');
     album.saved.push(contentOf(uri));
   },
 };

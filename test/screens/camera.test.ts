@@ -5,6 +5,7 @@ import {
   leaveAndReturn,
   photoOf,
   press,
+  previewedPixels,
   records,
   RED,
   redPhoto,
@@ -65,6 +66,16 @@ test('the toggle shoots with the front camera', async () => {
   await press('Use the front camera');
   await press('Take photo');
   expect(cornersOf(await layOutPreview())).toEqual(Array(4).fill(YELLOW));
+});
+
+test.each(['back', 'front'])('a shot with the %s camera is what the viewfinder showed', async (lens) => {
+  camera.views[lens] = photoOf(240, 416, (x) => (x < 120 ? RED : YELLOW));
+  await press('Camera');
+  if (lens === 'front') await press('Use the front camera');
+  await press('Take photo');
+  await layOutPreview();
+  await press('Show the whole picture');
+  expect(cornersOf(await previewedPixels())).toEqual([RED, YELLOW, RED, YELLOW]);
 });
 
 test('a failed shot says so, and the next one works', async () => {

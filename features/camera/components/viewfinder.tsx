@@ -33,6 +33,9 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
         <CameraView
           ref={camera}
           facing={facing}
+          // A shot is what the viewfinder shows. Android would crop only the viewfinder unless it is given a ratio.
+          mirror
+          ratio="4:3"
           responsiveOrientationWhenOrientationLocked
           style={{ flex: 1 }}
           onCameraReady={() => setState('ready')}
