@@ -1,5 +1,4 @@
 import '@/global.css';
-import { Toasts } from '@/components/ui/toasts';
 import { DemoCaseFrame } from '@/features/demo-case/components/demo-case-frame';
 import { radio } from '@/features/nfc/radio';
 import { useColors } from '@/hooks/use-colors';
@@ -10,6 +9,7 @@ import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './error-boundary';
 import { Navigator } from './navigator';
 import { startUp } from './start-up';
 
@@ -39,10 +39,11 @@ export function App(): ReactElement {
           <StatusBar style="auto" />
           {isReady && (
             <Surround>
-              <Navigator />
+              <ErrorBoundary>
+                <Navigator />
+              </ErrorBoundary>
             </Surround>
           )}
-          <Toasts />
         </View>
       </SafeAreaProvider>
     </GestureHandlerRootView>

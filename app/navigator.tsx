@@ -1,6 +1,5 @@
 import { TabStrip } from '@/components/layout/tab-strip';
 import { useColors } from '@/hooks/use-colors';
-import { notify } from '@/services/notify';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -39,8 +38,7 @@ export function Navigator(): ReactElement {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: useColors().page } };
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    // A message is about the screen that raised it.
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={notify.clear}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {/* From iOS 26 a drag anywhere goes back, which would fight with moving the picture. */}
       <Stack.Navigator screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />

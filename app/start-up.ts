@@ -10,13 +10,25 @@ import Feather from '@expo/vector-icons/Feather';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { loadAsync } from 'expo-font';
 
+const REREAD_MS = 2000;
+
+/** A read that fails is most often a passing fault. The app starts without the data only if it lasts, and keeps trying. */
+async function restoreUntilRead(restore: () => Promise<void>, what: string): Promise<void> {
+  const tryLater = (): void => void setTimeout(() => restore().catch(tryLater), REREAD_MS);
+  await restore()
+    .catch(restore)
+    .catch(() => {
+      notify.problem(`Your ${what} could not be opened just now. Nothing was deleted.`);
+      tryLater();
+    });
+}
+
 /** All that the first screen needs. It never rejects: the app starts with whatever could be had. */
 export async function startUp(): Promise<void> {
   void refreshNfcStatus();
   await Promise.allSettled([
-    Promise.all([restoreRecents(), restoreDeviceSettings()]).catch(() =>
-      notify.problem('Your stored casts or settings could not be opened just now. Nothing was deleted.'),
-    ),
+    restoreUntilRead(restoreRecents, 'recent casts'),
+    restoreUntilRead(restoreDeviceSettings, 'device settings'),
     artworkFeed.restore(),
     productFeed.restore(),
     restoreDemoCase(new URLSearchParams(globalThis.location?.search).get('case')),

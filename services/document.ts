@@ -117,7 +117,12 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
         await repair(found).catch(() => {});
         return found.value;
       }),
-    drop: () => queue(() => removeAllBut(files, folder, () => false)),
+    drop: () =>
+      queue(async () => {
+        // Oldest first, and before the files that they name, so that a crash brings nothing back and breaks nothing.
+        for (const number of (await numbersNewestFirst()).reverse()) await files.remove(pathOf(number));
+        await removeAllBut(files, folder, () => false);
+      }),
     dropSetAside: () => queue(() => removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`))),
     update: (change, tidy) =>
       queue(async () => {

@@ -16,7 +16,11 @@ function storeIn(root: Directory): FileStore {
     exists: async (path) => fileAt(path).exists,
     sizeOf: async (path) => fileAt(path).size,
     read: (path) => fileAt(path).bytes(),
-    write: async (path, content) => withFolder(fileAt(path)).write(content),
+    async write(path, content) {
+      withFolder(fileAt(path)).write(content);
+      // Android writes once, and says nothing if the disk took only part.
+      if (fileAt(path).size < content.length) throw new Error('ENOSPC: the file was cut short');
+    },
     copyIn: (uri, path) => new File(uri).copy(withFolder(fileAt(path))),
     rename: (path, newPath) => fileAt(path).move(fileAt(newPath)),
     remove: async (path) => deleteIfPresent(fileAt(path)),
@@ -49,6 +53,13 @@ export async function writeTemporary(png: Uint8Array): Promise<string> {
 
 export function readTemporary(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes();
+}
+
+/** The same for files with the same content. */
+export async function fingerprintOf(uri: string): Promise<string> {
+  const { md5 } = new File(uri);
+  if (!md5) throw new Error('The file cannot be read');
+  return md5;
 }
 
 export async function readStart(uri: string, length: number): Promise<Uint8Array> {

@@ -1,4 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { v5 } from 'uuid';
 import type { FileStore } from './file-store';
 
 const keptUris = new Set<string>();
@@ -62,6 +63,10 @@ export async function writeTemporary(png: Uint8Array): Promise<string> {
 
 export async function readTemporary(uri: string): Promise<Uint8Array> {
   return bytesOf(await blobAt(uri));
+}
+
+export async function fingerprintOf(uri: string): Promise<string> {
+  return v5(await readTemporary(uri), v5.URL);
 }
 
 export async function readStart(uri: string, length: number): Promise<Uint8Array> {

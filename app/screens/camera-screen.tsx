@@ -11,7 +11,7 @@ export function CameraScreen(): ReactElement {
   // The camera is off while Preview covers it, and so during the cast.
   const isFocused = useIsFocused();
   return (
-    <Screen title="Camera" onBack={navigation.goBack}>
+    <Screen title="Camera" hasFooter onBack={navigation.goBack}>
       <CameraGate>
         {isFocused && <Viewfinder onShot={(shot) => openPhoto(navigation, 'camera', Promise.resolve(shot))} />}
       </CameraGate>

@@ -2,9 +2,9 @@ import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { ArtworkGrid } from '@/features/artwork/components/artwork-grid';
 import { RecentsStrip } from '@/features/recents/components/recents-strip';
-import { pickPhoto } from '@/services/pick-photo';
+import { photoPickedMeanwhile, pickPhoto } from '@/services/pick-photo';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openPhoto } from '../open-photo';
 import type { Navigation } from '../routes';
@@ -12,6 +12,8 @@ import type { Navigation } from '../routes';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
   const [isOpening, setIsOpening] = useState(false);
+
+  useEffect(() => void openPhoto(navigation, 'album', photoPickedMeanwhile()), [navigation]);
 
   async function openAlbum(): Promise<void> {
     setIsOpening(true);

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../routes';
 
 export function ProductScreen({ navigation, route }: ScreenProps<'Product'>): ReactElement {
   return (
-    <Screen title="Product detail" onBack={navigation.goBack}>
+    <Screen title="Product detail" hasFooter onBack={navigation.goBack}>
       <ProductDetail id={route.params.id} />
     </Screen>
   );

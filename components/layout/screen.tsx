@@ -1,8 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
+import { Toasts } from '../ui/toasts';
+
+const HEADER_HEIGHT = 56;
 
 interface ScreenProps {
   title: string;
@@ -11,16 +15,20 @@ interface ScreenProps {
   action?: ReactNode;
   /** Covers the screen, and hides it from screen readers. */
   sheet?: ReactNode;
+  /** For a screen with controls along the bottom, which messages must then keep clear of. */
+  hasFooter?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, action, sheet, children }: ScreenProps): ReactElement {
+export function Screen({ title, onBack, action, sheet, hasFooter, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomInset = onBack ? bottom : 0;
   return (
     <View className="flex-1 bg-page web:overflow-clip">
       <View
         className="flex-1"
-        style={{ paddingTop: top, paddingBottom: onBack ? bottom : 0, paddingLeft: left, paddingRight: right }}
+        style={{ paddingTop: top, paddingBottom: bottomInset, paddingLeft: left, paddingRight: right }}
         accessibilityElementsHidden={Boolean(sheet)}
         importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
       >
@@ -38,6 +46,12 @@ export function Screen({ title, onBack, action, sheet, children }: ScreenProps):
         {children}
       </View>
       {sheet}
+      {isFocused &&
+        (hasFooter ? (
+          <Toasts edge="top" offset={top + HEADER_HEIGHT} />
+        ) : (
+          <Toasts edge="bottom" offset={bottomInset + 12} />
+        ))}
     </View>
   );
 }

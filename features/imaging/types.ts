@@ -35,6 +35,5 @@ export interface ImageFile extends Size {
 
 /** An upright working copy of bounded size. Every crop is cut from it. */
 export interface Picture extends ImageFile {
-  id: string;
   format: 'png' | 'jpeg';
 }

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 /** expo-file-system in memory. Like the real one, it makes no missing folder and replaces no file by a copy or move. */
 const DOCUMENT = 'file:///app/document/';
 const CACHE = 'file:///app/cache/';
@@ -7,10 +9,14 @@ export const disk = {
   folders: new Set([DOCUMENT, CACHE]),
   /** How many more files fit: 0 is a full disk. */
   room: Infinity,
+  /** Android says nothing of a write that the disk cut short, though it does of a copy. */
+  hidesShortWrites: false,
+  /** How many of the next reads fail, by a part of their address. */
+  failingReads: {} as Record<string, number>,
   reset(): void {
     disk.files.clear();
     disk.folders = new Set([DOCUMENT, CACHE]);
-    disk.room = Infinity;
+    Object.assign(disk, { room: Infinity, hidesShortWrites: false, failingReads: {} });
   },
   urisIn: (folder: string): string[] => [...disk.files.keys()].filter((uri) => uri.startsWith(folder)).sort(),
 };
@@ -94,11 +100,17 @@ export class File {
     return disk.files.get(this.uri)?.length ?? 0;
   }
 
+  get md5(): string | null {
+    return this.exists ? createHash('md5').update(contentOf(this.uri)).digest('hex') : null;
+  }
+
   get parentDirectory(): Directory {
     return new Directory(parentOf(this.uri));
   }
 
   async bytes(): Promise<Uint8Array> {
+    const part = Object.keys(disk.failingReads).find((name) => this.uri.includes(name));
+    if (part && disk.failingReads[part]-- > 0) throw new Error(`EIO: ${this.uri}`);
     return contentOf(this.uri).slice();
   }
 
@@ -107,19 +119,19 @@ export class File {
     return { readBytes: (length: number) => content.slice(0, length), close() {} };
   }
 
-  write(content: Uint8Array): void {
+  write(content: Uint8Array, isSilent = disk.hidesShortWrites): void {
     if (!this.parentDirectory.exists) throw new Error(`ENOENT: ${this.uri}`);
     disk.files.set(this.uri, Uint8Array.from(content));
     if (disk.room-- <= 0) {
       // A write that runs out of space leaves its first part behind.
       disk.files.set(this.uri, content.slice(0, content.length >> 1));
-      throw new Error('ENOSPC (No space left on device)');
+      if (!isSilent) throw new Error('ENOSPC (No space left on device)');
     }
   }
 
   async copy(target: File): Promise<void> {
     if (target.exists) throw new Error(`EEXIST: ${target.uri}`);
-    target.write(contentOf(this.uri));
+    target.write(contentOf(this.uri), false);
   }
 
   async move(target: File): Promise<void> {

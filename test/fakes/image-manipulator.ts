@@ -10,7 +10,7 @@ let saved = 0;
 
 class Rendered extends NativeImage {
   async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
-    if (disk.room <= 0) throw new Error('ENOSPC (No space left on device)');
+    if (disk.room <= 0 && !disk.hidesShortWrites) throw new Error('ENOSPC (No space left on device)');
     const bytes = format === SaveFormat.PNG ? toPng(this.pixels, 1) : encode(this.pixels, compress * 100).data;
     const uri = putInCache(`ImageManipulator/${++saved}.${format}`, bytes);
     return { uri, width: this.width, height: this.height };

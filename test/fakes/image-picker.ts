@@ -4,6 +4,8 @@ import { putInCache } from './file-system';
 /** What the owner chooses next. Null cancels. */
 export const picker = {
   choice: null as (Size & { bytes: Uint8Array }) | null,
+  /** Chosen after Android killed the activity that asked. */
+  orphaned: null as (Size & { bytes: Uint8Array }) | null,
   /** The picker answers once this has resolved. */
   wait: Promise.resolve() as Promise<unknown>,
 };
@@ -12,9 +14,17 @@ export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current
 
 let picked = 0;
 
+function handOver({ bytes, width, height }: Size & { bytes: Uint8Array }) {
+  return { canceled: false, assets: [{ uri: putInCache(`ImagePicker/${++picked}`, bytes), width, height }] };
+}
+
 export async function launchImageLibraryAsync() {
   await picker.wait;
-  if (!picker.choice) return { canceled: true, assets: null };
-  const { bytes, width, height } = picker.choice;
-  return { canceled: false, assets: [{ uri: putInCache(`ImagePicker/${++picked}`, bytes), width, height }] };
+  return picker.choice ? handOver(picker.choice) : { canceled: true, assets: null };
+}
+
+export async function getPendingResultAsync() {
+  const { orphaned } = picker;
+  picker.orphaned = null;
+  return orphaned && handOver(orphaned);
 }

@@ -265,12 +265,14 @@ describe('format 1', () => {
   });
 
   test('a shared picture goes with the last record that names it', async () => {
+    jest.useFakeTimers();
     const disk = fixture();
-    const { recents } = await launch(disk);
     const [, , again, first] = dataIn('recents/1.json');
-    await recents.deleteRecord(again.id);
+    await (await launch(disk)).recents.deleteRecord(again);
+    await launch(disk);
     expect([disk.has(again.thumbPath), disk.has(again.imagePath)]).toEqual([false, true]);
-    await recents.deleteRecord(first.id);
+    await (await launch(disk)).recents.deleteRecord(first);
+    await launch(disk);
     expect(disk.has(again.imagePath)).toBe(false);
   });
 

@@ -27,7 +27,7 @@ afterEach(() => advance(7000));
 
 export async function startApp() {
   render(<App />);
-  await screen.findByText('Album');
+  await screen.findByText('Album', { includeHiddenElements: true });
 }
 
 /** As the owner of a 400×300 sign, who has cast to it before. */

@@ -15,10 +15,17 @@ jest.mock('@/features/artwork/utils/bundled-images', () => ({
     return jest.requireActual('../fakes/file-system').putInCache(`bundle/${path}`, content);
   },
 }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+// The library's own mock hides that a provider shows nothing until its insets have arrived.
+jest.mock('react-native-safe-area-context', () => {
+  const { createElement, useEffect, useState } = jest.requireActual('react');
+  const mock = jest.requireActual('react-native-safe-area-context/jest/mock').default;
+  function SafeAreaProvider(props) {
+    const [hasInsets, setHasInsets] = useState(false);
+    useEffect(() => void setTimeout(() => setHasInsets(true), 16), []);
+    return hasInsets ? createElement(mock.SafeAreaProvider, props) : null;
+  }
+  return { ...mock, SafeAreaProvider };
+});
 // The test renderer has no native views to find or measure.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('react-native-reanimated/lib/module/platformFunctions/measure', () => ({ measure: () => ({ pageX: 0 }) }));
@@ -50,4 +57,7 @@ beforeEach(() => {
 const complaints = [];
 for (const level of ['warn', 'error'] as const) console[level] = (...parts) => void complaints.push(parts.join(' '));
 
-afterEach(() => expect(complaints.splice(0)).toEqual([]));
+/** For a test that provokes some on purpose. */
+export const takeComplaints = () => complaints.splice(0);
+
+afterEach(() => expect(takeComplaints()).toEqual([]));

@@ -3,7 +3,7 @@ import { FILLING_CROP, panelSize, turned, WHOLE } from '@/features/imaging/crop'
 import { makeFrame } from '@/features/imaging/frame';
 import { FrameSource } from '@/features/imaging/frame-source';
 import { refitted } from '@/features/imaging/refit';
-import { describePictureError, importPhoto } from '@/features/imaging/source/import-picture';
+import { describePictureError, importPhoto, importPicture } from '@/features/imaging/source/import-picture';
 import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
 import { saveToAlbum } from '@/features/preview/utils/save-to-album';
 import {
@@ -24,9 +24,11 @@ import { diskCache } from '../fakes/image';
 import { ImageManipulator } from '../fakes/image-manipulator';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
+import { forgetMemory } from '../fakes/zustand';
 import { restoreFixture } from '../support/stored-fixture';
 import { colorAt, fromPng, paint, readPicture, toPng } from '../support/raster';
 
+jest.useFakeTimers({ advanceTimers: true });
 jest.mock('@/services/notify', () => ({ notify: { success: jest.fn(), problem: jest.fn() } }));
 
 const [BLACK, WHITE, YELLOW, RED] = [0, 1, 2, 3];
@@ -62,7 +64,7 @@ function imagesOf(list) {
 }
 
 async function restart() {
-  useRecentsStore.setState({ records: [] });
+  forgetMemory();
   await clearTemporary();
   await restoreRecents();
 }
@@ -168,15 +170,22 @@ describe('a photo that cannot be opened', () => {
   const text = Uint8Array.from(Buffer.from('not a picture'));
 
   test.each([
-    ['unreadable', 400, 300, 'This file is not a picture that the app can read. Choose a JPEG, PNG, WebP or HEIC.'],
+    ['unreadable', 400, 300, 'This file is not a picture that the app can read. Choose a JPEG, PNG or WebP.'],
     ['over 250 MP', 25_001, 10_000, 'This picture is too large: 251 megapixels. The limit is 250.'],
   ])('says why when it is %s, and is deleted', async (_, width, height, message) => {
     expect(await messageOf(open({ width, height }, text))).toBe(message);
     expect(temporaryFiles()).toEqual([]);
   });
 
-  test('blames a full disk, not the photo', async () => {
-    disk.room = 1;
+  test('does not advise a HEIC in place of a HEIC', async () => {
+    const heic = Uint8Array.from(Buffer.from('\0\0\0\x18ftypheic and nothing else'));
+    expect(await messageOf(open({ width: 40, height: 30 }, heic))).toBe(
+      'This HEIC picture cannot be read here. Choose a JPEG, PNG or WebP.',
+    );
+  });
+
+  test.each([false, true])('blames a full disk, not the photo, if its silence is %s', async (hidesShortWrites) => {
+    Object.assign(disk, { room: 1, hidesShortWrites });
     expect(await messageOf(openPng(quarters(40, 30)))).toMatch(/^Storage is full\./);
     expect(temporaryFiles()).toEqual([]);
     expect(held.size).toBe(0);
@@ -241,8 +250,9 @@ describe('recent casts', () => {
   let frame;
   beforeAll(async () => void (frame = await makeFrame(new Uint8Array(296 * 128), strip)));
 
+  let width = 40;
   async function cast() {
-    const picture = await openPng(quarters(40, 30));
+    const picture = await openPng(quarters(++width, 30));
     await recordCast(picture, FROM_ALBUM, FILLING, frame);
     deleteTemporary(picture.uri);
     return records()[0];
@@ -276,6 +286,24 @@ describe('recent casts', () => {
     expect(hashes).toEqual(['21f73707c53372be', '26e766983af8b2e9', '53f823197bc57c55', '222974596ede5439']);
   });
 
+  test('a picture is kept once, and as small from the artwork feed as from the album', async () => {
+    const pixels = quarters(1200, 900);
+    const { data } = encode(pixels, 90);
+    const fromFeed = () => importPicture({ uri: putInCache('temporary/artwork', data), width: 1200, height: 900 });
+    for (const picture of [await open(pixels, data), await fromFeed(), await fromFeed()])
+      await recordCast(picture, FROM_ALBUM, FILLING, frame);
+    expect(keptImages().filter((uri) => !uri.includes('thumb'))).toEqual([expect.stringMatching(/\.jpeg$/)]);
+  });
+
+  test('a list that Android cuts short in silence does not replace the whole one', async () => {
+    const old = [await cast()];
+    const picture = await openPng(quarters(40, 30));
+    Object.assign(disk, { room: 4, hidesShortWrites: true });
+    await expect(recordCast(picture, FROM_ALBUM, FILLING, frame)).rejects.toThrow('ENOSPC');
+    await restart();
+    expect(records()).toEqual(old);
+  });
+
   test('keeps the newest 50, and removes the files of the rest', async () => {
     const made = [];
     for (let count = 0; count < 52; count++) made.unshift(await cast());
@@ -290,9 +318,11 @@ describe('recent casts', () => {
     const first = await cast();
     await recordCast(await openRecord(first), FROM_ALBUM, FILLING, frame);
     expect(keptImages()).toHaveLength(3);
-    await deleteRecord(first.id);
+    await deleteRecord(first);
+    await restart();
     expect(keptImages()).toEqual(imagesOf(records()));
-    await deleteRecord(records()[0].id);
+    await deleteRecord(records()[0]);
+    await restart();
     expect(keptImages()).toEqual([]);
   });
 

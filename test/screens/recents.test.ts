@@ -31,7 +31,7 @@ async function castTwice() {
   await press('See all');
 }
 
-async function swipe(row, translationX) {
+async function swipe(row, translationX, restMs = 5000) {
   const [detector] = within(row).UNSAFE_getAllByType(GestureDetector);
   fireEvent(detector.children[0].children[0], 'layout', { nativeEvent: { layout: { width: 350 } } });
   const events = [
@@ -46,7 +46,7 @@ async function swipe(row, translationX) {
       events.map((event) => ({ velocityX: 0, ...event })),
     ),
   );
-  await advance(5000);
+  await advance(restMs);
 }
 
 beforeEach(startAppForSign);
@@ -106,12 +106,84 @@ test('Clear all also removes the pictures of casts that had to be set aside', as
   expect(keptPictures()).toEqual([]);
 });
 
-test('a deletion that cannot be stored says so, and keeps the cast', async () => {
+test('a swipe holds even if Back follows at once, and can still be undone from Home', async () => {
+  await castTwice();
+  const both = records();
+  await swipe(rows()[0], -250, 20);
+  await press('Back');
+  await hasRecords(1);
+  await advance(3000);
+  await press('Undo');
+  await hasRecords(2);
+  await restartApp();
+  expect(records()).toEqual(both);
+  expect(keptPictures()).toHaveLength(3);
+});
+
+test('one Undo brings back all that was just deleted, picture and all', async () => {
+  await castTwice();
+  const kept = keptPictures();
+  await press(/^Delete the cast/);
+  await screen.findByText('Cast deleted');
+  await advance(5000);
+  await press(/^Delete the cast/);
+  await screen.findByText('2 casts deleted');
+  await advance(5000);
+  await press('Undo');
+  await hasRecords(2);
+  expect(keptPictures()).toEqual(kept);
+});
+
+test('the files go once the offer to undo has passed', async () => {
+  await castTwice();
+  await press(/^Delete the cast/);
+  await screen.findByLabelText('Undo');
+  await advance(7500);
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+  expect(keptPictures()).toHaveLength(2);
+});
+
+test('on a full disk a deletion holds through a restart, and frees the picture with its last cast', async () => {
+  await castTwice();
+  const [, older] = records();
+  disk.room = 0;
+  await press(/^Delete the cast/);
+  await screen.findByText('Cast deleted');
+  await restartApp();
+  expect(records()).toEqual([older]);
+  await press('See all');
+  await press(/^Delete the cast/);
+  await hasRecords(0);
+  expect(disk.files.has(Paths.document.uri + older.imagePath)).toBe(false);
+
+  disk.room = Infinity;
+  await restartApp();
+  expect([records(), keptPictures()]).toEqual([[], []]);
+});
+
+test('Clear all works on a full disk', async () => {
   await castTwice();
   disk.room = 0;
+  await press('Clear all');
+  await press('Delete all');
+  await screen.findByText('Nothing cast yet');
+  await restartApp();
+  expect([records(), keptPictures()]).toEqual([[], []]);
+});
+
+test('a deletion that cannot be stored says so, and keeps the cast', async () => {
+  await castTwice();
+  disk.failingReads = { recents: 1 };
   await press(/^Delete the cast/);
   await screen.findByText('The cast was not deleted. Try again.');
   expect(rows()).toHaveLength(2);
+});
+
+test("Home's strip shows a repeated picture once, in its panel's shape", async () => {
+  await castTwice();
+  await press('Back');
+  const { width, height } = within(screen.getByLabelText(/^Cast to/)).UNSAFE_getByType('ExpoImage').props.style;
+  expect(width / height).toBeCloseTo(296 / 128);
 });
 
 test("after a restart, Home's strip opens a cast with its crop, to the same dots", async () => {

@@ -1,5 +1,5 @@
 import { MAX_IMAGE_BYTES } from '@/constants/limits';
-import { importPicture, PictureError } from '@/features/imaging/source/import-picture';
+import { describePictureError, importPicture, PictureError } from '@/features/imaging/source/import-picture';
 import type { Picture } from '@/features/imaging/types';
 import { TooLargeError } from '@/services/backend';
 import { isDiskFull } from '@/services/disk-full';
@@ -7,10 +7,8 @@ import { deleteTemporary } from '@/services/files';
 import { artworkFeed } from '../stores/artwork-store';
 import type { ArtworkItem } from '../types';
 
-const DISK_FULL = 'Storage is full. Free some space, then retry.';
-
 function describeDownloadError(error: unknown): string {
-  if (isDiskFull(error)) return DISK_FULL;
+  if (isDiskFull(error)) return describePictureError(error);
   if (error instanceof TooLargeError) return `This artwork is too large. The limit is ${MAX_IMAGE_BYTES / 1e6} MB.`;
   return 'This artwork is not on your phone yet, and it could not be downloaded. Check your connection and retry.';
 }
@@ -23,8 +21,7 @@ export async function openArtwork({ fullUrl, widthPx, heightPx }: ArtworkItem, s
   try {
     return await importPicture({ uri, width: widthPx, height: heightPx });
   } catch (cause) {
-    if (isDiskFull(cause)) throw new PictureError(DISK_FULL, { cause });
-    artworkFeed.images.distrust(fullUrl);
+    if (!isDiskFull(cause)) artworkFeed.images.distrust(fullUrl);
     throw cause;
   } finally {
     deleteTemporary(uri);

@@ -1,3 +1,5 @@
+import { deleteTemporary, readTemporary } from '@/services/files';
+import { isWholeImage } from '@/utils/whole-image';
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import type { ImageFile, Picture, Size } from '../types';
@@ -19,7 +21,11 @@ export async function reduce(file: ImageFile, format: Picture['format']): Promis
   try {
     // The manipulator refuses a decoded animation on Android, but reads the first frame from its address.
     const source = decoded.isAnimated ? file.uri : decoded;
-    return await applyEdits(source, planWorkingCopy(await pixelSize(source)), format);
+    const copy = await applyEdits(source, planWorkingCopy(await pixelSize(source)), format);
+    if (isWholeImage(await readTemporary(copy.uri))) return copy;
+    // Android's manipulator does not report a save that the disk cut short.
+    deleteTemporary(copy.uri);
+    throw new Error('ENOSPC: the copy was cut short');
   } finally {
     decoded.release();
     // Loading left a copy of the owner's photo there. Nothing else of ours uses that cache.

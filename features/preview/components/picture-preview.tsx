@@ -88,6 +88,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   return (
     <Screen
       title="Preview"
+      hasFooter
       onBack={onBack}
       action={
         <SaveButton

@@ -18,6 +18,9 @@ export function RecentsStrip({
   onSeeAll(): void;
 }): ReactElement {
   const records = useRecentsStore((store) => store.records);
+  const pictures = records.filter(
+    (record) => record === records.find(({ imagePath }) => imagePath === record.imagePath),
+  );
   return (
     <View>
       <View className="-mr-3 flex-row items-center justify-between">
@@ -28,7 +31,7 @@ export function RecentsStrip({
       </View>
       <FlatList
         horizontal
-        data={records.slice(0, STRIP_LENGTH)}
+        data={pictures.slice(0, STRIP_LENGTH)}
         keyExtractor={(record) => record.id}
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -SIDE_MARGIN }}
@@ -44,9 +47,9 @@ export function RecentsStrip({
             <Pressable
               aria-label={`Cast to ${model}, ${date}`}
               onPress={() => onOpen(item)}
-              className="rounded-xl bg-card p-1"
+              className="justify-center rounded-xl bg-card p-1"
             >
-              <RecordThumb record={item} side={68} />
+              <RecordThumb record={item} bounds={{ width: 160, height: 84 }} />
             </Pressable>
           );
         }}

@@ -1,4 +1,6 @@
 import { findModel } from '@/features/devices/models';
+import { fitInside } from '@/features/imaging/crop';
+import type { Size } from '@/features/imaging/types';
 import { keptFiles } from '@/services/files';
 import { format } from 'date-fns/format';
 import { Image } from 'expo-image';
@@ -9,13 +11,18 @@ export function describeRecord({ modelId, createdAt }: CastRecord): { model: str
   return { model: findModel(modelId)?.name ?? modelId, date: format(createdAt, 'd MMM yyyy, HH:mm') };
 }
 
-export function RecordThumb({ record, side }: { record: CastRecord; side: number }): ReactElement {
+/** In the shape of the panel that it was cast to. */
+export function RecordThumb({ record, bounds }: { record: CastRecord; bounds: Size }): ReactElement {
   return (
     <Image
       source={{ uri: keptFiles.uriOf(record.thumbPath) }}
       cachePolicy="none"
       accessibilityLabel=""
-      style={{ width: side, height: side, borderRadius: 8, backgroundColor: 'white' }}
+      style={{
+        ...fitInside({ width: record.cropJson.shape, height: 1 }, bounds),
+        borderRadius: 6,
+        backgroundColor: 'white',
+      }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { notify } from '@/services/notify';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { deleteRecord } from '../stores/recents-store';
+import { deleteRecord, undoDeletions } from '../stores/recents-store';
 import type { CastRecord } from '../types';
 import { describeRecord, RecordThumb } from './record-parts';
 
@@ -17,10 +17,18 @@ export function RecordRow({ record, onOpen }: { record: CastRecord; onOpen(recor
   const { model, date } = describeRecord(record);
 
   function remove(): void {
-    deleteRecord(record.id).catch(() => {
-      swipeable.current?.close();
-      notify.problem('The cast was not deleted. Try again.');
-    });
+    const undo = () =>
+      undoDeletions().catch(() => notify.problem('The cast was not brought back. Storage may be full.'));
+    deleteRecord(record).then(
+      (count) => {
+        if (count === 0) notify.success('Cast deleted');
+        else notify.undoable(count === 1 ? 'Cast deleted' : `${count} casts deleted`, undo);
+      },
+      () => {
+        swipeable.current?.close();
+        notify.problem('The cast was not deleted. Try again.');
+      },
+    );
   }
 
   return (
@@ -32,7 +40,8 @@ export function RecordRow({ record, onOpen }: { record: CastRecord; onOpen(recor
       renderRightActions={DeleteBackdrop}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={remove}
+      // As the finger lifts: the slide that follows never ends if the owner goes back.
+      onSwipeableWillOpen={remove}
     >
       <View className="flex-row items-center bg-card pr-1">
         <Pressable
@@ -40,8 +49,8 @@ export function RecordRow({ record, onOpen }: { record: CastRecord; onOpen(recor
           onPress={() => isSwiping.current || onOpen(record)}
           className="flex-1 flex-row items-center gap-3 p-2"
         >
-          <View className="pointer-events-none">
-            <RecordThumb record={record} side={64} />
+          <View className="pointer-events-none h-20 w-20 items-center justify-center">
+            <RecordThumb record={record} bounds={{ width: 70, height: 70 }} />
           </View>
           <View className="flex-1">
             <Text className="font-medium">{model}</Text>

@@ -2,102 +2,124 @@ import type { Recipe } from '@/features/imaging/recipe';
 import { PictureError } from '@/features/imaging/source/import-picture';
 import { writeThumbnail } from '@/features/imaging/thumbnail';
 import type { Frame, Picture } from '@/features/imaging/types';
-import { openDocument } from '@/services/document';
-import { putWhole, removeAllBut } from '@/services/file-store';
-import { deleteTemporary, keptFiles } from '@/services/files';
-import { notify } from '@/services/notify';
+import { isDiskFull } from '@/services/disk-full';
+import { putWhole } from '@/services/file-store';
+import { deleteTemporary, fingerprintOf, keptFiles } from '@/services/files';
+import { UNDO_MS } from '@/services/notify';
 import { newId } from '@/utils/new-id';
-import * as v from 'valibot';
 import { create } from 'zustand';
-import { recentsMigrations } from '../migrations';
-import { castRecordSchema, type CastRecord, type CastSource } from '../types';
+import type { CastRecord, CastSource } from '../types';
+import { deleteWithoutWriting, dropRecords, FOLDER, loadRecords, updateRecords } from './record-files';
 
-const FOLDER = 'recents';
 const MAX_RECORDS = 50;
+/** Files outlast the offer to undo a little, since it takes a moment to appear and to leave. */
+const SPARED_MS = UNDO_MS + 1000;
 
-const filesOf = (records: CastRecord[]): string[] => records.flatMap((record) => [record.imagePath, record.thumbPath]);
+interface Recents {
+  /** Newest first. */
+  records: CastRecord[];
+  /** Gone from the stored list, but their files stay while the deletion can be undone. */
+  justDeleted: CastRecord[];
+}
 
-const stored = openDocument({
-  files: keptFiles,
-  folder: FOLDER,
-  schema: v.array(castRecordSchema),
-  empty: [],
-  migrations: recentsMigrations,
-  salvage: (data) => v.parse(v.array(v.unknown()), data).filter((record) => v.is(castRecordSchema, record)),
-  filesOf,
-  onSetAside: () => notify.problem('Some recent casts could not be read. They were set aside, not deleted.'),
-});
+export const useRecentsStore = create<Recents>(() => ({ records: [], justDeleted: [] }));
 
-/** Newest first. */
-export const useRecentsStore = create<{ records: CastRecord[] }>(() => ({ records: [] }));
+let undoEnds: ReturnType<typeof setTimeout> | undefined;
 
-/** Images are written before the list that names them, and deleted only after the list that drops them. */
-async function change(edit: (records: CastRecord[]) => CastRecord[] | Promise<CastRecord[]>): Promise<void> {
-  const records = await stored.update(edit, (kept) => {
-    const used = new Set(filesOf(kept));
-    return removeAllBut(keptFiles, FOLDER, (name) => name.endsWith('.json') || used.has(`${FOLDER}/${name}`));
-  });
-  useRecentsStore.setState({ records });
+async function change(edit: Parameters<typeof updateRecords>[0]): Promise<void> {
+  useRecentsStore.setState({ records: await updateRecords(edit, () => useRecentsStore.getState().justDeleted) });
+}
+
+/** Removes the files that no record needs. What it cannot remove now, the next change does. */
+function tidy(): Promise<void> {
+  return change((records) => records).catch(() => {});
 }
 
 export async function restoreRecents(): Promise<void> {
-  useRecentsStore.setState({ records: await stored.load() });
-  // For the files that a crash left behind.
-  await change((records) => records).catch(() => {});
+  useRecentsStore.setState({ records: await loadRecords() });
+  await tidy();
 }
 
 /** Resolves once every change asked for so far has been stored, or has failed. */
 export async function recordsSettled(): Promise<void> {
-  await stored.load().catch(() => {});
+  await loadRecords().catch(() => {});
+}
+
+/** A picture is named by its content, so it is kept once however often it is opened and cast. */
+async function keepPicture({ uri, format }: Picture, records: CastRecord[]): Promise<string> {
+  const reopened = records.find(({ imagePath }) => keptFiles.uriOf(imagePath) === uri);
+  const path = reopened?.imagePath ?? `${FOLDER}/${await fingerprintOf(uri)}.${format}`;
+  if (!(await keptFiles.exists(path))) await putWhole(keptFiles, path, (draft) => keptFiles.copyIn(uri, draft));
+  return path;
 }
 
 export function recordCast(picture: Picture, source: CastSource, recipe: Recipe, frame: Frame): Promise<void> {
-  const { model } = frame;
   const id = newId();
-  const record: CastRecord = {
-    id,
-    createdAt: new Date().toISOString(),
-    sourceType: source.sourceType,
-    sourceRef: source.sourceRef,
-    modelId: model.modelId,
-    colorMode: model.colorMode,
-    thumbPath: `${FOLDER}/${id}-thumb.png`,
-    imagePath: `${FOLDER}/${picture.id}.${picture.format}`,
-    imageWidthPx: picture.width,
-    imageHeightPx: picture.height,
-    cropJson: recipe,
-    status: 'success',
-    errorCode: null,
-  };
+  const createdAt = new Date().toISOString();
   return change(async (records) => {
-    if (!(await keptFiles.exists(record.imagePath))) {
-      await putWhole(keptFiles, record.imagePath, (draft) => keptFiles.copyIn(picture.uri, draft));
-    }
+    const record: CastRecord = {
+      id,
+      createdAt,
+      sourceType: source.sourceType,
+      sourceRef: source.sourceRef,
+      modelId: frame.model.modelId,
+      colorMode: frame.model.colorMode,
+      thumbPath: `${FOLDER}/${id}-thumb.png`,
+      imagePath: await keepPicture(picture, records),
+      imageWidthPx: picture.width,
+      imageHeightPx: picture.height,
+      cropJson: recipe,
+      status: 'success',
+      errorCode: null,
+    };
     const thumb = await writeThumbnail(frame);
     await keptFiles.copyIn(thumb, record.thumbPath).finally(() => deleteTemporary(thumb));
     return [record, ...records].slice(0, MAX_RECORDS);
   });
 }
 
-export function deleteRecord(id: string): Promise<void> {
-  return change((records) => records.filter((record) => record.id !== id));
+/** It holds at once. Gives how many deletions can now be undone: none on a full disk, where the space is needed. */
+export async function deleteRecord(record: CastRecord): Promise<number> {
+  const others = (records: CastRecord[]): CastRecord[] => records.filter(({ id }) => id !== record.id);
+  clearTimeout(undoEnds);
+  undoEnds = setTimeout(() => void endUndo(), SPARED_MS);
+  useRecentsStore.setState(({ justDeleted }) => ({ justDeleted: [...others(justDeleted), record] }));
+  try {
+    await change(others);
+  } catch (error) {
+    useRecentsStore.setState({ justDeleted: [] });
+    if (!isDiskFull(error)) throw error;
+    await deleteWithoutWriting(record, others(await loadRecords()));
+    await restoreRecents();
+  }
+  return useRecentsStore.getState().justDeleted.length;
+}
+
+function endUndo(): Promise<void> {
+  clearTimeout(undoEnds);
+  useRecentsStore.setState({ justDeleted: [] });
+  return tidy();
+}
+
+export async function undoDeletions(): Promise<void> {
+  const { justDeleted } = useRecentsStore.getState();
+  clearTimeout(undoEnds);
+  const newestFirst = (a: CastRecord, b: CastRecord): number => b.createdAt.localeCompare(a.createdAt);
+  await change((records) => [...records, ...justDeleted].sort(newestFirst).slice(0, MAX_RECORDS)).finally(endUndo);
 }
 
 export async function clearRecords(): Promise<void> {
-  await change(() => []);
-  await stored.dropSetAside();
+  await dropRecords();
+  useRecentsStore.setState({ records: [], justDeleted: [] });
 }
 
-export async function openRecord({ imagePath, imageWidthPx, imageHeightPx }: CastRecord): Promise<Picture> {
+export async function openRecord({
+  imagePath,
+  imageWidthPx: width,
+  imageHeightPx: height,
+}: CastRecord): Promise<Picture> {
   if (!(await keptFiles.exists(imagePath))) {
     throw new PictureError("This cast's picture is no longer in the app's storage. Choose the picture again.");
   }
-  const [id, format] = imagePath.slice(FOLDER.length + 1).split('.');
-  return {
-    id,
-    format: format as Picture['format'],
-    uri: keptFiles.uriOf(imagePath),
-    width: imageWidthPx,
-    height: imageHeightPx,
-  };
+  return { uri: keptFiles.uriOf(imagePath), format: imagePath.endsWith('.png') ? 'png' : 'jpeg', width, height };
 }

@@ -1,0 +1,166 @@
+import './backend';
+import {
+  advance,
+  cast,
+  hasRecords,
+  layOutPreview,
+  openPreview,
+  press,
+  records,
+  redPhoto,
+  restartApp,
+  startApp,
+  startAppForSign,
+} from './owner';
+
+import { useCastStore } from '@/features/cast/stores/cast-store';
+import * as recordParts from '@/features/recents/components/record-parts';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { disk, Paths } from '../fakes/file-system';
+import { picker } from '../fakes/image-picker';
+import { album } from '../fakes/media-library';
+import { takeComplaints } from './phone';
+import { placeDevice } from './phone-nfc';
+
+async function touch(label, pageX = 300, pageY = 200) {
+  const [target] = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.press(target, { nativeEvent: { pageX, pageY } }));
+}
+
+/** Two taps on one spot, where the second finds `second`. */
+async function doubleTap(first, second = first) {
+  await advance(1000);
+  await touch(first);
+  await advance(180);
+  await touch(second, 305, 196);
+  await advance(100);
+}
+
+async function castOnce() {
+  placeDevice('sign-2.9-bw');
+  await openPreview();
+  await cast();
+  await hasRecords(1);
+}
+
+describe('a double tap', () => {
+  beforeEach(startApp);
+
+  test('deletes nothing on See all and one cast on a bin, while a later tap there deletes another', async () => {
+    await castOnce();
+    await cast('Cast again');
+    await hasRecords(2);
+    await press('Back to Home');
+    await doubleTap('See all', /^Delete the cast/);
+    expect(records()).toHaveLength(2);
+    await doubleTap(/^Delete the cast/);
+    expect(records()).toHaveLength(1);
+    await advance(200);
+    await touch(/^Delete the cast/);
+    await hasRecords(0);
+  });
+
+  test("on a model's row starts no cast, though a tap elsewhere just as soon does", async () => {
+    await openPreview();
+    await press(/^Any device/);
+    await doubleTap(/^Sign 2.9″ Mono/, 'Cast Now');
+    expect(useCastStore.getState().session).toBeNull();
+    await touch('Cast Now', 200, 600);
+    expect(useCastStore.getState().session.state).toBe('waiting');
+  });
+
+  test('saves once and buys once', async () => {
+    await openPreview();
+    await doubleTap('Save to album');
+    await advance(1000);
+    expect(album.saved).toHaveLength(1);
+    await press('Back');
+    await press('Store');
+    await press(/^Sample sign/);
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    await doubleTap('Buy');
+    expect(Linking.openURL).toHaveBeenCalledTimes(1);
+  });
+
+  test('on Rotate turns twice', async () => {
+    placeDevice('case-3.7-color4');
+    await openPreview();
+    await doubleTap('Rotate a quarter turn');
+    await cast();
+    await hasRecords(1);
+    expect(records()[0].cropJson.rotation).toBe(2);
+  });
+});
+
+describe('at start-up', () => {
+  beforeEach(async () => {
+    await startAppForSign();
+    await castOnce();
+  });
+
+  test('one failed read loses nothing', async () => {
+    disk.failingReads = { settings: 1, recents: 1 };
+    await restartApp();
+    expect(records()).toHaveLength(1);
+    await openPreview();
+    expect(screen.getByLabelText(/^Sign 2.9″ Mono/)).toBeOnTheScreen();
+  });
+
+  test('reads that go on failing are named, and tried again until they work', async () => {
+    disk.failingReads = { settings: 3, recents: 3 };
+    await restartApp();
+    expect(
+      screen.getByText(/(?=.*recent casts could not be opened).*device settings could not be opened/),
+    ).toBeOnTheScreen();
+    await advance(4500);
+    expect(records()).toHaveLength(1);
+    await openPreview();
+    expect(screen.getByLabelText(/^Sign 2.9″ Mono/)).toBeOnTheScreen();
+  });
+
+  test('a photo that was picked while the app was dead opens, once', async () => {
+    picker.orphaned = redPhoto;
+    await restartApp();
+    expect((await layOutPreview()).width).toBe(296);
+    await restartApp();
+    await advance(1000);
+    expect(screen.queryByTestId('crop-stage')).toBeNull();
+  });
+});
+
+test('a screen that throws says so, ends the cast, and leads back to Home with nothing lost', async () => {
+  await startApp();
+  await castOnce();
+  const kept = disk.urisIn(Paths.document.uri);
+  const fault = jest.spyOn(recordParts, 'describeRecord').mockImplementation(() => {
+    throw new TypeError('a slip');
+  });
+  await press('Cast again');
+  await screen.findByText('TypeError: a slip');
+  expect(useCastStore.getState().session).toBeNull();
+  expect(takeComplaints().join()).toContain('a slip');
+
+  fault.mockRestore();
+  await press('Back to Home');
+  await screen.findByLabelText(/^Cast to/);
+  expect(disk.urisIn(Paths.document.uri).filter((uri) => kept.includes(uri) && !uri.endsWith('.json'))).toHaveLength(2);
+  await openPreview();
+  await cast();
+  await hasRecords(3);
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    [29, 'granted'],
+    [30, 'undetermined'],
+    [32, 'undetermined'],
+  ])('Android API %i saves, and leaves the permission %s', async (level, status) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(level);
+    await startApp();
+    await openPreview();
+    await press('Save to album');
+    await screen.findByText('Saved to album');
+    expect([album.saved.length, album.status]).toEqual([1, status]);
+  });
+}
