@@ -25,6 +25,7 @@ module.exports = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  globalSetup: '<rootDir>/test/compile-styles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/fakes/install.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
