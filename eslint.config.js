@@ -45,10 +45,10 @@ module.exports = defineConfig([
     files: [
       'features/cast/caster.ts',
       'features/devices/models.ts',
-      'features/imaging/{crop,dither,frame}.ts',
-      'features/imaging/png/**',
+      'features/imaging/{crop,dither,frame,frame-from-pixels,refit}.ts',
+      'features/imaging/{looks,png}/**',
       'features/nfc/{protocol,stand-in}/**',
-      'features/nfc/transport.ts',
+      'features/nfc/driver/**',
     ],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }] },
   },

@@ -17,6 +17,7 @@ module.exports = {
         preset: `jest-expo/${platform}`,
         testMatch: [`<rootDir>/test/radio/{contract,${platform}}/*.test.ts`],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+        setupFiles: ['<rootDir>/test/fakes/idle-callback.ts'],
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
       },
       phoneProject(platform),

@@ -1,3 +1,4 @@
+import { nextTask } from './next-task';
 import { AbortedError } from './timing';
 
 /** Awaited between pieces of long work. It lets taps through, and throws once the work is no longer wanted. */
@@ -9,7 +10,7 @@ export function createPace(signal?: AbortSignal): Pace {
   let sliceStart = Date.now();
   return async () => {
     if (Date.now() - sliceStart >= SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume, 0));
+      await nextTask();
       sliceStart = Date.now();
     }
     if (signal?.aborted) throw new AbortedError();

@@ -106,4 +106,3 @@ export function followPlan(source: Pixels, edits: Edit[]): Pixels {
     return Array.from({ length: edit.rotate / 90 }).reduce(turnClockwise, pixels);
   }, source);
 }
-export const readPng = readPicture;
