@@ -26,12 +26,13 @@ export function lumaOf(word: number): number {
   return ((word & 255) * 54 + ((word >> 8) & 255) * 183 + ((word >> 16) & 255) * 19) >> 8;
 }
 
-/** The largest difference in any colour channel. */
-export function distance(a: number, b: number): number {
+/** Whether no colour channel differs by more than `levels`. */
+export function isWithin(a: number, b: number, levels: number): boolean {
   const red = (a & 255) - (b & 255);
   const green = ((a >> 8) & 255) - ((b >> 8) & 255);
   const blue = ((a >> 16) & 255) - ((b >> 16) & 255);
-  return Math.max(red, -red, green, -green, blue, -blue);
+  const most = levels * levels;
+  return green * green <= most && red * red <= most && blue * blue <= most;
 }
 
 /** A pixel laid over a grey of the level `behind`. */

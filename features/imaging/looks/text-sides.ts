@@ -1,17 +1,17 @@
 import { inBands, type Pace } from '@/utils/pace';
-import { distance } from '../pixels';
+import { isWithin } from '../pixels';
 import { lightnessOf, type Cells } from './text-cells';
 import { BLACK, WHITE, type TextInks } from './text-inks';
 
-/** A neighbourhood that spans less than this is flat. */
-const EDGE_SPAN = 36;
+/** A neighbourhood that spans no more than this is flat. */
+const FLAT_SPAN = 35;
 /** One that spans this much lightness surely holds a stroke or a true edge. */
 const STRONG_SPAN = 110;
 const INVERTED_SPAN = 50;
 /** A flat patch of fewer cells is the inside of a letter or a code, and no surface. */
 const SURFACE_CELLS = 24;
 /** JPEG keeps lightness well, and smears colour. */
-const SAME_COLOR = { lightness: 18, channel: 64 };
+const [SAME_LIGHTNESS, SAME_CHANNEL] = [18, 64];
 /** Outside these, a surface's own lightness says which it is. */
 const CLEARLY = { dark: 70, light: 180 };
 /** About how many pixels' work a cell takes. */
@@ -29,7 +29,8 @@ export interface Sides {
 }
 
 function isSameColor(a: number, b: number): boolean {
-  return a === b || (Math.abs((a >> 24) - (b >> 24)) <= SAME_COLOR.lightness && distance(a, b) <= SAME_COLOR.channel);
+  const lighter = (a >> 24) - (b >> 24);
+  return a === b || (lighter <= SAME_LIGHTNESS && lighter >= -SAME_LIGHTNESS && isWithin(a, b, SAME_CHANNEL));
 }
 
 /**
@@ -39,7 +40,7 @@ function isSameColor(a: number, b: number): boolean {
 export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Promise<Sides> {
   const { columns, rows, stride, darkest, lightest } = cells;
   const count = darkest.length;
-  const [dark, light, queue] = [0, 1, 2].map(() => new Int32Array(count));
+  const [dark, light, queue, reached] = [0, 1, 2, 3].map(() => new Int32Array(count + 1));
   const leanings = new Int8Array(count);
   const kinds = new Uint8Array(count);
   const spanOf = (cell: number): number => (lightest[cell] >> 24) - (darkest[cell] >> 24);
@@ -55,22 +56,24 @@ export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Pr
 
   /** Carries a colour's ink from a cell through the edge cells that hold that colour. */
   function spread(from: number, color: number, ink: number, isSurface: boolean): void {
-    for (const reached = [from]; reached.length > 0;) {
-      const cell = reached.pop()!;
+    reached[0] = from;
+    for (let waiting = 1; waiting > 0;) {
+      const cell = reached[--waiting];
       for (let way = 0; way < 4; way++) {
         const next = cell + steps[way];
-        if (kinds[next] === LOOSE && isSameColor(color, lightest[next])) {
+        const kind = kinds[next];
+        if (kind === EDGE) {
+          const isDarkSide = color - darkest[next] < lightest[next] - color;
+          const side = isDarkSide ? dark : light;
+          if (side[next] !== 0 || !isSameColor(color, (isDarkSide ? darkest : lightest)[next])) continue;
+          side[next] = ink;
+          if (isSurface) leanings[next] += isDarkSide ? -1 : 1;
+          reached[waiting++] = next;
+        } else if (kind === LOOSE && isSameColor(color, lightest[next])) {
           kinds[next] = SETTLED;
           dark[next] = light[next] = ink;
-          reached.push(next);
+          reached[waiting++] = next;
         }
-        if (kinds[next] !== EDGE) continue;
-        const isDarkSide = color - darkest[next] < lightest[next] - color;
-        const side = isDarkSide ? dark : light;
-        if (side[next] !== 0 || !isSameColor(color, (isDarkSide ? darkest : lightest)[next])) continue;
-        side[next] = ink;
-        if (isSurface) leanings[next] += isDarkSide ? -1 : 1;
-        reached.push(next);
       }
     }
   }
@@ -129,7 +132,7 @@ export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Pr
   }
 
   await forEach(0, (cell) => {
-    kinds[cell] = darkest[cell] === lightest[cell] || distance(darkest[cell], lightest[cell]) < EDGE_SPAN ? FLAT : EDGE;
+    kinds[cell] = isWithin(darkest[cell], lightest[cell], FLAT_SPAN) ? FLAT : EDGE;
   });
   await forEach(FLAT, inkPatch);
   await forEach(EDGE, (cell) => spanOf(cell) >= STRONG_SPAN && inkStrokes(cell));

@@ -39,7 +39,7 @@ export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> 
         unfilterRow(filtered[y * stride], row, above, Math.ceil(pixelBits / 8));
         readRow(row, data.subarray(y * width * 4, (y + 1) * width * 4));
         [row, above] = [above, row];
-        if (y % 8 === 0) await pace?.();
+        if (y % 32 === 0) await pace?.();
       }
       await pace?.();
     }
