@@ -119,6 +119,23 @@ describe('Text', () => {
     );
   });
 
+  test.each([
+    ['lilac on black', grey(18), [187, 134, 252]],
+    ['blue on navy', [0, 53, 128], [0, 113, 194]],
+    ['red on yellow', [255, 204, 0], [212, 5, 17]],
+  ])('white words stand out from a tight bubble, %s', async (_, page, bubble) => {
+    const isBubble = (x, y) => x >= 40 && x < 200 && y >= 100 && y < 120;
+    const isStroke = (x, y) => x >= 46 && x < 194 && y >= 105 && y < 115 && x % 5 < 2;
+    const shown = await shownAs(
+      'text',
+      paint(240, 416, (x, y) => (isStroke(x, y) ? grey(255) : isBubble(x, y) ? bubble : page)),
+    );
+    const [stroke, ground] = [new Set(), new Set()];
+    for (let y = 102; y < 118; y++)
+      for (let x = 44; x < 196; x++) (isStroke(x, y) ? stroke : ground).add(shown.indices[y * 240 + x]);
+    expect([stroke.size, ground.size, new Set([...stroke, ...ground]).size]).toEqual([1, 1, 2]);
+  });
+
   test('a pale card leaves no halo on a white page', async () => {
     const pixels = paint(240, 416, (x, y) => grey(x > 50 && x < 190 && y > 100 && y < 300 ? 205 : 255));
     expect(shares(await shownAs('text', pixels))[WHITE]).toBe(1);

@@ -4,6 +4,7 @@ import type { Pixels } from '../types';
 
 /** The side of a cell, in pixels. A cell's neighbourhood is it and the eight around it. */
 export const CELL = 3;
+const PLAIN_SPAN = 14;
 
 /**
  * A shade is a colour with its lightness in the top byte, so that shades sort by lightness. It takes Rec. 601's
@@ -24,6 +25,8 @@ export interface Cells {
   /** The extremes of each cell's neighbourhood. */
   darkest: Int32Array;
   lightest: Int32Array;
+  /** The shade of a cell whose own pixels are all alike, and otherwise 0, which is no shade. */
+  plain: Int32Array;
 }
 
 export async function measureCells({ width, height, data }: Pixels, pace?: Pace): Promise<Cells> {
@@ -31,8 +34,8 @@ export async function measureCells({ width, height, data }: Pixels, pace?: Pace)
   const [columns, rows] = [width, height].map((side) => Math.ceil(side / CELL));
   const stride = columns + 1;
   const shades = new Int32Array(words.length);
-  const [darkest, lightest] = [0, 1].map(() => new Int32Array(stride * rows));
-  const cells = { width, columns, rows, stride, shades, darkest, lightest };
+  const [darkest, lightest, plain] = [0, 1, 2].map(() => new Int32Array(stride * rows));
+  const cells = { width, columns, rows, stride, shades, darkest, lightest, plain };
   await inBands(rows, width * CELL, pace, (firstRow, endRow) => {
     shade(words, shades, firstRow * CELL * width, Math.min(height, endRow * CELL) * width);
     for (let row = firstRow; row < endRow; row++) {
@@ -60,7 +63,7 @@ function shade(words: Int32Array, shades: Int32Array, start: number, end: number
   }
 }
 
-function findExtremes({ width, columns, stride, shades, darkest, lightest }: Cells, row: number): void {
+function findExtremes({ width, columns, stride, shades, darkest, lightest, plain }: Cells, row: number): void {
   const top = row * CELL * width;
   const bottom = Math.min(shades.length, top + CELL * width);
   for (let column = 0, left = 0; column < columns; column++, left += CELL) {
@@ -76,6 +79,7 @@ function findExtremes({ width, columns, stride, shades, darkest, lightest }: Cel
     }
     darkest[row * stride + column] = least;
     lightest[row * stride + column] = most;
+    if ((most >> 24) - (least >> 24) <= PLAIN_SPAN) plain[row * stride + column] = most;
   }
 }
 

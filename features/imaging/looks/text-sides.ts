@@ -20,12 +20,14 @@ const CELL_COST = 6;
 /** A flat cell ends up settled, or loose if its patch was too small to be sure of. */
 const [EDGE, FLAT, SETTLED, LOOSE] = [1, 2, 3, 4];
 
+export const [DARK_GROUND, LIGHT_GROUND] = [1, 2];
+
 export interface Sides {
   /** The inks of each cell's darker and lighter pixels. They are the same where it has no edge to draw. */
   dark: Int32Array;
   light: Int32Array;
-  /** 1 where strokes are dark on a light surface, −1 where they are light on a dark one, and otherwise 0. */
-  leanings: Int8Array;
+  /** Which sides of each cell belong to a surface. */
+  grounds: Uint8Array;
 }
 
 function isSameColor(a: number, b: number): boolean {
@@ -38,10 +40,11 @@ function isSameColor(a: number, b: number): boolean {
  * edges and a letter has no fringe. Surfaces choose first, then strong edges, then faint ones.
  */
 export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Promise<Sides> {
-  const { columns, rows, stride, darkest, lightest } = cells;
+  const { columns, rows, stride, darkest, lightest, plain } = cells;
   const count = darkest.length;
-  const [dark, light, queue, reached] = [0, 1, 2, 3].map(() => new Int32Array(count + 1));
-  const leanings = new Int8Array(count);
+  const [dark, light, queue] = [0, 1, 2].map(() => new Int32Array(count));
+  const reached: number[] = [];
+  const grounds = new Uint8Array(count);
   const kinds = new Uint8Array(count);
   const spanOf = (cell: number): number => (lightest[cell] >> 24) - (darkest[cell] >> 24);
   const steps = [-1, 1, -stride, stride];
@@ -62,16 +65,19 @@ export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Pr
       for (let way = 0; way < 4; way++) {
         const next = cell + steps[way];
         const kind = kinds[next];
-        if (kind === EDGE) {
+        if (kind !== EDGE && kind !== LOOSE) continue;
+        // Beside two other tones, a plain cell could fall on either side of their middle.
+        const own = kind === LOOSE ? lightest[next] : plain[next];
+        if (own !== 0 && isSameColor(color, own)) {
+          kinds[next] = SETTLED;
+          dark[next] = light[next] = ink;
+          reached[waiting++] = next;
+        } else if (kind === EDGE) {
           const isDarkSide = color - darkest[next] < lightest[next] - color;
           const side = isDarkSide ? dark : light;
           if (side[next] !== 0 || !isSameColor(color, (isDarkSide ? darkest : lightest)[next])) continue;
           side[next] = ink;
-          if (isSurface) leanings[next] += isDarkSide ? -1 : 1;
-          reached[waiting++] = next;
-        } else if (kind === LOOSE && isSameColor(color, lightest[next])) {
-          kinds[next] = SETTLED;
-          dark[next] = light[next] = ink;
+          if (isSurface) grounds[next] |= isDarkSide ? DARK_GROUND : LIGHT_GROUND;
           reached[waiting++] = next;
         }
       }
@@ -129,6 +135,11 @@ export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Pr
       dark[cell] = mayInvert && ground === BLACK ? WHITE : inks.isLight(ground) ? inks.dark(darkest[cell]) : BLACK;
       spread(cell, darkest[cell], dark[cell], false);
     }
+    // A bubble of a middle tone can take the same ink as the words in it.
+    if (mayInvert && kinds[cell] === EDGE && light[cell] === dark[cell]) {
+      if (light[cell] === WHITE && !(grounds[cell] & LIGHT_GROUND)) light[cell] = BLACK;
+      else if (dark[cell] === BLACK && !(grounds[cell] & DARK_GROUND)) dark[cell] = WHITE;
+    }
   }
 
   await forEach(0, (cell) => {
@@ -137,5 +148,5 @@ export async function chooseSides(cells: Cells, inks: TextInks, pace?: Pace): Pr
   await forEach(FLAT, inkPatch);
   await forEach(EDGE, (cell) => spanOf(cell) >= STRONG_SPAN && inkStrokes(cell));
   await forEach(EDGE, inkStrokes);
-  return { dark, light, leanings };
+  return { dark, light, grounds };
 }

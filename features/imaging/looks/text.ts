@@ -4,7 +4,7 @@ import { pixelsOf } from '../pixels';
 import type { Pixels } from '../types';
 import { CELL, measureCells, type Cells } from './text-cells';
 import { textInksOf } from './text-inks';
-import { chooseSides, type Sides } from './text-sides';
+import { chooseSides, DARK_GROUND, LIGHT_GROUND, type Sides } from './text-sides';
 
 /** Of a cell's span: how far its threshold moves from the middle, so that thin strokes do not break. */
 const STROKE_BIAS = 0.1;
@@ -24,7 +24,7 @@ export async function textLook(source: Pixels, model: DeviceModel, pace?: Pace):
   return pixelsOf(source, out);
 }
 
-function drawCells(cells: Cells, { dark, light, leanings }: Sides, row: number, out: Int32Array): void {
+function drawCells(cells: Cells, { dark, light, grounds }: Sides, row: number, out: Int32Array): void {
   const { width, stride, shades, darkest, lightest } = cells;
   const count = shades.length;
   const top = row * CELL * width;
@@ -44,7 +44,8 @@ function drawCells(cells: Cells, { dark, light, leanings }: Sides, row: number, 
     const centre = top + width + left + 1;
     const isUpright = crossesBars(shades, centre, 1, width, middle);
     const isBars = isUpright || crossesBars(shades, centre, width, 1, middle);
-    let threshold = middle + leanings[cell] * STROKE_BIAS * span;
+    const leaning = grounds[cell] === LIGHT_GROUND ? 1 : grounds[cell] === DARK_GROUND ? -1 : 0;
+    let threshold = middle + leaning * STROKE_BIAS * span;
     for (let line = top, y = row * CELL; line < bottom; line += width, y++) {
       const up = line > 0 ? -width : 0;
       const down = line + width < count ? width : 0;
