@@ -167,3 +167,39 @@ test('a feed slower than 10 seconds gives way to "Artwork unavailable – retry"
   await owner.tap('Artwork unavailable – retry');
   await owner.sees('Koi Pond');
 });
+
+test('a real double click on See all deletes nothing, and on a bin one cast, which Undo brings back', async () => {
+  const owner = await app.open('/?case=sign-2.9-bw');
+  const hasRows = (count: number) =>
+    eventually(async () => assert.equal(await owner.button(/^Delete the cast/).count(), count));
+  await owner.preview();
+  await owner.cast();
+  await owner.cast('Cast again');
+  await owner.tap('Back to Home');
+  await owner.button('See all').dblclick({ delay: 60 });
+  await hasRows(2);
+  await owner.touch(owner.page.getByRole('heading', { name: 'Recent casts' }));
+  await eventually(async () => {
+    await owner
+      .button(/^Delete the cast/)
+      .first()
+      .dblclick({ delay: 60 });
+    await owner.sees('Cast deleted', 1000);
+  });
+  await hasRows(1);
+  await owner.tap('Undo');
+  await hasRows(2);
+});
+
+test('a message on Preview covers none of its controls', async () => {
+  const owner = await app.open('/', { viewport: { width: 320, height: 568 } });
+  await owner.preview();
+  await owner.tap('Save to album');
+  await owner.sees('Saved to album');
+  await owner.settled();
+  const { y, height } = (await owner.page.getByRole('alert').boundingBox())!;
+  for (const control of await owner.page.getByRole('button').all()) {
+    const box = await control.boundingBox();
+    assert.ok(!box || box.y >= y + height || box.y + box.height <= y, await control.ariaSnapshot());
+  }
+});

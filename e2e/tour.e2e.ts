@@ -40,13 +40,13 @@ for (const setup of SETUPS) {
   const [width, height, colorScheme, largeType] = setup;
   test(`every screen is accessible, with a clean console, at ${setup.join('-')}`, async () => {
     const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
-    let owner = await app.open('/?case=case-3.7-color4', options);
+    let owner = await app.open('/?case=sign-2.9-color4', options);
     const problems: string[] = [];
     let count = 0;
     async function look(name: string, text?: string | RegExp) {
       if (text) await owner.sees(text);
       if (largeType) await enlargeType(owner.page);
-      await owner.page.waitForTimeout(400);
+      await owner.settled();
       const path = `${process.env.SCREENSHOTS}/${setup.join('-')}-${String(++count).padStart(2, '0')}-${name}.png`;
       if (process.env.SCREENSHOTS) await owner.page.screenshot({ path });
       const found = [...(await problemsOnScreen(owner)), ...(await owner.page.evaluate(findLostText))];
@@ -80,7 +80,9 @@ for (const setup of SETUPS) {
     await look('chunk-refused', 'refused part of the picture');
     await owner.tap('Close');
     await owner.tab('Original');
-    await look('original');
+    await owner.tap('Show the whole picture');
+    await owner.tap('Save to album');
+    await look('original-saved', 'Saved to album');
     await owner.tap(/ · /);
     await look('models', 'Preview for');
     await owner.tap('Mirrored or upside down?');
@@ -92,8 +94,12 @@ for (const setup of SETUPS) {
     await owner.tap('Hide demo controls');
     await look('no-nfc', 'has no NFC');
     await owner.tap('Back');
+    await look('home-recents');
     await owner.tap('See all');
-    await look('recents', 'Case 3.7″');
+    await look('recents', 'Sign 2.9″');
+    await owner.tap(/^Delete the cast/);
+    await look('undo', 'Cast deleted');
+    await owner.tap('Undo');
     await owner.tap('Clear all');
     await look('clear-all', 'Clear all recent casts?');
     await owner.tap('Cancel');

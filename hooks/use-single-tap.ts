@@ -1,8 +1,6 @@
+import { DOUBLE_TAP } from '@/constants/layout';
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-
-/** A second tap this soon and this near was on its way before the owner could see what the first had done. */
-const DOUBLE_TAP = { ms: 350, points: 32 };
 
 type OnPress = (event: GestureResponderEvent) => void;
 

@@ -1,10 +1,11 @@
+import { DOUBLE_TAP } from '@/constants/layout';
 import { fromPng } from '@/test/support/raster';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { chromium, type BrowserContextOptions, type Locator, type Page } from 'playwright-core';
 
 const PHOTO = 'test/fixtures/photos/coffee.png';
 
@@ -70,6 +71,7 @@ type Upload = string | { name: string; mimeType: string; buffer: Buffer };
 /** The app as its owner uses it. */
 export class Owner {
   readonly consoleProblems: string[] = [];
+  private lastTap = { x: 0, y: 0, at: 0 };
 
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.consoleProblems.push(String(error)));
@@ -82,12 +84,41 @@ export class Owner {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** As a person taps, who sees the screen change first: sooner than that on one spot is a double tap. */
+  async touch(control: Locator) {
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    const isNear = Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < DOUBLE_TAP.points * 2;
+    await control.click({ delay: isNear ? Math.max(0, this.lastTap.at + DOUBLE_TAP.ms - Date.now()) : 0 });
+    this.lastTap = { ...spot, at: Date.now() };
+  }
+
   tap(name: string | RegExp) {
-    return this.button(name).first().click();
+    return this.touch(this.button(name).first());
   }
 
   tab(name: string) {
-    return this.page.getByRole('tab', { name, exact: true }).click();
+    return this.touch(this.page.getByRole('tab', { name, exact: true }));
+  }
+
+  choose(name: string) {
+    return this.touch(this.page.getByRole('radio', { name, exact: true }));
+  }
+
+  /** Resolves once every image in view has loaded, and nothing has moved or faded for some frames. */
+  settled() {
+    const hasRested = (seen: { pose: string; frames: number }) => {
+      const styles = [...document.querySelectorAll<HTMLElement>('[style]')].map(({ style }) => style);
+      const pose = styles.map(({ transform, opacity }) => transform + opacity).join();
+      const isLoading = [...document.images].some((image) => {
+        const { top, width } = image.getBoundingClientRect();
+        return !image.complete && width > 0 && top < innerHeight;
+      });
+      Object.assign(seen, { pose, frames: pose === seen.pose && !isLoading ? seen.frames + 1 : 0 });
+      return seen.frames >= 6;
+    };
+    return this.page.waitForFunction(hasRested, { pose: '', frames: 0 });
   }
 
   sees(text: string | RegExp, timeout?: number) {
@@ -107,10 +138,7 @@ export class Owner {
 
   async chooseModel(name: string) {
     await this.tap(/Any device| · /);
-    await this.page
-      .getByRole('dialog')
-      .getByRole('radio', { name: `${name},` })
-      .click();
+    await this.touch(this.page.getByRole('dialog').getByRole('radio', { name: `${name},` }));
   }
 
   async cast(button = 'Cast Now') {
@@ -121,7 +149,7 @@ export class Owner {
 
   async demo(role: 'switch' | 'radio', name: string) {
     if (await this.button('Show demo controls').isVisible()) await this.tap('Show demo controls');
-    await this.page.getByRole('complementary').getByRole(role, { name, exact: true }).click();
+    await this.touch(this.page.getByRole('complementary').getByRole(role, { name, exact: true }));
   }
 
   async pixels(testId: 'preview-effect' | 'case-screen') {

@@ -10,6 +10,7 @@ const STYLES = [
   ['[role=heading].text-lg', 18, 28, 1.5],
   ['[role=heading].text-2xl', 24, 32, 1.5],
   ['[role=tab] .text-xs', 12, 16, 1.4],
+  ['[data-testid=crop-stage] .text-xs', 12, 16, 1.3],
   ['[role=timer] .text-3xl', 30, 36, 1.2],
 ] as const;
 
