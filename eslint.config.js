@@ -1,7 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const screenFeatures = ['preview', 'camera', 'artwork', 'recents', 'shop', 'settings', 'demo-case'].map(
+const screenFeatures = ['preview', 'set-up', 'camera', 'artwork', 'recents', 'shop', 'settings', 'demo-case'].map(
   (name) => `./features/${name}`,
 );
 
@@ -44,7 +44,7 @@ module.exports = defineConfig([
     // These run in Node and on bare Hermes.
     files: [
       'features/cast/caster.ts',
-      'features/devices/models.ts',
+      'features/devices/{geometry,inks,models,recognise,unlisted}.ts',
       'features/imaging/{crop,dither,frame,frame-from-pixels,refit}.ts',
       'features/imaging/{looks,png}/**',
       'features/nfc/{protocol,stand-in}/**',

@@ -13,9 +13,9 @@ import { HomeScreen } from './screens/home-screen';
 import { PreviewScreen } from './screens/preview-screen';
 import { ProductScreen } from './screens/product-screen';
 import { RecentsScreen } from './screens/recents-screen';
+import { SetUpScreen } from './screens/set-up-screen';
 import { SettingsScreen } from './screens/settings-screen';
 import { StoreScreen } from './screens/store-screen';
-import { TestCardScreen } from './screens/test-card-screen';
 
 // The default on phones. Without it, a browser's keyboard still reaches the hidden tabs.
 if (Platform.OS === 'web') enableScreens();
@@ -44,7 +44,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
-        <Stack.Screen name="TestCard" component={TestCardScreen} />
+        <Stack.Screen name="SetUp" component={SetUpScreen} />
         <Stack.Screen name="Recents" component={RecentsScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
       </Stack.Navigator>

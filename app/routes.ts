@@ -1,4 +1,5 @@
 import type { ArtworkItem } from '@/features/artwork/types';
+import type { PanelReport } from '@/features/devices/types';
 import type { Picture } from '@/features/imaging/types';
 import type { CastRecord } from '@/features/recents/types';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -11,7 +12,8 @@ export type Routes = {
   Tabs: undefined;
   Camera: undefined;
   Preview: Previewed;
-  TestCard: undefined;
+  /** With a report it sets up that panel, and without one it checks a device that is known. */
+  SetUp: { report?: PanelReport };
   Recents: undefined;
   Product: { id: string };
 };

@@ -1,6 +1,6 @@
 import { openArtwork } from '@/features/artwork/utils/open-artwork';
 import { deviceModels } from '@/features/devices/models';
-import { targetModel } from '@/features/devices/stores/device-store';
+import { ownersModels, targetModel } from '@/features/devices/stores/device-store';
 import type { Recipe } from '@/features/imaging/recipe';
 import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
 import type { Picture } from '@/features/imaging/types';
@@ -25,7 +25,9 @@ async function obtain(previewed: Previewed, signal: AbortSignal): Promise<Pictur
 async function survey(previewed: Previewed, picture: Picture, signal: AbortSignal): Promise<OpenedPicture> {
   if ('record' in previewed) return { picture, recipe: previewed.record.cropJson, source: previewed.record };
   const isArtwork = 'artwork' in previewed;
-  const opening = { model: targetModel(), otherModels: deviceModels, look: isArtwork ? ('as-is' as const) : undefined };
+  // A dither may have been saved before a correction swapped its model's sides.
+  const otherModels = [...ownersModels(), ...deviceModels];
+  const opening = { model: targetModel(), otherModels, look: isArtwork ? ('as-is' as const) : undefined };
   return {
     picture,
     recipe: await openingRecipe(picture, opening, signal),

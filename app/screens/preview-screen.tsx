@@ -51,7 +51,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
         { label: 'Back to Home', onPress: () => navigation.popToTop() },
       ]}
       onCast={keepRecord}
-      onTestCard={() => navigation.navigate('TestCard')}
+      onSetUp={(report) => navigation.navigate('SetUp', { report })}
       onBack={navigation.goBack}
     />
   );

@@ -1,14 +1,20 @@
 import { COLUMN_WIDTH, MOTION_MS, SIDE_MARGIN } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useSingleTap } from '@/hooks/use-single-tap';
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Motion } from './motion';
 
 interface SheetProps {
   label: string;
+  /** Names what it shows, if that can change. Each new page starts at its top. */
+  page?: string;
   /** For a swipe down, the backdrop, and Android's back button. */
   onDismiss(): void;
   /** True while a stray touch beside the sheet must not close it. */
@@ -19,10 +25,13 @@ interface SheetProps {
 const TIMING = { duration: MOTION_MS };
 
 /** Open for as long as it is mounted. With no closing animation to wait for, it can always reopen at once. */
-export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProps): ReactElement {
+export function Sheet({ label, page, onDismiss, ignoresBackdrop, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const onBackdrop = useSingleTap(ignoresBackdrop ? undefined : () => onDismiss());
   const dismiss = useEffectEvent(onDismiss);
+  const content = useRef<BottomSheetScrollViewMethods>(null);
+
+  useEffect(() => void content.current?.scrollTo({ y: 0, animated: false }), [page]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -45,7 +54,8 @@ export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProp
       <Motion from={{ opacity: 0 }} to={{ opacity: 1 }} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} onPress={onBackdrop} className="flex-1 cursor-default bg-black/50" />
       </Motion>
-      <View style={styles.column}>
+      {/* A browser scrolls even a hidden overflow to reach a control, which would leave the sheet out of place. */}
+      <View style={styles.column} className="web:[&>div]:!overflow-clip">
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -58,7 +68,7 @@ export function Sheet({ label, onDismiss, ignoresBackdrop, children }: SheetProp
           handleComponent={Handle}
           backgroundComponent={Background}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView ref={content}>
             <View style={{ paddingHorizontal: SIDE_MARGIN, paddingBottom: insets.bottom + 16 }}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -73,10 +73,10 @@ export class CastRun {
   }
 
   /** A cancel that can have spoiled nothing just closes the sheet. */
-  fail({ code, panelCode }: CastFailure): void {
+  fail({ code, refused }: CastFailure): void {
     if (this.isOver) return;
     const mayBeHalfDrawn = isRedrawing(this.session);
-    const failure = { code, panelCode, mayBeHalfDrawn, details: this.transport.details() };
+    const failure = { code, refused, mayBeHalfDrawn, details: this.transport.details() };
     this.finish({ state: 'failed', failure });
     this.onChange(code === 'cancelled' && !mayBeHalfDrawn ? null : this.session);
   }
@@ -86,14 +86,14 @@ export class CastRun {
     if (!isUnconfirmed(this.session.failure?.code)) return;
     this.transport.vouch();
     this.session = { ...this.session, state: 'done', failure: null };
-    this.announceDone();
+    this.announceDone(true);
   }
 
   private async castOnce(): Promise<void> {
     const { job, transport } = this;
     this.countdown = new Countdown(Date.now() + DETECT_MS);
     this.enter({ state: 'waiting', isOutwaiting: false });
-    const model = await transport.detect(DETECT_MS);
+    const model = await transport.detect(DETECT_MS, job.models());
     const adjusted = this.session.adjusted?.model.modelId === model.modelId ? this.session.adjusted : null;
     this.enter({ state: 'connected', deviceModelId: model.modelId, adjusted });
     job.onIdentified(model);
@@ -107,7 +107,7 @@ export class CastRun {
     await transport.draw(frame, (progress) => this.follow(progress));
     if (this.isOver) return;
     this.finish({ state: 'done' });
-    this.announceDone();
+    this.announceDone(false);
   }
 
   /** Progress comes with every chunk, and is published only on the tick or with a new phase. */
@@ -142,8 +142,8 @@ export class CastRun {
     this.transport.close({ succeeded: this.session.state === 'done', text: systemSheetText(this.session) });
   }
 
-  private announceDone(): void {
+  private announceDone(isVouched: boolean): void {
     this.onChange(this.session);
-    this.job.onDone?.(this.frame!);
+    this.job.onDone?.(this.frame!, isVouched);
   }
 }

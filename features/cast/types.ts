@@ -1,6 +1,6 @@
 import type { DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
-import type { FailureCode } from '@/features/nfc/failure';
+import type { FailureCode, RefusedPanel } from '@/features/nfc/failure';
 
 export type CastState = 'waiting' | 'connected' | 'transferring' | 'refreshing' | 'done' | 'failed';
 
@@ -37,7 +37,7 @@ export interface Hold {
 
 export interface Failure {
   code: FailureCode;
-  panelCode?: string;
+  refused?: RefusedPanel;
   /** It came during a redraw. */
   mayBeHalfDrawn: boolean;
   /** The cast's log, for "Copy details". */
@@ -48,8 +48,10 @@ export interface Failure {
 export interface CastJob {
   /** The model on show, read when each session starts. */
   previewedModel(): DeviceModel;
+  /** Those that a tag may be taken for, read when each session starts. The first that suits it wins. */
+  models(): readonly DeviceModel[];
   frameFor(model: DeviceModel): Promise<Frame>;
   onIdentified(model: DeviceModel): void;
   /** Called once for each cast that the tag confirms, or that its owner says looks right. */
-  onDone?(frame: Frame): void;
+  onDone?(frame: Frame, isVouched: boolean): void;
 }

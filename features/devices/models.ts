@@ -1,56 +1,153 @@
-import type { ColorMode, DeviceModel, Flips, Layout, Rgb } from './types';
+import { COLUMNS, ROWS } from './geometry';
+import { fourGreys, fourInks, sixInks, twoGreys } from './inks';
+import type { DeviceModel } from './types';
 
 const FUDAN = 0xf0;
 /** No real tag reports this maker, so none can be taken for a demo model. */
 const DEMO_MAKER = 0xee;
 
+/** The colour code of a panel whose X is one side times the bits per pixel. */
+export const ONE_PLANE = 0x20;
+/** The colour code of a panel with six inks, whose X and Y are its sides. */
+export const SIX_INKS = 0x60;
+
 export const CHUNK_BYTES = 250;
 
-const grey = (level: number): Rgb => [level, level, level];
+/** In the order that lists show them: cases first. docs/devices.md gives the evidence for each. */
+export const deviceModels: readonly DeviceModel[] = (
+  [
+    {
+      modelId: 'case-3.7-color4',
+      name: 'Case 3.7″',
+      widthPx: 240,
+      heightPx: 416,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x1e0, y: 0x1a0 },
+      layout: { ...ROWS, flipX: true, flipY: true },
+      refreshSeconds: 20,
+      isCase: true,
+      isLayoutUnsure: true,
+    },
+    {
+      modelId: 'case-4.0-color4',
+      name: 'Case 4.0″',
+      widthPx: 528,
+      heightPx: 768,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x600, y: 0x210 },
+      layout: { ...COLUMNS, flipX: true },
+      refreshSeconds: 25,
+      isCase: true,
+      isLayoutUnsure: true,
+    },
+    {
+      modelId: 'sign-4.2-color4',
+      name: 'Sign 4.2″',
+      widthPx: 400,
+      heightPx: 300,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x258, y: 0x190 },
+      layout: { ...ROWS, flipX: true },
+      refreshSeconds: 25,
+    },
+    {
+      modelId: 'sign-2.9-color4',
+      name: 'Sign 2.9″',
+      widthPx: 296,
+      heightPx: 128,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x250, y: 0x80 },
+      layout: COLUMNS,
+      refreshSeconds: 20,
+    },
+    {
+      modelId: 'sign-4.2-bw',
+      name: 'Sign 4.2″ Mono',
+      widthPx: 400,
+      heightPx: 300,
+      ...twoGreys,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x190, y: 0x12c },
+      layout: ROWS,
+      refreshSeconds: 5,
+    },
+    {
+      modelId: 'sign-2.9-bw',
+      name: 'Sign 2.9″ Mono',
+      widthPx: 296,
+      heightPx: 128,
+      ...twoGreys,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x80, y: 0x128 },
+      layout: COLUMNS,
+      refreshSeconds: 5,
+    },
+    {
+      modelId: 'frame-color6',
+      name: 'Photo Frame',
+      widthPx: 304,
+      heightPx: 400,
+      ...sixInks,
+      reports: { maker: FUDAN, colorCode: SIX_INKS, x: 0x190, y: 0x130 },
+      layout: COLUMNS,
+      refreshSeconds: 17,
+      slots: 4,
+    },
+    {
+      modelId: 'badge-3.7-color4',
+      name: 'Badge 3.7″',
+      widthPx: 240,
+      heightPx: 416,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x340, y: 0xf0 },
+      layout: { ...ROWS, flipX: true },
+      refreshSeconds: 15,
+      isLayoutUnsure: true,
+    },
+    {
+      modelId: 'keyring-1.54-color4',
+      name: 'Keyring 1.54″',
+      widthPx: 200,
+      heightPx: 200,
+      ...fourInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x190, y: 0xc8 },
+      layout: ROWS,
+      refreshSeconds: 25,
+      isLayoutUnsure: true,
+    },
+    {
+      modelId: 'tile-1.54-color6',
+      name: 'Tile 1.54″',
+      widthPx: 240,
+      heightPx: 240,
+      ...sixInks,
+      reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x3c0, y: 0xf0 },
+      layout: ROWS,
+      refreshSeconds: 30,
+    },
+    {
+      modelId: 'demo-color6',
+      name: 'Demo Color',
+      widthPx: 400,
+      heightPx: 600,
+      ...sixInks,
+      reports: { maker: DEMO_MAKER, colorCode: ONE_PLANE, x: 0x640, y: 0x258 },
+      layout: ROWS,
+      refreshSeconds: 30,
+      inkCodes: [0, 1, 2, 3, 4, 5],
+    },
+    {
+      modelId: 'demo-gray4',
+      name: 'Demo Gray',
+      widthPx: 240,
+      heightPx: 416,
+      ...fourGreys,
+      reports: { maker: DEMO_MAKER, colorCode: ONE_PLANE, x: 0x1e0, y: 0x1a0 },
+      layout: ROWS,
+      refreshSeconds: 4,
+    },
+  ] satisfies Partial<DeviceModel>[]
+).map((model) => ({ chunkBytes: CHUNK_BYTES, slots: 1, ...model }));
 
-function inks(colorMode: ColorMode, ...palette: Rgb[]): Pick<DeviceModel, 'colorMode' | 'palette' | 'inkCodes'> {
-  return { colorMode, palette, inkCodes: palette.map((_, index) => index) };
-}
-
-// Measured inks, scaled in linear light so that the panel's black is 0 and its white 255 (docs/devices.md).
-const twoGreys = inks('bw_gray', grey(0), grey(255));
-const fourGreys = inks('bw_gray', grey(0), grey(85), grey(170), grey(255));
-const fourInks = inks('color4', grey(0), grey(255), [254, 195, 0], [204, 22, 0]);
-const sixInks = inks('color6', grey(0), grey(255), [255, 245, 0], [170, 0, 0], [26, 96, 192], [62, 117, 64]);
-
-const rows: Layout = { transpose: false, flipX: false, flipY: false };
-const columns: Layout = { ...rows, transpose: true };
-const mirrored = (layout: Layout): Layout => ({ ...layout, flipX: true });
-
-function panel(
-  modelId: string,
-  name: string,
-  [widthPx, heightPx]: [number, number],
-  inkSet: ReturnType<typeof inks>,
-  [maker, x, y]: [number, number, number],
-  layout: Layout,
-  refreshSeconds: number,
-): DeviceModel {
-  const reports = { maker, x, y };
-  return { modelId, name, widthPx, heightPx, ...inkSet, chunkBytes: CHUNK_BYTES, refreshSeconds, layout, reports };
-}
-
-const tileInks = { ...sixInks, inkCodes: [0, 1, 2, 3, 5, 6] };
-
-/** In the order that lists show them: cases first. */
-export const deviceModels: readonly DeviceModel[] = [
-  panel('case-3.7-color4', 'Case 3.7″', [240, 416], fourInks, [FUDAN, 0x1e0, 0x1a0], rows, 20),
-  panel('case-4.0-color4', 'Case 4.0″', [528, 768], fourInks, [FUDAN, 0x600, 0x210], mirrored(columns), 25),
-  panel('sign-4.2-color4', 'Sign 4.2″', [400, 300], fourInks, [FUDAN, 0x258, 0x190], mirrored(rows), 25),
-  panel('sign-2.9-color4', 'Sign 2.9″', [296, 128], fourInks, [FUDAN, 0x250, 0x80], columns, 20),
-  panel('sign-4.2-bw', 'Sign 4.2″ Mono', [400, 300], twoGreys, [FUDAN, 0x190, 0x12c], rows, 5),
-  panel('sign-2.9-bw', 'Sign 2.9″ Mono', [296, 128], twoGreys, [FUDAN, 0x80, 0x128], columns, 5),
-  panel('badge-3.7-color4', 'Badge 3.7″', [240, 416], fourInks, [FUDAN, 0x340, 0xf0], mirrored(rows), 15),
-  panel('tile-1.54-color6', 'Tile 1.54″', [240, 240], tileInks, [FUDAN, 0x3c0, 0xf0], rows, 30),
-  panel('demo-color6', 'Demo Color', [400, 600], sixInks, [DEMO_MAKER, 0x640, 0x258], rows, 30),
-  panel('demo-gray4', 'Demo Gray', [240, 416], fourGreys, [DEMO_MAKER, 0x1e0, 0x1a0], rows, 4),
-];
-
+/** Among the bundled models, as they are before any correction. */
 export function findModel(modelId: string | null): DeviceModel | undefined {
   return deviceModels.find((model) => model.modelId === modelId);
 }
@@ -59,17 +156,5 @@ export function findModel(modelId: string | null): DeviceModel | undefined {
 export const defaultModel: DeviceModel = findModel('case-3.7-color4')!;
 
 export function isDemoModel(model: DeviceModel): boolean {
-  return model.reports.maker === DEMO_MAKER;
-}
-
-export function describeInks({ colorMode, palette }: DeviceModel): string {
-  if (colorMode !== 'bw_gray') return `${palette.length}-color`;
-  return palette.length === 2 ? 'Black and white' : 'Grayscale';
-}
-
-/** The model of a unit that shows its picture flipped in the given way. */
-export function withCorrection(model: DeviceModel, correction: Flips | undefined): DeviceModel {
-  if (!correction) return model;
-  const { transpose, flipX, flipY } = model.layout;
-  return { ...model, layout: { transpose, flipX: flipX !== correction.flipX, flipY: flipY !== correction.flipY } };
+  return !model.unlisted && model.reports.maker === DEMO_MAKER;
 }

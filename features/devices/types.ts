@@ -3,14 +3,33 @@ export type Rgb = readonly [red: number, green: number, blue: number];
 export const colorModes = ['bw_gray', 'color4', 'color6'] as const;
 export type ColorMode = (typeof colorModes)[number];
 
-export interface Flips {
+/** The order in which a panel stores its pixels: flipped first, then by columns if transposed. */
+export interface Layout {
+  transpose: boolean;
   flipX: boolean;
   flipY: boolean;
 }
 
-/** The order in which a panel stores its pixels: flipped first, then by columns if transposed. */
-export interface Layout extends Flips {
-  transpose: boolean;
+/** All that a test card can settle: the layout, and which of the two sides stands upright. */
+export interface Geometry extends Layout {
+  isTall: boolean;
+}
+
+/** The device info's panel record, by which a model is known. */
+export interface PanelRecord {
+  maker: number;
+  colorCode: number;
+  x: number;
+  y: number;
+}
+
+/** All that a tag says of its panel. */
+export interface PanelReport extends PanelRecord {
+  /** Whether a line of the stream is said to run along Y's side, and not X's. */
+  hasLinesAlongY: boolean;
+  hasMarker: boolean;
+  /** Null from a tag that gives no ink table. */
+  inkTable: { slots: number; inkCodes: number[] } | null;
 }
 
 export interface DeviceModel {
@@ -26,6 +45,13 @@ export interface DeviceModel {
   layout: Layout;
   /** The code that the panel takes for each palette entry. */
   inkCodes: readonly number[];
-  /** What the tag says of itself in its device info. */
-  reports: { maker: number; x: number; y: number };
+  /** The frame is uploaded in this many equal parts. */
+  slots: number;
+  reports: PanelRecord;
+  /** It stays on the phone, and so answers before any other device. */
+  isCase?: boolean;
+  /** Products that report this record may be laid out otherwise. */
+  isLayoutUnsure?: boolean;
+  /** For a panel that its owner sets up: what the model was made from. */
+  unlisted?: PanelReport;
 }

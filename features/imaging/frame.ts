@@ -1,9 +1,12 @@
 import type { DeviceModel } from '@/features/devices/types';
 import type { Pace } from '../../utils/pace';
+import { bitsPerPixel } from '../devices/inks';
 import type { Frame, InkPicture } from './types';
 
-export function bitsPerPixel(inkCount: number): number {
-  return inkCount <= 2 ? 1 : inkCount <= 4 ? 2 : 4;
+export { bitsPerPixel };
+
+export function frameLength({ widthPx, heightPx, palette }: DeviceModel): number {
+  return (widthPx * heightPx * bitsPerPixel(palette.length)) / 8;
 }
 
 /** The panel's stream as lines of pixels, with where each lies in the upright picture. */
@@ -30,7 +33,7 @@ export function packFrame(indices: Uint8Array, model: DeviceModel): Uint8Array {
   if (indices.length !== lines * lineLength) throw new RangeError(`Expected one index a pixel of ${model.modelId}`);
   const bits = bitsPerPixel(model.palette.length);
   const codes = model.inkCodes;
-  const bytes = new Uint8Array((indices.length * bits) / 8);
+  const bytes = new Uint8Array(frameLength(model));
   let written = 0;
   // The leading 1 reaches bit 8 when the byte is full.
   let byte = 1;

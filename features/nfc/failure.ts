@@ -1,3 +1,5 @@
+import type { PanelReport } from '@/features/devices/types';
+
 export type FailureCode =
   | 'no-device'
   | 'moved-away'
@@ -25,11 +27,18 @@ export type FailureCode =
   | 'picture-failed'
   | 'unexpected';
 
+/** A tag of the series that is unsupported all the same. */
+export interface RefusedPanel {
+  panelCode: string;
+  reason: 'unlisted' | 'locked' | 'undrawable';
+  /** Of an unlisted one, from which its owner can set it up. */
+  report?: PanelReport;
+}
+
 export class CastFailure extends Error {
   constructor(
     readonly code: FailureCode,
-    /** What an unsupported device of the series said of its panel. */
-    readonly panelCode?: string,
+    readonly refused?: RefusedPanel,
   ) {
     super(code);
   }

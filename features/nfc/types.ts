@@ -88,7 +88,8 @@ export interface CastDriver {
 
 /** One cast's conversation with a tag. `detect` and `draw` may throw `StartOver`. */
 export interface CastTransport {
-  detect(timeoutMs: number): Promise<DeviceModel>;
+  /** The first of `models` that the tag can be. */
+  detect(timeoutMs: number, models: readonly DeviceModel[]): Promise<DeviceModel>;
   /** False if the tag has lost its place, and needs the upload from its first chunk. */
   sendChunk(bytes: Uint8Array): Promise<boolean>;
   /** Resolves only once the tag has confirmed its redraw. */

@@ -14,7 +14,7 @@ export type Picture = number | 'noise' | 'half noise';
 const pictures = new Map<string, { indices: Uint8Array; frame: Promise<Frame> }>();
 
 export function pictureFor(picture: Picture, model: DeviceModel) {
-  const key = `${picture} ${model.modelId}`;
+  const key = `${picture} ${JSON.stringify(model)}`;
   if (!pictures.has(key)) {
     const indices = new Uint8Array(model.widthPx * model.heightPx).fill(1);
     const noiseFrom = { noise: 0, 'half noise': indices.length / 2 }[picture] ?? indices.length;

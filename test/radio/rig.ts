@@ -4,7 +4,7 @@ import { isActive } from '@/features/cast/cast-run';
 import { Caster } from '@/features/cast/caster';
 import type { CastJob, CastSession } from '@/features/cast/types';
 import { describeSession } from '@/features/cast/utils/wording';
-import { findModel } from '@/features/devices/models';
+import { deviceModels, findModel } from '@/features/devices/models';
 import type { Frame } from '@/features/imaging/types';
 import { createDriver } from '@/features/nfc/driver/tag-driver';
 import { createPhoneLink } from '@/features/nfc/links/phone-link';
@@ -98,6 +98,7 @@ export class Rig {
   start(picture: Picture = 1, job: Partial<CastJob> = {}): void {
     this.caster.start({
       previewedModel: () => findModel(this.previewedId),
+      models: () => deviceModels,
       frameFor: (model) => pictureFor(picture, model).frame,
       onIdentified: ({ modelId }) => (this.previewedId = modelId),
       onDone: (frame) => this.records.push(frame),

@@ -55,3 +55,19 @@ test('it starts as Case 3.7″, and remembers the last model but not an empty fi
   await restartApp();
   expect(panel().getByText('Sign 2.9″')).toBeOnTheScreen();
 });
+
+test('its name opens the list of devices, and a unit stays turned after a restart', async () => {
+  const shown = () => within(screen.getByTestId('case-screen')).UNSAFE_getByType('ExpoImage').props.style;
+  const isWide = (expected) => waitFor(() => expect(shown().width > shown().height).toBe(expected));
+  await startApp();
+  await press('Demo case: Case 3.7″');
+  await press('Unlisted mono');
+  await isWide(true);
+  await press('Sideways unit');
+  await isWide(false);
+  await restartApp();
+  await isWide(false);
+  await press('Demo case: Unlisted mono');
+  await press('Sign 2.9″');
+  await isWide(true);
+});

@@ -1,9 +1,10 @@
 import { Button } from '@/components/ui/button';
+import type { PanelReport } from '@/features/devices/types';
 import { isUnconfirmed } from '@/features/nfc/failure';
 import { radio } from '@/features/nfc/radio';
 import { openNfcSettings } from '@/features/nfc/stores/nfc-status-store';
 import { announce } from '@/services/announce';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { caster } from '../stores/cast-store';
 import type { Failure } from '../types';
@@ -14,8 +15,22 @@ export interface WayOn {
   onPress(): void;
 }
 
+/** What a screen adds to the buttons of its casts. */
+export interface CastWays {
+  /** For a cast that is done but is only a step: it takes the lead from "Cast again". */
+  onward?: WayOn;
+  /** Asked of a cast that is done, beneath "Cast again". */
+  question?: ReactNode;
+  /** The lesser ways on from a cast that is done. */
+  next?: WayOn[];
+  /** How the owner says that an unconfirmed cast was drawn. */
+  vouchLabel?: string;
+  onSetUp(report: PanelReport): void;
+}
+
 /** The buttons of a session that has ended. */
-export function CastActions({ failure, next }: { failure: Failure | null; next: WayOn[] }): ReactElement {
+export function CastActions({ failure, ...ways }: CastWays & { failure: Failure | null }): ReactElement {
+  const { onward, question, next = [], vouchLabel = 'It looks right', onSetUp } = ways;
   const [copied, setCopied] = useState<Failure | null>(null);
 
   async function copy(): Promise<void> {
@@ -25,19 +40,32 @@ export function CastActions({ failure, next }: { failure: Failure | null; next: 
     announce('Details copied');
   }
 
-  const ways = failure
+  function setUp(report: PanelReport): void {
+    caster.dismiss();
+    onSetUp(report);
+  }
+
+  const report = failure?.refused?.report;
+  const isRetry = failure && failure.code !== 'cancelled';
+  const repeat = { label: isRetry ? 'Retry' : 'Cast again', onPress: () => caster.repeat() };
+  const offered = failure
     ? [
-        isUnconfirmed(failure.code) && { label: 'It looks right', onPress: () => caster.vouch() },
+        report && { label: 'Set it up', onPress: () => setUp(report) },
+        repeat,
+        isUnconfirmed(failure.code) && { label: vouchLabel, onPress: () => caster.vouch() },
         failure.code === 'nfc-off' && radio.openSettings && { label: 'Open NFC settings', onPress: openNfcSettings },
         { label: copied === failure ? 'Details copied' : 'Copy details', onPress: copy },
       ]
-    : next;
-  const isRetry = failure && failure.code !== 'cancelled';
+    : [onward, repeat, ...next];
+  const [main, ...others] = offered.filter((way) => !!way);
   return (
     <View className="gap-1 pt-4">
-      <Button kind="primary" label={isRetry ? 'Retry' : 'Cast again'} onPress={() => caster.repeat()} />
+      <Button kind="primary" {...main} />
+      {!failure && question}
       <View className="flex-row flex-wrap">
-        {ways.map((way, place) => way && <Button key={place} kind="plain" className="grow" {...way} />)}
+        {others.map((way, place) => (
+          <Button key={place} kind="plain" className="grow" {...way} />
+        ))}
       </View>
     </View>
   );

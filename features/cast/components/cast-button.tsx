@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { refreshNfcStatus, useNfcStatus } from '@/features/nfc/stores/nfc-status-store';
+import { refreshNfcStatus, useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import { useOnReturn } from '@/hooks/use-on-return';
 import type { ReactElement } from 'react';
 import { isActive } from '../cast-run';
@@ -8,10 +8,10 @@ import { useCastStore } from '../stores/cast-store';
 
 export function CastButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
   const isCasting = useCastStore((store) => isActive(store.session));
-  const availability = useNfcStatus();
+  const canCast = useCanCast();
   useOnReturn(refreshNfcStatus);
 
-  if (availability === 'missing') {
+  if (!canCast) {
     return (
       <Banner icon="slash" text="This phone has no NFC, so it cannot cast. You can still preview and save pictures." />
     );

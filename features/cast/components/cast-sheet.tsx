@@ -11,22 +11,17 @@ import { useCastFeedback } from '../hooks/use-cast-feedback';
 import { caster, useCastStore } from '../stores/cast-store';
 import type { CastSession } from '../types';
 import { adjustmentNote, describeSession } from '../utils/wording';
-import { CastActions, type WayOn } from './cast-actions';
+import { CastActions, type CastWays } from './cast-actions';
 import { CastGauge } from './cast-gauge';
 
 const HINT_AFTER_SECONDS = 8;
 
-interface CastSheetProps {
-  /** The ways on from a cast that is done. */
-  next: WayOn[];
-}
-
-export function CastSheet(props: CastSheetProps): ReactElement | null {
+export function CastSheet(ways: CastWays): ReactElement | null {
   const session = useCastStore((store) => store.session);
-  return session && <OpenCastSheet session={session} {...props} />;
+  return session && <OpenCastSheet session={session} {...ways} />;
 }
 
-function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSession }): ReactElement {
+function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }): ReactElement {
   const { state, adjusted, secondsLeft } = session;
   const { title, advice } = describeSession(session);
   const isSlowToFind = state === 'waiting' && secondsLeft <= DETECT_MS / 1000 - HINT_AFTER_SECONDS;
@@ -41,7 +36,7 @@ function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSessio
   }
 
   return (
-    <Sheet key={dismissals} label="Cast" onDismiss={dismiss} ignoresBackdrop={isActive(session)}>
+    <Sheet key={dismissals} label="Cast" page={title} onDismiss={dismiss} ignoresBackdrop={isActive(session)}>
       {/* Cancel stands well away from Cast Now and Retry, so that a double tap cannot land on it. */}
       <View className="-mr-3 flex-row items-center justify-between">
         <Text kind="label" tone="muted" className="shrink">
@@ -75,7 +70,7 @@ function OpenCastSheet({ session, next }: CastSheetProps & { session: CastSessio
         </View>
       )}
 
-      {!isActive(session) && <CastActions failure={session.failure} next={next} />}
+      {!isActive(session) && <CastActions failure={session.failure} {...ways} />}
     </Sheet>
   );
 }

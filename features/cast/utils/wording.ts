@@ -1,4 +1,4 @@
-import type { FailureCode } from '@/features/nfc/failure';
+import type { FailureCode, RefusedPanel } from '@/features/nfc/failure';
 import type { CastSession, CastState, Failure } from '../types';
 
 export const PROMPT = "Hold the phone's back to the device";
@@ -69,6 +69,12 @@ const FAILURES: Record<FailureCode, Message> = {
   },
 };
 
+const REFUSALS: Record<RefusedPanel['reason'], string> = {
+  unlisted: 'This model is not known yet, but you can set it up.',
+  locked: 'It is locked, and the app cannot unlock it.',
+  undrawable: 'The app cannot draw on this kind of panel.',
+};
+
 const PROGRESS: Record<Exclude<CastState, 'failed'>, Message> = {
   waiting: { title: PROMPT, advice: 'It connects by itself as soon as they touch.' },
   connected: { title: 'Connected', advice: 'Hold still.' },
@@ -88,10 +94,9 @@ export function describeSession({ state, failure, isOutwaiting, hold }: CastSess
   return isOutwaiting ? OUTWAITING : PROGRESS[state];
 }
 
-function describeFailure({ code, panelCode, mayBeHalfDrawn }: Failure): Message {
+function describeFailure({ code, refused, mayBeHalfDrawn }: Failure): Message {
   const { title, advice } = FAILURES[code];
-  if (panelCode)
-    return { title, advice: `This model is not known yet. To have it added, report the code ${panelCode}.` };
+  if (refused) return { title, advice: `${REFUSALS[refused.reason]} Its code is ${refused.panelCode}.` };
   return { title, advice: mayBeHalfDrawn ? `${HALF_DRAWN}. ${advice}` : advice };
 }
 

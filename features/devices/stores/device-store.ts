@@ -1,60 +1,72 @@
 import { openDocument } from '@/services/document';
 import { keptFiles } from '@/services/files';
 import { notify } from '@/services/notify';
-import * as v from 'valibot';
 import { create } from 'zustand';
-import { defaultModel, findModel, withCorrection } from '../models';
-import type { DeviceModel, Flips } from '../types';
+import { geometryOf } from '../geometry';
+import { defaultModel } from '../models';
+import { isModelOf } from '../recognise';
+import {
+  emptySettings,
+  modelsOf,
+  panelModel,
+  settingsMigrations,
+  settingsSchema,
+  type DeviceSettings,
+} from '../settings';
+import type { DeviceModel, PanelReport } from '../types';
 
 /** In place of a chosen model's id: the owner has gone back to "Any device". */
 const ANY_DEVICE = 'any';
 /** A redraw time that changes by less is left alone, so that an ordinary cast writes nothing. */
 const REDRAW_STEP_MS = 250;
 
-const settingsSchema = v.object({
-  lastModelId: v.nullable(v.string()),
-  /** Picked on the chip. It holds until a device connects. */
-  chosenModelId: v.nullable(v.string()),
-  corrections: v.record(v.string(), v.object({ flipX: v.boolean(), flipY: v.boolean() })),
-  /** Each model's last measured redraw. */
-  redrawMs: v.record(v.string(), v.pipe(v.number(), v.minValue(1))),
-});
-type DeviceSettings = v.InferOutput<typeof settingsSchema>;
-
-const empty: DeviceSettings = { lastModelId: null, chosenModelId: null, corrections: {}, redrawMs: {} };
 const stored = openDocument({
   files: keptFiles,
   folder: 'settings',
   schema: settingsSchema,
-  empty,
-  migrations: [(format1) => ({ ...(format1 as object), redrawMs: {} })],
+  empty: emptySettings,
+  migrations: settingsMigrations,
   onSetAside: () => notify.problem('Your device settings could not be read. They were set aside, not deleted.'),
 });
 
-export const useDeviceStore = create<DeviceSettings>(() => empty);
+export const useDeviceStore = create<DeviceSettings>(() => emptySettings);
 
 export async function restoreDeviceSettings(): Promise<void> {
   useDeviceStore.setState(await stored.load());
 }
 
 const warnNotKept = (): void => notify.problem('The device setting was not kept for next time. Storage may be full.');
+/** For what the next cast finds out again. */
+const letGo = (): void => {};
 
-function change(edit: (settings: DeviceSettings) => Partial<DeviceSettings>, onNotKept = warnNotKept): void {
+/** It takes effect at once, and resolves to whether it was also stored. */
+function change(
+  edit: (settings: DeviceSettings) => Partial<DeviceSettings>,
+  onNotKept = warnNotKept,
+): Promise<boolean> {
   useDeviceStore.setState(edit);
-  stored.update((settings) => ({ ...settings, ...edit(settings) })).catch(onNotKept);
+  return stored
+    .update((settings) => ({ ...settings, ...edit(settings) }))
+    .then(
+      () => true,
+      () => {
+        onNotKept();
+        return false;
+      },
+    );
 }
 
 export function noteConnected({ modelId }: DeviceModel): void {
   const { lastModelId, chosenModelId } = useDeviceStore.getState();
-  if (lastModelId !== modelId || chosenModelId) change(() => ({ lastModelId: modelId, chosenModelId: null }));
+  if (lastModelId !== modelId || chosenModelId) void change(() => ({ lastModelId: modelId, chosenModelId: null }));
 }
 
 export function chooseModel({ modelId }: DeviceModel): void {
-  change(() => ({ chosenModelId: modelId }));
+  void change(() => ({ chosenModelId: modelId }));
 }
 
 export function chooseAnyDevice(): void {
-  change(() => ({ chosenModelId: ANY_DEVICE }));
+  void change(() => ({ chosenModelId: ANY_DEVICE }));
 }
 
 export function measuredRedrawMs({ modelId }: DeviceModel): number | undefined {
@@ -63,26 +75,66 @@ export function measuredRedrawMs({ modelId }: DeviceModel): number | undefined {
 
 export function learnRedrawTime(model: DeviceModel, ms: number): void {
   if (ms < 1 || Math.abs(ms - (measuredRedrawMs(model) ?? Infinity)) < REDRAW_STEP_MS) return;
-  // If it is not kept, the next cast measures it again.
-  change(
-    ({ redrawMs }) => ({ redrawMs: { ...redrawMs, [model.modelId]: ms } }),
-    () => {},
-  );
+  void change(({ redrawMs }) => ({ redrawMs: { ...redrawMs, [model.modelId]: ms } }), letGo);
 }
 
-export function setCorrection({ modelId }: DeviceModel, flips: Flips): void {
-  change(({ corrections }) => ({ corrections: { ...corrections, [modelId]: flips } }));
+/** True only once for a model of unsure layout, and never after a test card has settled it. */
+export function takeLayoutQuestion({ modelId, isLayoutUnsure }: DeviceModel): boolean {
+  const { askedModelIds, corrections } = useDeviceStore.getState();
+  if (!isLayoutUnsure || askedModelIds.includes(modelId) || corrections[modelId]) return false;
+  void change((settings) => ({ askedModelIds: [...settings.askedModelIds, modelId] }), letGo);
+  return true;
+}
+
+function otherPanels({ panels }: DeviceSettings, report: PanelReport): DeviceSettings['panels'] {
+  return panels.filter((panel) => {
+    const model = panelModel(panel);
+    return !model || !isModelOf(report, model);
+  });
+}
+
+/** Keeps what a test card has shown: a listed model's correction, or a panel in place of its earlier set-up. */
+export function keepModel(model: DeviceModel): Promise<boolean> {
+  const { modelId, colorMode, unlisted: report } = model;
+  const geometry = geometryOf(model);
+  return change((settings) => ({
+    lastModelId: modelId,
+    chosenModelId: null,
+    ...(report
+      ? { panels: [{ report, colorMode, geometry }, ...otherPanels(settings, report)] }
+      : { corrections: { ...settings.corrections, [modelId]: geometry } }),
+  }));
+}
+
+export function forgetPanel({ modelId }: DeviceModel): void {
+  const unlessIt = (id: string | null): string | null => (id === modelId ? null : id);
+  void change(({ panels, lastModelId, chosenModelId, redrawMs: { [modelId]: _, ...redrawMs } }) => ({
+    panels: panels.filter((panel) => panelModel(panel)?.modelId !== modelId),
+    lastModelId: unlessIt(lastModelId),
+    chosenModelId: unlessIt(chosenModelId),
+    redrawMs,
+  }));
+}
+
+/** Every model that can be previewed and cast to, as this owner's units need it. */
+export function ownersModels(): DeviceModel[] {
+  return modelsOf(useDeviceStore.getState());
+}
+
+function modelIn(settings: DeviceSettings, id: string | null): DeviceModel | undefined {
+  return modelsOf(settings).find(({ modelId }) => modelId === id);
+}
+
+export function lastModel(settings: DeviceSettings): DeviceModel | undefined {
+  return modelIn(settings, settings.lastModelId);
 }
 
 /** Undefined for "Any device". */
-export function knownModel({ chosenModelId, lastModelId }: DeviceSettings): DeviceModel | undefined {
-  return chosenModelId === ANY_DEVICE ? undefined : (findModel(chosenModelId) ?? findModel(lastModelId));
+export function knownModel(settings: DeviceSettings): DeviceModel | undefined {
+  const { chosenModelId } = settings;
+  return chosenModelId === ANY_DEVICE ? undefined : (modelIn(settings, chosenModelId) ?? lastModel(settings));
 }
 
 export function targetModel(settings: DeviceSettings = useDeviceStore.getState()): DeviceModel {
-  return knownModel(settings) ?? findModel(settings.lastModelId) ?? defaultModel;
-}
-
-export function corrected(model: DeviceModel, settings: DeviceSettings = useDeviceStore.getState()): DeviceModel {
-  return withCorrection(model, settings.corrections[model.modelId]);
+  return knownModel(settings) ?? lastModel(settings) ?? modelIn(settings, defaultModel.modelId)!;
 }

@@ -1,10 +1,12 @@
-import type { DeviceModel } from '@/features/devices/types';
-import { bitsPerPixel } from '@/features/imaging/frame';
-import { CastFailure } from '../failure';
+import { recognise } from '@/features/devices/recognise';
+import type { DeviceModel, PanelReport } from '@/features/devices/types';
+import { possibleModels } from '@/features/devices/unlisted';
+import { frameLength } from '@/features/imaging/frame';
+import { CastFailure, type RefusedPanel } from '../failure';
 import { DEVICE_INFO, READ_MARKER, UNLOCK } from '../protocol/commands';
 import { parseDeviceInfo } from '../protocol/device-info';
 import { hasFourColorMarker, isSilence, type Reply } from '../protocol/replies';
-import { MAX_RAW_BYTES } from '../protocol/upload';
+import { canUpload } from '../protocol/upload';
 import type { Conversation } from './conversation';
 
 export interface IdentifiedTag {
@@ -19,30 +21,39 @@ export class Identifier {
 
   constructor(private readonly tag: Conversation) {}
 
-  async identify(firstReply: Reply): Promise<IdentifiedTag> {
+  async identify(firstReply: Reply, models: readonly DeviceModel[]): Promise<IdentifiedTag> {
     // A refusal from a panel that may still be drawing does not make it a stranger.
     const mayPass = ({ status }: Reply): boolean =>
       status === 'low-power' || (status !== 'ok' && this.tag.mayBeDrawing());
     const info = parseDeviceInfo(mayPass(firstReply) ? await this.tag.ask(DEVICE_INFO, mayPass) : firstReply);
-    const unsupported = new CastFailure('unsupported', info?.panelCode);
-    if (!info?.model) throw unsupported;
+    if (!info) throw new CastFailure('unsupported');
 
-    const { model, compression } = info;
-    const frameBytes = (model.widthPx * model.heightPx * bitsPerPixel(model.palette.length)) / 8;
-    if (!compression && frameBytes > MAX_RAW_BYTES) throw unsupported;
+    const { panel, panelCode, compression } = info;
+    const refuse = (reason: RefusedPanel['reason'], report?: PanelReport): CastFailure =>
+      new CastFailure('unsupported', { panelCode, reason, report });
+    const isDrawable = (report: PanelReport): boolean =>
+      possibleModels(report).some((model) => canUpload(frameLength(model), { ...model, compression }));
+    // The marker can only narrow the choice, so a hopeless tag is sent nothing more.
+    if (!panel || !isDrawable({ ...panel, hasMarker: false })) throw refuse('undrawable');
 
-    let marker = await this.tag.ask(READ_MARKER);
-    if (marker.status === 'locked') {
-      if (!info.takesUnlock) throw unsupported;
-      if (!this.unlockReply || this.unlockReply.status === 'ok') this.unlockReply = await this.tag.send(UNLOCK);
-      // An unlock whose reply was lost may still have worked.
-      marker = await this.tag.ask(READ_MARKER);
-      if (marker.status === 'locked') {
-        if (isSilence(this.unlockReply)) throw new CastFailure('moved-away');
-        throw this.unlockReply.status === 'low-power' ? new CastFailure('low-power') : unsupported;
-      }
-    }
-    if (hasFourColorMarker(marker) && model.colorMode !== 'color4') throw unsupported;
+    const marker = await this.readMarker(info.takesUnlock);
+    if (marker.status === 'locked') throw refuse('locked');
+    const report = { ...panel, hasMarker: hasFourColorMarker(marker) };
+    const model = recognise(report, models);
+    if (!model) throw isDrawable(report) ? refuse('unlisted', report) : refuse('undrawable');
     return { model, compression };
+  }
+
+  /** The reply is `locked` only from a tag that will stay so. */
+  private async readMarker(takesUnlock: boolean): Promise<Reply> {
+    const first = await this.tag.ask(READ_MARKER);
+    if (first.status !== 'locked' || !takesUnlock) return first;
+    if (!this.unlockReply || this.unlockReply.status === 'ok') this.unlockReply = await this.tag.send(UNLOCK);
+    // An unlock whose reply was lost may still have worked.
+    const marker = await this.tag.ask(READ_MARKER);
+    if (marker.status !== 'locked') return marker;
+    if (isSilence(this.unlockReply)) throw new CastFailure('moved-away');
+    if (this.unlockReply.status === 'low-power') throw new CastFailure('low-power');
+    return marker;
   }
 }

@@ -40,11 +40,11 @@ export class TagTransport implements CastTransport {
     this.budget = this.channel.systemSession && new TimeBudget(this.channel.systemSession);
   }
 
-  async detect(timeoutMs: number): Promise<DeviceModel> {
+  async detect(timeoutMs: number, models: readonly DeviceModel[]): Promise<DeviceModel> {
     const info = await within(timeoutMs, this.tag.firstAnswer(), this.closing.signal).catch((error: unknown) => {
       throw error instanceof DeadlineError ? new CastFailure('no-device') : error;
     });
-    const { model, compression } = await this.identifier.identify(info);
+    const { model, compression } = await this.identifier.identify(info, models);
     this.compression = compression;
     this.note(`${model.modelId}, redraw expected in ${this.redraws.expectedMs(model)} ms`);
     return model;

@@ -6,8 +6,10 @@ const compressedPlans = new WeakMap<Frame, Promise<Packet[]>>();
 
 /** A frame is compressed once. Call this early, and no contact time goes on it. */
 export function packetsFor(frame: Frame, compression = true): Promise<Packet[]> {
-  if (!compression) return planUpload(frame.bytes, { compression });
-  const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, { compression }, createPace());
+  const { slots, chunkBytes } = frame.model;
+  const options = { compression, slots, chunkBytes };
+  if (!compression) return planUpload(frame.bytes, options);
+  const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, options, createPace());
   compressedPlans.set(frame, plan);
   return plan;
 }

@@ -8,12 +8,19 @@ export const REFRESH_ANSWER_AT_ONCE = Uint8Array.of(0xf0, 0xd4, 0x85, 0x80, 0x00
 export const REFRESH_ANSWER_AT_END = Uint8Array.of(0xf0, 0xd4, 0x85, 0x00, 0x00);
 export const ASK_BUSY = Uint8Array.of(0xf0, 0xde, 0x00, 0x00, 0x01);
 
-export function rawPacket(sequence: number, data: Uint8Array): Uint8Array {
-  return withPayload([0xf0, 0xd2, 0x00, sequence, data.length], data);
+export function rawPacket(slot: number, sequence: number, data: Uint8Array): Uint8Array {
+  return withPayload([0xf0, 0xd2, slot, sequence, data.length], data);
 }
 
-export function compressedPacket(block: number, fragment: number, endsBlock: boolean, data: Uint8Array): Uint8Array {
-  return withPayload([0xf0, 0xd3, 0x00, endsBlock ? 1 : 0, data.length + 2, block, fragment], data);
+interface FragmentPlace {
+  slot: number;
+  block: number;
+  fragment: number;
+  endsBlock: boolean;
+}
+
+export function compressedPacket({ slot, block, fragment, endsBlock }: FragmentPlace, data: Uint8Array): Uint8Array {
+  return withPayload([0xf0, 0xd3, slot, endsBlock ? 1 : 0, data.length + 2, block, fragment], data);
 }
 
 function withPayload(header: number[], data: Uint8Array): Uint8Array {

@@ -1,12 +1,16 @@
-import { deviceModels } from '@/features/devices/models';
-import type { DeviceModel } from '@/features/devices/types';
+import type { PanelReport } from '@/features/devices/types';
 import { hex } from './hex';
 import type { Reply } from './replies';
 
 const PANEL_RECORD = 0xa0;
+const LINES_RECORD = 0xa1;
 const SERIAL_RECORD = 0xc0;
 const FEATURES_RECORD = 0xd1;
-const ONE_PLANE = 0x20;
+const INKS_RECORD = 0xe0;
+/** The ink table's numbers for black, white, yellow, red, blue and green, which is the palettes' order. */
+const INK_NUMBERS = [0, 1, 3, 2, 7, 5];
+/** Set in the code of an ink that is one packed pixel's value. */
+const PACKED = 0x80;
 /** The records that describe the product and not the unit, each with the most bytes that it has been seen to hold. */
 const PRODUCT_RECORDS: Partial<Record<number, number>> = {
   0xa0: 7,
@@ -19,7 +23,8 @@ const PRODUCT_RECORDS: Partial<Record<number, number>> = {
 };
 
 interface DeviceInfo {
-  model: DeviceModel | undefined;
+  /** Null if the reply is cut short, or its ink table cannot be used. */
+  panel: Omit<PanelReport, 'hasMarker'> | null;
   /** The panel record in hex, which an owner can report to have the device added. */
   panelCode: string;
   /** In hex, without the serial or the UID. */
@@ -31,17 +36,18 @@ interface DeviceInfo {
 
 /** Null for a tag that is not of the series. */
 export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
-  const records = splitRecords(data);
+  const { records, isWhole } = splitRecords(data);
   const panel = records.get(PANEL_RECORD);
   if (status !== 'ok' || panel?.length !== 7) return null;
 
-  const [maker, , planes] = panel;
+  const [maker, , colorCode] = panel;
   const x = (panel[3] << 8) | panel[4];
   const y = (panel[5] << 8) | panel[6];
+  const hasLinesAlongY = records.get(LINES_RECORD)?.[0] === 1;
+  const inks = records.get(INKS_RECORD);
+  const inkTable = inks ? parseInkTable(inks) : null;
   return {
-    model: deviceModels.find(
-      ({ reports }) => planes === ONE_PLANE && reports.maker === maker && reports.x === x && reports.y === y,
-    ),
+    panel: isWhole && inkTable !== undefined ? { maker, colorCode, x, y, hasLinesAlongY, inkTable } : null,
     panelCode: hex(panel),
     productRecords: [...records]
       .filter(([tag, value]) => value.length <= (PRODUCT_RECORDS[tag] ?? -1))
@@ -51,10 +57,21 @@ export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
   };
 }
 
-function splitRecords(data: Uint8Array): Map<number, Uint8Array> {
+/** Undefined unless it gives the first inks of the palettes, each with a packed code of its own. */
+function parseInkTable(record: Uint8Array): PanelReport['inkTable'] | undefined {
+  const [slots, count] = [record[0] >> 4, record[0] & 15];
+  const codeOfInk = new Map<number, number>();
+  for (let at = 2; at + 1 < record.length; at += 2) codeOfInk.set(record[at], record[at + 1]);
+  const inkCodes = INK_NUMBERS.slice(0, count).map((ink) => (codeOfInk.get(ink) ?? 0) - PACKED);
+  const isUsable = slots > 0 && new Set(inkCodes.filter((code) => code >= 0)).size === count;
+  return isUsable ? { slots, inkCodes } : undefined;
+}
+
+function splitRecords(data: Uint8Array): { records: Map<number, Uint8Array>; isWhole: boolean } {
   const records = new Map<number, Uint8Array>();
-  for (let at = 0; at + 2 + data[at + 1] <= data.length; at += 2 + data[at + 1]) {
+  let at = 0;
+  for (; at + 2 + data[at + 1] <= data.length; at += 2 + data[at + 1]) {
     records.set(data[at], data.subarray(at + 2, at + 2 + data[at + 1]));
   }
-  return records;
+  return { records, isWhole: at === data.length };
 }

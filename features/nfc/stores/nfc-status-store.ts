@@ -6,6 +6,10 @@ import type { NfcAvailability } from '../types';
 /** Until the phone says otherwise, Cast Now is offered: a cast names its own failure. */
 export const useNfcStatus = create<NfcAvailability>(() => 'ready');
 
+export function useCanCast(): boolean {
+  return useNfcStatus() !== 'missing';
+}
+
 export async function refreshNfcStatus(): Promise<void> {
   useNfcStatus.setState(await radio.availability().catch(() => useNfcStatus.getState()), true);
 }

@@ -1,12 +1,12 @@
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { describeInks } from '@/features/devices/models';
-import { knownModel, useDeviceStore } from '@/features/devices/stores/device-store';
+import { describeInks } from '@/features/devices/inks';
 import type { ReactElement } from 'react';
+import { useNamedModel } from '../hooks/use-named-model';
 
 export function DeviceChip({ onPress }: { onPress(): void }): ReactElement {
-  const model = useDeviceStore(knownModel);
+  const model = useNamedModel();
   const label = model ? `${model.name} · ${describeInks(model)}` : 'Any device – detect on cast';
   return (
     <Pressable

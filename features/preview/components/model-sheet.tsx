@@ -1,19 +1,50 @@
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
+import { QuestionSheet } from '@/components/ui/question-sheet';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { describeInks, deviceModels, isDemoModel } from '@/features/devices/models';
-import { chooseAnyDevice, chooseModel, knownModel, useDeviceStore } from '@/features/devices/stores/device-store';
-import type { DeviceModel } from '@/features/devices/types';
+import { InkDots } from '@/features/devices/components/ink-dots';
+import { describeInks } from '@/features/devices/inks';
+import { isDemoModel } from '@/features/devices/models';
+import { modelsOf } from '@/features/devices/settings';
+import { chooseAnyDevice, chooseModel, forgetPanel, useDeviceStore } from '@/features/devices/stores/device-store';
+import type { DeviceModel, PanelReport } from '@/features/devices/types';
 import { radio } from '@/features/nfc/radio';
-import type { ReactElement } from 'react';
+import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useNamedModel } from '../hooks/use-named-model';
 
-const offered = deviceModels.filter((model) => radio.isDemo || !isDemoModel(model));
+interface ModelSheetProps {
+  /** With a report, for that panel. */
+  onSetUp(report?: PanelReport): void;
+  onClose(): void;
+}
 
-export function ModelSheet({ onTestCard, onClose }: { onTestCard(): void; onClose(): void }): ReactElement {
-  const current = useDeviceStore(knownModel);
+export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement {
+  const offered = modelsOf(useDeviceStore()).filter((model) => radio.isDemo || !isDemoModel(model));
+  const current = useNamedModel();
+  const canCast = useCanCast();
+  const [unwanted, setUnwanted] = useState<DeviceModel | null>(null);
+
+  function setUp(report?: PanelReport): void {
+    onClose();
+    onSetUp(report);
+  }
+
+  if (unwanted) {
+    return (
+      <QuestionSheet
+        title={`Forget ${unwanted.name}?`}
+        detail="Its recent casts stay. To cast to it, you would set it up again."
+        action="Forget"
+        isDestructive
+        onAction={() => forgetPanel(unwanted)}
+        onClose={() => setUnwanted(null)}
+      />
+    );
+  }
   return (
     <Sheet label="Preview for" onDismiss={onClose}>
       <View className="-mr-3 flex-row items-center justify-between">
@@ -21,11 +52,23 @@ export function ModelSheet({ onTestCard, onClose }: { onTestCard(): void; onClos
         <Button kind="plain" label="Close" onPress={onClose} />
       </View>
       <View role="radiogroup" aria-label="Model">
-        {[undefined, ...offered].map((model) => (
-          <ModelRow key={model?.modelId ?? 'any'} model={model} isChosen={model === current} onChosen={onClose} />
+        {(canCast ? [undefined, ...offered] : offered).map((model) => (
+          <Fragment key={model?.modelId ?? 'any'}>
+            <ModelRow model={model} isChosen={model === current} onChosen={onClose} />
+            {model?.unlisted && (
+              <View className="flex-row flex-wrap gap-2 pb-2">
+                {canCast && (
+                  <Button label="Set up again" onPress={() => setUp(model.unlisted)} className="grow bg-raised" />
+                )}
+                <Button label="Forget" onPress={() => setUnwanted(model)} className="grow bg-raised" />
+              </View>
+            )}
+          </Fragment>
         ))}
       </View>
-      <Button icon="repeat" label="Mirrored or upside down?" onPress={onTestCard} className="mt-3 bg-raised" />
+      {canCast && (
+        <Button icon="repeat" label="Mirrored or upside down?" onPress={() => setUp()} className="mt-3 bg-raised" />
+      )}
     </Sheet>
   );
 }
@@ -39,7 +82,8 @@ interface ModelRowProps {
 
 function ModelRow({ model, isChosen, onChosen }: ModelRowProps): ReactElement {
   const name = model?.name ?? 'Any device';
-  const detail = model ? `${describeInks(model)} · ${model.widthPx}×${model.heightPx}` : 'Detect on cast';
+  const size = model?.unlisted ? 'Set up by you' : `${model?.widthPx}×${model?.heightPx}`;
+  const detail = model ? `${describeInks(model)} · ${size}` : 'Detect on cast';
   return (
     <Pressable
       role="radio"
@@ -59,15 +103,7 @@ function ModelRow({ model, isChosen, onChosen }: ModelRowProps): ReactElement {
         </Text>
       </View>
       {isChosen && <Icon name="check" />}
-      <View className="flex-row gap-1">
-        {model?.palette.map((ink) => (
-          <View
-            key={ink.join()}
-            className="h-3.5 w-3.5 rounded-full border border-muted"
-            style={{ backgroundColor: `rgb(${ink.join()})` }}
-          />
-        ))}
-      </View>
+      {model && <InkDots palette={model.palette} />}
     </Pressable>
   );
 }

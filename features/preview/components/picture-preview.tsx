@@ -2,22 +2,31 @@ import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ViewSwitch } from '@/components/ui/view-switch';
+import type { WayOn } from '@/features/cast/components/cast-actions';
 import { CastButton } from '@/features/cast/components/cast-button';
 import { CastSheet } from '@/features/cast/components/cast-sheet';
 import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
 import { caster } from '@/features/cast/stores/cast-store';
-import { corrected, noteConnected, targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
+import {
+  noteConnected,
+  ownersModels,
+  takeLayoutQuestion,
+  targetModel,
+  useDeviceStore,
+} from '@/features/devices/stores/device-store';
+import type { PanelReport } from '@/features/devices/types';
 import { panelSize } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
 import type { Look, Recipe } from '@/features/imaging/recipe';
 import type { Frame, Picture } from '@/features/imaging/types';
-import { useNfcStatus } from '@/features/nfc/stores/nfc-status-store';
-import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePreviewedFrame } from '../hooks/use-previewed-frame';
 import { useRecipe } from '../hooks/use-recipe';
 import type { PreviewView } from '../utils/save-to-album';
 import { DeviceChip } from './device-chip';
+import { LayoutQuestion } from './layout-question';
 import { LookSwitch } from './look-switch';
 import { ModelSheet } from './model-sheet';
 import { PreviewNote } from './preview-note';
@@ -33,31 +42,37 @@ interface PicturePreviewProps {
   picture: Picture;
   initialRecipe: Recipe;
   /** The ways on from a cast that is done. */
-  afterCast: ComponentProps<typeof CastSheet>['next'];
+  afterCast: WayOn[];
   onCast(recipe: Recipe, frame: Frame): void;
-  onTestCard(): void;
+  /** With a report, for that unlisted panel. */
+  onSetUp(report?: PanelReport): void;
   onBack(): void;
 }
 
 export function PicturePreview(props: PicturePreviewProps): ReactElement {
-  const { picture, initialRecipe, afterCast, onCast, onTestCard, onBack } = props;
-  const settings = useDeviceStore();
-  const model = useMemo(() => corrected(targetModel(settings), settings), [settings]);
+  const { picture, initialRecipe, afterCast, onCast, onSetUp, onBack } = props;
+  const model = useDeviceStore(targetModel);
   const frames = useMemo(() => new FrameSource(picture), [picture]);
   const editor = useRecipe(picture, initialRecipe, model);
   const previewed = usePreviewedFrame(frames, editor.recipe, model);
   const [view, setView] = useState<PreviewView>('effect');
   const [openSheet, setOpenSheet] = useState<'models' | 'album-denied' | null>(null);
   const isCasting = useCastSheet();
-  const hasNfc = useNfcStatus() !== 'missing';
+  const [asksOfLayout, setAsksOfLayout] = useState(false);
+  const canCast = useCanCast();
 
   function castNow(): void {
     const recipeFor = editor.capture();
     caster.start({
       previewedModel: targetModel,
-      frameFor: (device) => frames.require(recipeFor(device), corrected(device)),
+      models: ownersModels,
+      frameFor: (device) => frames.require(recipeFor(device), device),
       onIdentified: noteConnected,
-      onDone: (sent) => onCast(recipeFor(sent.model), sent),
+      onDone(sent, isVouched) {
+        // An owner who has just said "It looks right" has answered.
+        setAsksOfLayout(takeLayoutQuestion(sent.model) && !isVouched);
+        onCast(recipeFor(sent.model), sent);
+      },
     });
   }
 
@@ -73,17 +88,11 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   );
   const close = () => setOpenSheet(null);
   const sheets = {
-    models: (
-      <ModelSheet
-        onClose={close}
-        onTestCard={() => {
-          close();
-          onTestCard();
-        }}
-      />
-    ),
+    models: <ModelSheet onSetUp={onSetUp} onClose={close} />,
     'album-denied': <AlbumDeniedSheet onClose={close} />,
   };
+  const question = asksOfLayout && <LayoutQuestion onYes={() => setAsksOfLayout(false)} onNo={() => onSetUp()} />;
+  const castSheet = <CastSheet question={question} next={afterCast} onSetUp={onSetUp} />;
 
   return (
     <Screen
@@ -96,7 +105,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
           onDenied={() => setOpenSheet('album-denied')}
         />
       }
-      sheet={isCasting ? <CastSheet next={afterCast} /> : openSheet && sheets[openSheet]}
+      sheet={isCasting ? castSheet : openSheet && sheets[openSheet]}
     >
       <PreviewStage
         picture={picture}
@@ -121,9 +130,9 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
           </View>
         </View>
         {/* The button stays in reach. The explanation that replaces it is long, so that scrolls. */}
-        {!hasNfc && footer}
+        {!canCast && footer}
       </ScrollView>
-      {hasNfc && footer}
+      {canCast && footer}
     </Screen>
   );
 }

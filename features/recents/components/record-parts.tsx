@@ -1,4 +1,5 @@
 import { findModel } from '@/features/devices/models';
+import { unlistedName } from '@/features/devices/unlisted';
 import { fitInside } from '@/features/imaging/crop';
 import type { Size } from '@/features/imaging/types';
 import { keptFiles } from '@/services/files';
@@ -8,7 +9,8 @@ import type { ReactElement } from 'react';
 import type { CastRecord } from '../types';
 
 export function describeRecord({ modelId, createdAt }: CastRecord): { model: string; date: string } {
-  return { model: findModel(modelId)?.name ?? modelId, date: format(createdAt, 'd MMM yyyy, HH:mm') };
+  const model = findModel(modelId)?.name ?? unlistedName(modelId) ?? modelId;
+  return { model, date: format(createdAt, 'd MMM yyyy, HH:mm') };
 }
 
 /** In the shape of the panel that it was cast to. */

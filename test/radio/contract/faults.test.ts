@@ -114,12 +114,14 @@ describe('bad replies give a named failure, and the next cast works', () => {
   test('device info cut short at each length, under a good status', async () => {
     const { reply } = tagOf(SMALL).answer(Uint8Array.of(0, DEVICE_INFO, 0, 0, 0));
     const serialEnd = Buffer.from(reply).indexOf('SEAB000001') + 10;
+    const uidEnd = serialEnd + 6;
     for (let length = 0; length < reply.length - 2; length++) {
       const rig = quickRig();
       rig.phone.onReply = (command, whole) =>
         command[1] === DEVICE_INFO ? [...whole.slice(0, length), 0x90, 0] : whole;
-      // Past the serial only compression is lost, so the frame goes raw.
-      expect([length, await rig.cast()]).toEqual([length, length < serialEnd ? 'unsupported' : 'done']);
+      // A cut between records cannot be seen. Past the serial it loses only compression, so the frame goes raw.
+      const isHarmless = length === serialEnd || length === uidEnd;
+      expect([length, await rig.cast()]).toEqual([length, isHarmless ? 'done' : 'unsupported']);
     }
   });
 });

@@ -1,0 +1,7 @@
+import { SetUpSteps } from '@/features/set-up/components/set-up-steps';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../routes';
+
+export function SetUpScreen({ navigation, route }: ScreenProps<'SetUp'>): ReactElement {
+  return <SetUpSteps report={route.params.report} onLeave={navigation.goBack} />;
+}

@@ -1,0 +1,36 @@
+import { bitsPerPixel } from './inks';
+import type { DeviceModel, Geometry, Layout } from './types';
+
+export const ROWS: Layout = { transpose: false, flipX: false, flipY: false };
+export const COLUMNS: Layout = { ...ROWS, transpose: true };
+
+export function geometryOf({ widthPx, heightPx, layout }: DeviceModel): Geometry {
+  return { isTall: heightPx > widthPx, ...layout };
+}
+
+export function withGeometry(model: DeviceModel, { isTall, ...layout }: Geometry): DeviceModel {
+  const [short, long] = [model.widthPx, model.heightPx].sort((a, b) => a - b);
+  return { ...model, widthPx: isTall ? short : long, heightPx: isTall ? long : short, layout };
+}
+
+/** The model that draws upright on a unit which shows this model's pictures as `seen`. */
+export function righted(model: DeviceModel, seen: Layout): DeviceModel {
+  const { isTall, transpose, flipX, flipY } = geometryOf(model);
+  return withGeometry(model, {
+    isTall: isTall !== seen.transpose,
+    transpose: transpose !== seen.transpose,
+    flipX: (seen.transpose ? flipY : flipX) !== seen.flipX,
+    flipY: (seen.transpose ? flipX : flipY) !== seen.flipY,
+  });
+}
+
+/** Whether each line of the stream is a whole number of bytes. Nobody has published how a tag would pad one. */
+export function hasWholeLines({ widthPx, heightPx, layout, palette }: DeviceModel): boolean {
+  return ((layout.transpose ? heightPx : widthPx) * bitsPerPixel(palette.length)) % 8 === 0;
+}
+
+/** The model with its lines along the other side, if that is another way to draw on it. */
+export function withOtherLines(model: DeviceModel): DeviceModel | undefined {
+  const other = { ...model, layout: { ...model.layout, transpose: !model.layout.transpose } };
+  return model.widthPx !== model.heightPx && hasWholeLines(other) ? other : undefined;
+}

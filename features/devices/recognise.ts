@@ -1,0 +1,23 @@
+import { bitsPerPixel, type InkSet } from './inks';
+import type { DeviceModel, PanelReport } from './types';
+
+const RECORD_FIELDS = ['maker', 'colorCode', 'x', 'y'] as const;
+
+/** The marker says four inks, but a six-ink panel built from such a board keeps it. So it only rules out mono. */
+export function suitsInks({ hasMarker, inkTable }: PanelReport, { colorMode, palette }: InkSet): boolean {
+  if (hasMarker && colorMode === 'bw_gray') return false;
+  const codeLimit = 1 << bitsPerPixel(palette.length);
+  return !inkTable || (inkTable.inkCodes.length === palette.length && Math.max(...inkTable.inkCodes) < codeLimit);
+}
+
+export function isModelOf(report: PanelReport, model: DeviceModel): boolean {
+  // A panel that was set up is known exactly, so another product with its record is not taken for it.
+  if (model.unlisted && model.unlisted.hasMarker !== report.hasMarker) return false;
+  return RECORD_FIELDS.every((field) => model.reports[field] === report[field]) && suitsInks(report, model);
+}
+
+/** The first of `models` that the tag can be, with the slots and ink codes that the tag itself gives. */
+export function recognise(report: PanelReport, models: readonly DeviceModel[]): DeviceModel | undefined {
+  const model = models.find((candidate) => isModelOf(report, candidate));
+  return model && { ...model, ...report.inkTable };
+}

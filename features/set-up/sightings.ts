@@ -1,0 +1,13 @@
+import type { Layout } from '@/features/devices/types';
+
+/** The eight ways that a unit can show a picture. */
+export const SIGHTINGS: readonly { label: string; seen: Layout }[] = [
+  { label: 'Upright', seen: { transpose: false, flipX: false, flipY: false } },
+  { label: 'Turned right', seen: { transpose: true, flipX: true, flipY: false } },
+  { label: 'Upside down', seen: { transpose: false, flipX: true, flipY: true } },
+  { label: 'Turned left', seen: { transpose: true, flipX: false, flipY: true } },
+  { label: 'Mirrored', seen: { transpose: false, flipX: true, flipY: false } },
+  { label: 'Mirrored and turned right', seen: { transpose: true, flipX: true, flipY: true } },
+  { label: 'Mirrored and upside down', seen: { transpose: false, flipX: false, flipY: true } },
+  { label: 'Mirrored and turned left', seen: { transpose: true, flipX: false, flipY: false } },
+];
