@@ -1,5 +1,5 @@
 import { inBands, type Pace } from '@/utils/pace';
-import { wordsOf } from '../pixels';
+import { lumaOf, wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 
 /** Samples to each side, so that the box is 14 pixels wide. */
@@ -35,10 +35,7 @@ function sampleRow(
   count: number,
   levels: number[],
 ): void {
-  for (const end = to + count; to < end; to++, from += 2) {
-    const word = words[from];
-    out[to] = levels[((word & 255) * 54 + ((word >> 8) & 255) * 183 + ((word >> 16) & 255) * 19) >> 8];
-  }
+  for (const end = to + count; to < end; to++, from += 2) out[to] = levels[lumaOf(words[from])];
 }
 
 /** One line, with its ends repeated. */
