@@ -1,3 +1,4 @@
+import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,8 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { Toasts } from '../ui/toasts';
-
-const HEADER_HEIGHT = 56;
 
 interface ScreenProps {
   title: string;
@@ -23,6 +22,7 @@ interface ScreenProps {
 export function Screen({ title, onBack, action, sheet, hasFooter, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [header, onHeaderLayout] = useMeasuredSize();
   const bottomInset = onBack ? bottom : 0;
   return (
     <View className="flex-1 bg-page web:overflow-clip">
@@ -32,7 +32,10 @@ export function Screen({ title, onBack, action, sheet, hasFooter, children }: Sc
         accessibilityElementsHidden={Boolean(sheet)}
         importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
       >
-        <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-5 py-1">
+        <View
+          onLayout={onHeaderLayout}
+          className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-5 py-1"
+        >
           <View className="max-w-full grow flex-row items-center">
             {onBack && (
               <Button kind="plain" icon="chevron-left" iconOnly label="Back" onPress={onBack} className="-ml-4" />
@@ -48,7 +51,7 @@ export function Screen({ title, onBack, action, sheet, hasFooter, children }: Sc
       {sheet}
       {isFocused &&
         (hasFooter ? (
-          <Toasts edge="top" offset={top + HEADER_HEIGHT} />
+          <Toasts edge="top" offset={top + (header?.height ?? 0)} />
         ) : (
           <Toasts edge="bottom" offset={bottomInset + 12} />
         ))}

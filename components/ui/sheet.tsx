@@ -1,13 +1,14 @@
 import { COLUMN_WIDTH, MOTION_MS, SIDE_MARGIN } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useSingleTap } from '@/hooks/use-single-tap';
+import { notify } from '@/services/notify';
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Motion } from './motion';
 
@@ -31,6 +32,16 @@ export function Sheet({ label, page, onDismiss, ignoresBackdrop, children }: She
   const dismiss = useEffectEvent(onDismiss);
   const content = useRef<BottomSheetScrollViewMethods>(null);
 
+  // The library can leave a sheet out of place if its room changes while it moves, so each new room gets a new one.
+  const [room, setRoom] = useState({ height: 0, changes: 0 });
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setRoom(({ height, changes }) => ({
+      height: layout.height,
+      changes: height > 0 && height !== layout.height ? changes + 1 : changes,
+    }));
+
+  // A message about the screen beneath would cover the sheet's own controls.
+  useEffect(notify.clear, []);
   useEffect(() => void content.current?.scrollTo({ y: 0, animated: false }), [page]);
 
   useEffect(() => {
@@ -55,8 +66,9 @@ export function Sheet({ label, page, onDismiss, ignoresBackdrop, children }: She
         <Pressable aria-hidden tabIndex={-1} onPress={onBackdrop} className="flex-1 cursor-default bg-black/50" />
       </Motion>
       {/* A browser scrolls even a hidden overflow to reach a control, which would leave the sheet out of place. */}
-      <View style={styles.column} className="web:[&>div]:!overflow-clip">
+      <View style={styles.column} onLayout={onLayout} className="web:[&>div]:!overflow-clip">
         <BottomSheet
+          key={room.changes}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
