@@ -13,7 +13,12 @@ async function problemsOnScreen({ page }: Owner): Promise<string[]> {
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const { violations } = await (window as unknown as { axe: typeof axe }).axe.run();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    // A message that began to fade during the check has lost its contrast on purpose.
+    const hasLeft = ({ target: [selector] }: axe.NodeResult) =>
+      document.querySelector(String(selector))?.closest('[role=alert][aria-hidden=true]');
+    const serious = violations.filter(
+      ({ impact, nodes }) => (impact === 'serious' || impact === 'critical') && !nodes.every(hasLeft),
+    );
     const controls = [...document.querySelectorAll<HTMLElement>('[role=button],[role=tab],[role=radio],[role=switch]')];
     const small = controls.filter(
       (control) => control.offsetParent && Math.min(control.offsetWidth, control.offsetHeight) < 44,
@@ -36,23 +41,36 @@ const SETUPS = [
   [320, 568, 'light', 'large-type'],
 ] as const;
 
-for (const setup of SETUPS) {
+type Setup = (typeof SETUPS)[number];
+
+/** `look` checks what is on the screen, and `open` starts the app afresh. */
+function tourAt(setup: Setup, part: string) {
   const [width, height, colorScheme, largeType] = setup;
-  test(`every screen is accessible, with a clean console, at ${setup.join('-')}`, async () => {
-    const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
-    let owner = await app.open('/?case=sign-2.9-color4', options);
-    const problems: string[] = [];
-    let count = 0;
-    async function look(name: string, text?: string | RegExp) {
+  const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
+  const problems: string[] = [];
+  let owner: Owner;
+  let count = 0;
+  return {
+    problems,
+    async open(...[path, more, prepare]: Parameters<typeof app.open>) {
+      return (owner = await app.open(path, { ...options, ...more }, prepare));
+    },
+    async look(name: string, text?: string | RegExp) {
       if (text) await owner.sees(text);
       if (largeType) await enlargeType(owner.page);
       await owner.settled();
-      const path = `${process.env.SCREENSHOTS}/${setup.join('-')}-${String(++count).padStart(2, '0')}-${name}.png`;
+      const path = `${process.env.SCREENSHOTS}/${[...setup, part, String(++count).padStart(2, '0'), name].join('-')}.png`;
       if (process.env.SCREENSHOTS) await owner.page.screenshot({ path });
       const found = [...(await problemsOnScreen(owner)), ...(await owner.page.evaluate(findLostText))];
       problems.push(...found.map((problem) => `${name}: ${problem}`));
-    }
+    },
+  };
+}
 
+for (const setup of SETUPS) {
+  test(`every screen is accessible, with a clean console, at ${setup.join('-')}`, async () => {
+    const { open, look, problems } = tourAt(setup, 'main');
+    let owner = await open('/?case=sign-2.9-color4');
     await look('home', 'Koi Pond');
     await owner.tap('See all');
     await look('recents-empty', 'Nothing cast yet');
@@ -125,7 +143,7 @@ for (const setup of SETUPS) {
 
     let refuse = () => {};
     const refusal = new Promise<void>((resolve) => (refuse = resolve));
-    owner = await app.open('/', { ...options, permissions: ['camera'] }, (page) =>
+    owner = await open('/', { permissions: ['camera'] }, (page) =>
       page.route(/\/(artwork|products)$/, (route) => refusal.then(() => route.fulfill({ status: 503 }))),
     );
     await look('home-loading', 'Loading artwork');
@@ -138,5 +156,39 @@ for (const setup of SETUPS) {
     await owner.button('Take photo').click({ trial: true });
     await look('camera');
     assert.deepEqual(problems, []);
+  });
+}
+
+for (const setup of [SETUPS[0], SETUPS[3], SETUPS[6]]) {
+  test(`setting up a panel is accessible, with a clean console, at ${setup.join('-')}`, async () => {
+    const { open, look, problems } = tourAt(setup, 'set-up');
+    const owner = await open('/?case=unlisted-bw');
+    const castCard = async () => {
+      await owner.cast('Cast test card');
+      await owner.tap('Choose what it shows');
+    };
+    await owner.preview('test/fixtures/screenshots/cream.png');
+    await owner.tap('Cast Now');
+    await look('unlisted', 'Set it up');
+    await owner.tap('Set it up');
+    await look('inks', 'Which inks does it have?');
+    await owner.tap('Black and white');
+    await castCard();
+    await look('sightings', 'Stripes or noise');
+    await owner.tap('Stripes or noise');
+    await castCard();
+    await owner.tap('Upright');
+    await look('set-up', 'Saved for Panel');
+    await owner.tap(/ · /);
+    await look('own-panel', 'Set up by you');
+    await owner.tap('Forget');
+    await look('forget', 'Forget Panel');
+    await owner.tap('Cancel');
+    await owner.tap('Close');
+    await owner.demo('radio', 'Keyring 1.54″');
+    await owner.tap('Hide demo controls');
+    await owner.cast();
+    await look('layout-question', 'Does it look right?');
+    assert.deepEqual([...problems, ...owner.consoleProblems], []);
   });
 }
