@@ -36,8 +36,7 @@ export class FrameSource {
 
   private frame(recipe: Recipe, model: DeviceModel, isRequired: boolean): Promise<Frame> {
     const crop = this.crop(recipe, model, isRequired);
-    // A learned redraw time changes no dot.
-    const key = recipeKey(recipe) + JSON.stringify({ ...model, refreshSeconds: 0 });
+    const key = recipeKey(recipe) + JSON.stringify(model);
     return this.frames.get(key, isRequired, async (signal) =>
       frameFromPixels(await crop, recipe, model, createPace(signal)),
     );

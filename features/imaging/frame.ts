@@ -3,8 +3,6 @@ import type { Pace } from '../../utils/pace';
 import { bitsPerPixel } from '../devices/inks';
 import type { Frame, InkPicture } from './types';
 
-export { bitsPerPixel };
-
 export function frameLength({ widthPx, heightPx, palette }: DeviceModel): number {
   return (widthPx * heightPx * bitsPerPixel(palette.length)) / 8;
 }

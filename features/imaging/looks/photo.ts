@@ -14,7 +14,10 @@ const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 52 };
 const FINE = { contrast: 0.6, shadowContrast: 1, toe: 0 };
 /** Differences much larger than this are edges already, and raising them would draw halos. */
 const EDGE = 50;
-/** Lightens blue where it can only be grey, or a noon sky would be night. With no colour, tone must still part it from a wall. */
+/**
+ * Blue that can only be grey is lightened, or a noon sky would be night. On a grey panel it gets less, since only its
+ * tone parts it from a wall.
+ */
 const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
 
 /**

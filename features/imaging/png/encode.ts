@@ -1,7 +1,7 @@
+import { bitsPerPixel } from '@/features/devices/inks';
 import { inBands, type Pace } from '@/utils/pace';
 import { buf as crc32 } from 'crc-32';
 import { strToU8, Zlib } from 'fflate';
-import { bitsPerPixel } from '../frame';
 import type { InkPicture, Pixels, Size } from '../types';
 import { INDEXED, SIGNATURE, viewOf } from './chunks';
 
