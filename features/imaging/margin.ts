@@ -20,6 +20,9 @@ export async function flattenOnto({ width, height, data }: Pixels, margin: Margi
 function flattenSpan(words: Int32Array, start: number, end: number, behind: number): number {
   const clear = wordOf([behind, behind, behind]);
   let changed = 0;
+  // Most pictures are opaque, which four pixels at a time show sooner.
+  while (start + 4 <= end && (words[start] & words[start + 1] & words[start + 2] & words[start + 3]) >> 24 === -1)
+    start += 4;
   for (let at = start; at < end; at++) {
     const word = words[at];
     if (word >> 24 === -1) continue;

@@ -1,4 +1,4 @@
-import { lumaOf, rgbOf, wordsOf } from '../pixels';
+import { lumaOf, wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 
 /**
@@ -31,13 +31,15 @@ function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: num
   const [peaks, chromas] = [0, 1].map(() => new Array<number>(256).fill(0));
   let sum = 0;
   // Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns.
-  for (let taken = 0; taken < SAMPLES; taken++) {
-    const word = words[Math.floor(((taken * 0.6180339887) % 1) * words.length)];
-    const rgb = rgbOf(word);
-    const peak = Math.max(rgb[0], rgb[1], rgb[2]);
+  for (let taken = 0, count = words.length; taken < SAMPLES; taken++) {
+    const word = words[(((taken * 0.6180339887) % 1) * count) | 0];
+    const r = word & 255;
+    const g = (word >> 8) & 255;
+    const b = (word >> 16) & 255;
+    const peak = r > g ? (r > b ? r : b) : g > b ? g : b;
     sum += lumaOf(word);
     peaks[peak]++;
-    chromas[peak - Math.min(rgb[0], rgb[1], rgb[2])]++;
+    chromas[peak - (r < g ? (r < b ? r : b) : g < b ? g : b)]++;
   }
   return { mean: sum / SAMPLES / 255, peaks, chromas };
 }

@@ -1,6 +1,6 @@
 import type { DeviceModel, Rgb } from '@/features/devices/types';
 import { inBands, type Pace } from '@/utils/pace';
-import { OPAQUE, pixelsOf, wordOf, wordsOf } from '../pixels';
+import { filledWords, OPAQUE, wordsOf } from '../pixels';
 import { fromLinear, linearOfByte } from '../srgb';
 import type { Pixels } from '../types';
 import type { Tone } from './photo-tone';
@@ -24,7 +24,7 @@ const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
  * The dither drops its error at true black, and the first dot after that is red, the darkest colour. So the dark
  * strands of grey hair stop just short of black, which is kept for shadows that are deep all around.
  */
-const ALMOST_BLACK = wordOf([0, 8, 0]);
+const ALMOST_BLACK_GREEN = 8;
 const DEEP_SHADOW = 52;
 
 /** The boost for each difference from the surroundings, from −255. */
@@ -76,30 +76,33 @@ function planFor({ levels, chromas }: Tone, { colorMode, palette }: DeviceModel)
 export async function photoLook(source: Pixels, tone: Tone, model: DeviceModel, pace?: Pace): Promise<Pixels> {
   const { width, height } = source;
   const words = wordsOf(source.data);
-  const out = new Int32Array(words.length);
+  const out = new Uint8ClampedArray(filledWords(words.length, OPAQUE).buffer);
   const plan = planFor(tone, model);
   const around = await meanSurroundings(source, tone.levels, pace);
   const columns = (width + 1) >> 1;
   await inBands(height, width, pace, (firstRow, endRow) => {
     for (let row = firstRow; row < endRow; row++) {
       const [from, to] = [row * width, (row + 1) * width];
-      developRow(words.subarray(from, to), around.subarray((row >> 1) * columns), out.subarray(from, to), plan);
+      developRow(words.subarray(from, to), around.subarray((row >> 1) * columns), out.subarray(from * 4), plan);
     }
   });
-  return pixelsOf(source, out);
+  return { width, height, data: out };
 }
 
-/** As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. */
-function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: Plan): void {
+/**
+ * As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. `out` starts
+ * black.
+ */
+function developRow(row: Int32Array, around: Uint8Array, out: Uint8ClampedArray, plan: Plan): void {
   const { levels, chromas, contrasts, blueLifts, mostReds, toe, lacksBlue, isWarmOnly } = plan;
   // Red ink is dark, so it draws a red shadow well.
   const redShare = isWarmOnly ? 1 : 0;
   const detail = DETAIL;
-  for (let x = 0, width = row.length; x < width; x++) {
+  for (let x = 0, at = 0, width = row.length; x < width; x++, at += 4) {
     const word = row[x];
-    let r = word & 255;
-    let g = (word >> 8) & 255;
-    let b = (word >> 16) & 255;
+    const r = word & 255;
+    const g = (word >> 8) & 255;
+    const b = (word >> 16) & 255;
     const luma = (r * 54 + g * 183 + b * 19) >> 8;
     const chroma = chromas[luma];
     let u = (r - g) * chroma;
@@ -117,20 +120,16 @@ function developRow(row: Int32Array, around: Uint8Array, out: Int32Array, plan: 
     }
 
     if (y <= toe - u * redShare || y <= 0) {
-      out[x] = isWarmOnly && mean > DEEP_SHADOW ? ALMOST_BLACK : OPAQUE;
+      if (isWarmOnly && mean > DEEP_SHADOW) out[at + 1] = ALMOST_BLACK_GREEN;
     } else if (y >= 255) {
-      out[x] = -1;
+      out[at] = out[at + 1] = out[at + 2] = 255;
     } else {
       const mostRed = mostReds[y | 0];
       if (u > mostRed) u = mostRed;
-      g = y - 0.2126 * u - 0.0722 * v;
-      r = g + u;
-      b = g + v;
-      out[x] =
-        (r > 255 ? 255 : r < 0 ? 0 : r) |
-        ((g > 255 ? 255 : g < 0 ? 0 : g) << 8) |
-        ((b > 255 ? 255 : b < 0 ? 0 : b) << 16) |
-        -0x1000000;
+      y -= 0.2126 * u + 0.0722 * v;
+      out[at] = y + u;
+      out[at + 1] = y;
+      out[at + 2] = y + v;
     }
   }
 }

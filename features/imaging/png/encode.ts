@@ -10,8 +10,7 @@ const RGBA = 6;
 /** An indexed PNG of `size`, each pixel taking its nearest dot. */
 export function encodeInkPng(picture: InkPicture, size: Size = picture, pace?: Pace): Promise<Uint8Array> {
   const depth = bitsPerPixel(picture.palette.length);
-  const dotAt = (dots: number, pixels: number) =>
-    Uint16Array.from({ length: pixels }, (_, at) => ((at + 0.5) * dots) / pixels);
+  const dotAt = (dots: number, pixels: number) => new Uint16Array(pixels).map((_, at) => ((at + 0.5) * dots) / pixels);
   const [columns, rows] = [dotAt(picture.width, size.width), dotAt(picture.height, size.height)];
   const head = [header(size, depth, INDEXED), chunk('PLTE', Uint8Array.from(picture.palette.flat()))];
   // Repeated rows are only copied.
