@@ -41,7 +41,7 @@ export function Sheet({ label, page, onDismiss, ignoresBackdrop, children }: She
     }));
 
   // A message about the screen beneath would cover the sheet's own controls.
-  useEffect(notify.clear, []);
+  useEffect(() => notify.clear(), []);
   useEffect(() => void content.current?.scrollTo({ y: 0, animated: false }), [page]);
 
   useEffect(() => {
