@@ -9,7 +9,7 @@ type ErrorRows = Record<'errorY' | 'errorU' | 'errorV', number[]>;
 
 /**
  * Floyd–Steinberg in linear light, in alternating directions: one palette index a pixel, row by row.
- * docs/architecture.md gives the rule and its reasons.
+ * docs/pictures.md gives the rule and its reasons.
  */
 export async function dither({ width, height, data }: Pixels, model: DeviceModel, pace?: Pace): Promise<Uint8Array> {
   if (data.length !== width * height * 4) throw new RangeError(`Expected ${width}×${height} RGBA pixels`);

@@ -85,6 +85,21 @@ describe('Photo', () => {
     expect(black + white).toBeCloseTo(1, 9);
   });
 
+  test.each([
+    ['a dusk sky', [0.75, 0.9, 1.3]],
+    ['a grey wall', [1, 1, 1]],
+  ])('%s comes out of the black with no warm fringe', async (_, tint) => {
+    const shown = await shownAs(
+      'photo',
+      paint(240, 416, (x, y) => (y < 300 ? tint.map((share) => (share * (y + x / 8)) / 2) : [255, 190, 120])),
+    );
+    // The outermost columns lose their error off the sides, and so take a few red dots at any tone.
+    const sky = shares(shown, [4, 0, 236, 290]);
+    expect(shares(shown, [0, 0, 240, 20])[BLACK]).toBe(1);
+    expect(sky[WHITE]).toBeGreaterThan(0.05);
+    expect(sky[RED] + sky[YELLOW]).toBe(0);
+  });
+
   test('dark skin is not crushed with the shadows', async () => {
     const shown = await shownAs(
       'photo',

@@ -26,6 +26,8 @@ const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
  */
 const ALMOST_BLACK_GREEN = 8;
 const DEEP_SHADOW = 52;
+/** For the same reason a dark grey gives up some red in the rows below true black, which would wear a red fringe. */
+const FRINGE = { rows: 12, level: 90, greyRed: 6, cut: 0.5 };
 
 /** The boost for each difference from the surroundings, from −255. */
 const DETAIL = Array.from({ length: 511 }, (_, at) => (at - 255) / (1 + ((at - 255) / EDGE) ** 2));
@@ -39,6 +41,16 @@ interface Plan extends Pick<Tone, 'levels' | 'chromas'> {
   toe: number;
   lacksBlue: boolean;
   isWarmOnly: boolean;
+}
+
+interface Row {
+  index: number;
+  words: Int32Array;
+  around: Uint8Array;
+  /** Starts black. */
+  out: Uint8ClampedArray;
+  /** By column, carried from row to row. */
+  lastBlackRows: number[];
 }
 
 /**
@@ -80,26 +92,34 @@ export async function photoLook(source: Pixels, tone: Tone, model: DeviceModel, 
   const plan = planFor(tone, model);
   const around = await meanSurroundings(source, tone.levels, pace);
   const columns = (width + 1) >> 1;
+  // The dither starts with no error, as it does after black.
+  const lastBlackRows = new Array<number>(width).fill(-1);
   await inBands(height, width, pace, (firstRow, endRow) => {
-    for (let row = firstRow; row < endRow; row++) {
-      const [from, to] = [row * width, (row + 1) * width];
-      developRow(words.subarray(from, to), around.subarray((row >> 1) * columns), out.subarray(from * 4), plan);
+    for (let index = firstRow; index < endRow; index++) {
+      const from = index * width;
+      const row: Row = {
+        index,
+        words: words.subarray(from, from + width),
+        around: around.subarray((index >> 1) * columns),
+        out: out.subarray(from * 4),
+        lastBlackRows,
+      };
+      developRow(row, plan);
     }
   });
   return { width, height, data: out };
 }
 
-/**
- * As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. `out` starts
- * black.
- */
-function developRow(row: Int32Array, around: Uint8Array, out: Uint8ClampedArray, plan: Plan): void {
+/** As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. */
+function developRow({ index, words, around, out, lastBlackRows }: Row, plan: Plan): void {
   const { levels, chromas, contrasts, blueLifts, mostReds, toe, lacksBlue, isWarmOnly } = plan;
   // Red ink is dark, so it draws a red shadow well.
   const redShare = isWarmOnly ? 1 : 0;
+  const fringeLevel = isWarmOnly ? FRINGE.level : 0;
+  const { rows: fringeRows, greyRed, cut } = FRINGE;
   const detail = DETAIL;
-  for (let x = 0, at = 0, width = row.length; x < width; x++, at += 4) {
-    const word = row[x];
+  for (let x = 0, at = 0, width = words.length; x < width; x++, at += 4) {
+    const word = words[x];
     const r = word & 255;
     const g = (word >> 8) & 255;
     const b = (word >> 16) & 255;
@@ -121,9 +141,11 @@ function developRow(row: Int32Array, around: Uint8Array, out: Uint8ClampedArray,
 
     if (y <= toe - u * redShare || y <= 0) {
       if (isWarmOnly && mean > DEEP_SHADOW) out[at + 1] = ALMOST_BLACK_GREEN;
+      else lastBlackRows[x] = index;
     } else if (y >= 255) {
       out[at] = out[at + 1] = out[at + 2] = 255;
     } else {
+      if (y < fringeLevel && u < greyRed && index - lastBlackRows[x] < fringeRows) u = -y * cut;
       const mostRed = mostReds[y | 0];
       if (u > mostRed) u = mostRed;
       y -= 0.2126 * u + 0.0722 * v;
