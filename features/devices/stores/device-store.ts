@@ -1,60 +1,19 @@
-import { openDocument } from '@/services/document';
-import { keptFiles } from '@/services/files';
-import { notify } from '@/services/notify';
-import { create } from 'zustand';
 import { geometryOf } from '../geometry';
 import { defaultModel } from '../models';
 import { isModelOf } from '../recognise';
-import {
-  emptySettings,
-  modelsOf,
-  panelModel,
-  settingsMigrations,
-  settingsSchema,
-  type DeviceSettings,
-} from '../settings';
+import { modelsOf, panelModel, type DeviceSettings } from '../settings';
 import type { DeviceModel, PanelReport } from '../types';
+import { change, useDeviceStore } from './kept-settings';
+
+export { restoreDeviceSettings, useDeviceStore } from './kept-settings';
 
 /** In place of a chosen model's id: the owner has gone back to "Any device". */
 const ANY_DEVICE = 'any';
 /** A redraw time that changes by less is left alone, so that an ordinary cast writes nothing. */
 const REDRAW_STEP_MS = 250;
 
-const stored = openDocument({
-  files: keptFiles,
-  folder: 'settings',
-  schema: settingsSchema,
-  empty: emptySettings,
-  migrations: settingsMigrations,
-  onSetAside: () => notify.problem('Your device settings could not be read. They were set aside, not deleted.'),
-});
-
-export const useDeviceStore = create<DeviceSettings>(() => emptySettings);
-
-export async function restoreDeviceSettings(): Promise<void> {
-  useDeviceStore.setState(await stored.load());
-}
-
-const warnNotKept = (): void => notify.problem('The device setting was not kept for next time. Storage may be full.');
 /** For what the next cast finds out again. */
 const letGo = (): void => {};
-
-/** It takes effect at once, and resolves to whether it was also stored. */
-function change(
-  edit: (settings: DeviceSettings) => Partial<DeviceSettings>,
-  onNotKept = warnNotKept,
-): Promise<boolean> {
-  useDeviceStore.setState(edit);
-  return stored
-    .update((settings) => ({ ...settings, ...edit(settings) }))
-    .then(
-      () => true,
-      () => {
-        onNotKept();
-        return false;
-      },
-    );
-}
 
 export function noteConnected({ modelId }: DeviceModel): void {
   const { lastModelId, chosenModelId } = useDeviceStore.getState();

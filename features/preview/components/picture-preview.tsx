@@ -4,16 +4,7 @@ import { Button } from '@/components/ui/button';
 import { ViewSwitch } from '@/components/ui/view-switch';
 import type { WayOn } from '@/features/cast/components/cast-actions';
 import { CastButton } from '@/features/cast/components/cast-button';
-import { CastSheet } from '@/features/cast/components/cast-sheet';
-import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
-import { caster } from '@/features/cast/stores/cast-store';
-import {
-  noteConnected,
-  ownersModels,
-  takeLayoutQuestion,
-  targetModel,
-  useDeviceStore,
-} from '@/features/devices/stores/device-store';
+import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
 import type { PanelReport } from '@/features/devices/types';
 import { panelSize } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
@@ -22,11 +13,11 @@ import type { Frame, Picture } from '@/features/imaging/types';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { usePictureCast } from '../hooks/use-picture-cast';
 import { usePreviewedFrame } from '../hooks/use-previewed-frame';
 import { useRecipe } from '../hooks/use-recipe';
 import type { PreviewView } from '../utils/save-to-album';
 import { DeviceChip } from './device-chip';
-import { LayoutQuestion } from './layout-question';
 import { LookSwitch } from './look-switch';
 import { ModelSheet } from './model-sheet';
 import { PreviewNote } from './preview-note';
@@ -57,22 +48,14 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   const previewed = usePreviewedFrame(frames, editor.recipe, model);
   const [view, setView] = useState<PreviewView>('effect');
   const [openSheet, setOpenSheet] = useState<'models' | 'album-denied' | null>(null);
-  const isCasting = useCastSheet();
-  const [asksOfLayout, setAsksOfLayout] = useState(false);
+  const cast = usePictureCast({ afterCast, onSetUp });
   const canCast = useCanCast();
 
   function castNow(): void {
     const recipeFor = editor.capture();
-    caster.start({
-      previewedModel: targetModel,
-      models: ownersModels,
+    cast.start({
       frameFor: (device) => frames.require(recipeFor(device), device),
-      onIdentified: noteConnected,
-      onDone(sent, isVouched) {
-        // An owner who has just said "It looks right" has answered.
-        setAsksOfLayout(takeLayoutQuestion(sent.model) && !isVouched);
-        onCast(recipeFor(sent.model), sent);
-      },
+      onDone: (sent) => onCast(recipeFor(sent.model), sent),
     });
   }
 
@@ -91,8 +74,6 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
     models: <ModelSheet onSetUp={onSetUp} onClose={close} />,
     'album-denied': <AlbumDeniedSheet onClose={close} />,
   };
-  const question = asksOfLayout && <LayoutQuestion onYes={() => setAsksOfLayout(false)} onNo={() => onSetUp()} />;
-  const castSheet = <CastSheet question={question} next={afterCast} onSetUp={onSetUp} />;
 
   return (
     <Screen
@@ -105,7 +86,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
           onDenied={() => setOpenSheet('album-denied')}
         />
       }
-      sheet={isCasting ? castSheet : openSheet && sheets[openSheet]}
+      sheet={cast.sheet ?? (openSheet && sheets[openSheet])}
     >
       <PreviewStage
         picture={picture}
