@@ -1,3 +1,5 @@
+import './demo-build';
+
 import { advance, cast, hasRecords, openPreview, press, RED, restartApp, startApp } from './owner';
 
 import { useDeviceStore } from '@/features/devices/stores/device-store';
@@ -5,11 +7,6 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { contentOf } from '../fakes/file-system';
 import { cornersOf, fromPng } from '../support/raster';
 import { nfc } from './phone-nfc';
-
-jest.mock('@/features/nfc/radio', () => {
-  process.env.EXPO_PUBLIC_DEMO_CASE = '1';
-  return jest.requireActual('@/features/nfc/radio');
-});
 
 test('a build that asks for the demo case casts to it, says so, and leaves the radio alone', async () => {
   await startApp();

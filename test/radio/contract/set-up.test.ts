@@ -19,7 +19,7 @@ import { matchOn } from '../looking';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../fakes/file-system'));
 jest.mock('uuid', () => ({}));
-jest.mock('@/services/notify', () => ({ notify: {} }));
+jest.mock('react-native-toast-message', () => ({}));
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 60);
 const ALLOWED = [DEVICE_INFO, MARKER, UNLOCK, RAW, COMPRESSED, REFRESH, ASK_BUSY];
