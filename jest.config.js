@@ -6,6 +6,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/logic/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -17,7 +18,7 @@ module.exports = {
         preset: `jest-expo/${platform}`,
         testMatch: [`<rootDir>/test/radio/{contract,${platform}}/*.test.ts`],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-        setupFiles: ['<rootDir>/test/fakes/idle-callback.ts'],
+        sandboxInjectedGlobals: ['Math'],
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
       },
       phoneProject(platform),

@@ -11,11 +11,15 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
+/** A file runs on Android alone, unless it is named `.both.test.ts` or `.ios.test.ts`. */
+const FILES = { android: '!(*.ios)', ios: '*.{both,ios}' };
+
 /** The screens' tests, under one platform's preset. */
 module.exports = (platform) => ({
   displayName: `${platform} screens`,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  testMatch: [`<rootDir>/test/screens/${FILES[platform]}.test.ts`],
+  sandboxInjectedGlobals: ['Math'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/fakes/stylesheet.js',

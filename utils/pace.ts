@@ -1,4 +1,3 @@
-import { nextTask } from './next-task';
 import { AbortedError } from './timing';
 
 /** Awaited between pieces of long work. It lets taps through, and throws once the work is no longer wanted. */
@@ -6,13 +5,20 @@ export type Pace = () => Promise<void> | void;
 
 const SLICE_MS = 25;
 
+/**
+ * A slice ends by waiting for a timer, since on iOS a chain of idle callbacks would starve every timer. A phone's timers
+ * wait for the display, so it is set as the slice begins, and is due by its end.
+ */
 export function createPace(signal?: AbortSignal): Pace {
-  let sliceStart = Date.now();
+  let sliceEnd = 0;
+  let turn: Promise<unknown>;
+  function beginSlice(): void {
+    sliceEnd = performance.now() + SLICE_MS;
+    turn = new Promise((resume) => setTimeout(resume, 0)).then(() => (sliceEnd = 0));
+  }
+  beginSlice();
   return async () => {
-    if (Date.now() - sliceStart >= SLICE_MS) {
-      await nextTask();
-      sliceStart = Date.now();
-    }
+    if (performance.now() >= sliceEnd) await turn.then(beginSlice);
     if (signal?.aborted) throw new AbortedError();
   };
 }

@@ -1,5 +1,3 @@
-import './idle-callback';
-
 jest.mock('zustand', () => jest.requireActual('./zustand'));
 jest.mock('expo-camera', () => jest.requireActual('./camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
