@@ -17,8 +17,9 @@ export async function pickPhoto(): Promise<Picked> {
   return assets?.[0] ?? null;
 }
 
-/** What the owner chose while Android had killed the app behind the picker. It is handed over once. */
+/** What the owner chose after Android destroyed the activity behind the picker. It does not outlive the process. */
 export async function photoPickedMeanwhile(): Promise<Picked> {
-  const result = await getPendingResultAsync();
+  // Leave to read it may have lapsed, and the owner then picks it again.
+  const result = await getPendingResultAsync().catch(() => null);
   return (result && 'assets' in result && result.assets?.[0]) || null;
 }

@@ -1,19 +1,20 @@
 import { Screen } from '@/components/layout/screen';
+import { Loading } from '@/components/ui/empty-state';
 import { CameraGate } from '@/features/camera/components/camera-gate';
 import { Viewfinder } from '@/features/camera/components/viewfinder';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { openPhoto } from '../open-photo';
-import type { Navigation } from '../routes';
+import type { ScreenProps } from '../routes';
+import { usePhotoOpener } from '../use-photo-opener';
 
-export function CameraScreen(): ReactElement {
-  const navigation = useNavigation<Navigation>();
+export function CameraScreen({ navigation }: ScreenProps<'Camera'>): ReactElement {
   // The camera is off while Preview covers it, and so during the cast.
   const isFocused = useIsFocused();
+  const { isOpening, open } = usePhotoOpener('camera');
   return (
     <Screen title="Camera" hasFooter onBack={navigation.goBack}>
       <CameraGate>
-        {isFocused && <Viewfinder onShot={(shot) => openPhoto(navigation, 'camera', Promise.resolve(shot))} />}
+        {isOpening ? <Loading label="Opening the picture" /> : isFocused && <Viewfinder onShot={open} />}
       </CameraGate>
     </Screen>
   );

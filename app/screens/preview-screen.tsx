@@ -10,12 +10,13 @@ import { recordCast } from '@/features/recents/stores/recents-store';
 import { notify } from '@/services/notify';
 import { pickPhoto } from '@/services/pick-photo';
 import type { ReactElement } from 'react';
-import { openPhoto } from '../open-photo';
 import type { ScreenProps } from '../routes';
 import { useOpenedPicture } from '../use-opened-picture';
+import { usePhotoOpener } from '../use-photo-opener';
 
 export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Preview'>): ReactElement {
   const { value: opened, failure, retry } = useOpenedPicture(params);
+  const another = usePhotoOpener('album');
   if (!opened) {
     return (
       <Screen title="Preview" onBack={navigation.goBack}>
@@ -39,13 +40,14 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
   }
   function chooseAnother(): void {
     caster.dismiss();
-    void openPhoto(navigation, 'album', pickPhoto());
+    void another.open(pickPhoto());
   }
 
   return (
     <PicturePreview
       picture={picture}
       initialRecipe={opened.recipe}
+      isGivingWay={another.isOpening}
       afterCast={[
         { label: 'Choose another', onPress: chooseAnother },
         { label: 'Back to Home', onPress: () => navigation.popToTop() },

@@ -20,7 +20,7 @@ const buttonStyle = tva({
 
 interface ButtonProps {
   label: string;
-  onPress(): void;
+  onPress?(): void;
   kind?: 'primary' | 'danger' | 'secondary' | 'plain';
   icon?: IconName;
   /** The label is then only spoken. */
@@ -42,7 +42,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       repeats={repeats}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       className={buttonStyle({ kind, class: className })}
     >
       {busy ? <ActivityIndicator size="small" color={color} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}

@@ -8,6 +8,7 @@ export const picker = {
   orphaned: null as (Size & { bytes: Uint8Array }) | null,
   /** The picker answers once this has resolved. */
   wait: Promise.resolve() as Promise<unknown>,
+  reset: () => void Object.assign(picker, { choice: null, orphaned: null, wait: Promise.resolve() }),
 };
 
 export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current' };

@@ -4,6 +4,7 @@ import { setUpTests } from 'react-native-reanimated';
 import { camera } from '../fakes/camera';
 import { connection } from '../fakes/connection';
 import { disk } from '../fakes/file-system';
+import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
 import { forgetMemory } from '../fakes/zustand';
 import { resetNfc } from './phone-nfc';
@@ -49,6 +50,7 @@ beforeEach(() => {
   forgetMemory();
   disk.reset();
   album.reset();
+  picker.reset();
   camera.reset();
   connection.set(true);
   resetNfc();

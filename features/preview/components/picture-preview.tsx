@@ -32,6 +32,8 @@ const VIEWS = [
 interface PicturePreviewProps {
   picture: Picture;
   initialRecipe: Recipe;
+  /** True while another picture opens, whose arrival would cut a cast of this one. */
+  isGivingWay: boolean;
   /** The ways on from a cast that is done. */
   afterCast: WayOn[];
   onCast(recipe: Recipe, frame: Frame): void;
@@ -41,7 +43,7 @@ interface PicturePreviewProps {
 }
 
 export function PicturePreview(props: PicturePreviewProps): ReactElement {
-  const { picture, initialRecipe, afterCast, onCast, onSetUp, onBack } = props;
+  const { picture, initialRecipe, isGivingWay, afterCast, onCast, onSetUp, onBack } = props;
   const model = useDeviceStore(targetModel);
   const frames = useMemo(() => new FrameSource(picture), [picture]);
   const editor = useRecipe(picture, initialRecipe, model);
@@ -66,7 +68,11 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
 
   const footer = (
     <View className="w-full max-w-column self-center px-5 py-2.5">
-      <CastButton label="Cast Now" onPress={castNow} />
+      {isGivingWay ? (
+        <Button kind="primary" label="Opening the picture" busy />
+      ) : (
+        <CastButton label="Cast Now" onPress={castNow} />
+      )}
     </View>
   );
   const close = () => setOpenSheet(null);
