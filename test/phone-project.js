@@ -29,6 +29,12 @@ module.exports = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['./test/require-context.js'] },
+    ],
+  },
   globalSetup: '<rootDir>/test/compile-styles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/fakes/install.ts'],
   transformIgnorePatterns: [

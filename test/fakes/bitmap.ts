@@ -5,8 +5,12 @@ import { contentOf } from './file-system';
 /** The native objects that have not been released. */
 export const held = new Set<object>();
 
+const decoded = new WeakMap<Uint8Array, Pixels>();
+
 export function decodeFile(uri: string): Pixels {
-  return decodePicture(contentOf(uri));
+  const content = contentOf(uri);
+  if (!decoded.has(content)) decoded.set(content, decodePicture(content));
+  return decoded.get(content);
 }
 
 export class NativeImage {

@@ -1,22 +1,24 @@
 import { createHash } from 'node:crypto';
 
-/** expo-file-system in memory. Like the real one, it makes no missing folder and replaces no file by a copy or move. */
+/** expo-file-system in memory. Like the real one, it opens only files, makes no missing folder, and replaces no file by a copy or move. */
 const DOCUMENT = 'file:///app/document/';
 const CACHE = 'file:///app/cache/';
 
 export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set([DOCUMENT, CACHE]),
-  /** How many more files fit: 0 is a full disk. */
+  /** How many more files fit. At 0 there is no room for a new name either, so a rename or a new folder fails. */
   room: Infinity,
   /** Android says nothing of a write that the disk cut short, though it does of a copy. */
   hidesShortWrites: false,
   /** How many of the next reads fail, by a part of their address. */
   failingReads: {} as Record<string, number>,
+  /** Called before each operation, which fails if it throws. A write is two, so that one can be cut short. */
+  before: (_operation: string): void => {},
   reset(): void {
     disk.files.clear();
     disk.folders = new Set([DOCUMENT, CACHE]);
-    Object.assign(disk, { room: Infinity, hidesShortWrites: false, failingReads: {} });
+    Object.assign(disk, { room: Infinity, hidesShortWrites: false, failingReads: {}, before() {} });
   },
   urisIn: (folder: string): string[] => [...disk.files.keys()].filter((uri) => uri.startsWith(folder)).sort(),
 };
@@ -24,8 +26,18 @@ export const disk = {
 type Part = string | { uri: string };
 
 function join(parts: Part[]): string {
-  return parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
+  const uri = parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
+  if (!uri.startsWith('file:///')) throw new Error(`URI scheme is not "file": ${uri}`);
+  return uri;
 }
+
+/** The app's own bundle can be read, but not changed. */
+function beginChange(operation: string, uri: string): void {
+  if (!uri.startsWith(DOCUMENT) && !uri.startsWith(CACHE)) throw new Error(`EACCES: ${uri}`);
+  disk.before(`${operation} ${uri}`);
+}
+
+export const noRoom = (): Error => new Error('ENOSPC (No space left on device)');
 
 const parentOf = (uri: string): string => uri.replace(/[^/]+\/?$/, '');
 
@@ -62,13 +74,15 @@ export class Directory {
     if (this.exists && !idempotent) throw new Error(`EEXIST: ${this.uri}`);
     if (this.exists) return;
     const parent = new Directory(parentOf(this.uri));
-    if (!this.uri.startsWith('file:///app/')) throw new Error(`EACCES: ${this.uri}`);
+    beginChange('make', this.uri);
+    if (disk.room <= 0) throw noRoom();
     if (!parent.exists && !intermediates) throw new Error(`ENOENT: ${parent.uri}`);
     parent.create({ intermediates, idempotent: true });
     disk.folders.add(this.uri);
   }
 
   list(): (File | Directory)[] {
+    disk.before(`list ${this.uri}`);
     if (!this.exists) throw new Error(`ENOENT: ${this.uri}`);
     return [...disk.folders, ...disk.files.keys()]
       .filter((uri) => parentOf(uri) === this.uri)
@@ -109,6 +123,7 @@ export class File {
   }
 
   async bytes(): Promise<Uint8Array> {
+    disk.before(`read ${this.uri}`);
     const part = Object.keys(disk.failingReads).find((name) => this.uri.includes(name));
     if (part && disk.failingReads[part]-- > 0) throw new Error(`EIO: ${this.uri}`);
     return contentOf(this.uri).slice();
@@ -121,12 +136,12 @@ export class File {
 
   write(content: Uint8Array, isSilent = disk.hidesShortWrites): void {
     if (!this.parentDirectory.exists) throw new Error(`ENOENT: ${this.uri}`);
-    disk.files.set(this.uri, Uint8Array.from(content));
-    if (disk.room-- <= 0) {
-      // A write that runs out of space leaves its first part behind.
-      disk.files.set(this.uri, content.slice(0, content.length >> 1));
-      if (!isSilent) throw new Error('ENOSPC (No space left on device)');
-    }
+    beginChange('create', this.uri);
+    // A write that stops leaves its first part behind.
+    disk.files.set(this.uri, new Uint8Array(content.subarray(0, content.length >> 1)));
+    beginChange('fill', this.uri);
+    if (disk.room-- > 0) disk.files.set(this.uri, new Uint8Array(content));
+    else if (!isSilent) throw noRoom();
   }
 
   async copy(target: File): Promise<void> {
@@ -137,12 +152,15 @@ export class File {
   async move(target: File): Promise<void> {
     if (target.exists) throw new Error(`EEXIST: ${target.uri}`);
     if (!target.parentDirectory.exists) throw new Error(`ENOENT: ${target.uri}`);
+    beginChange('move', this.uri);
+    if (disk.room <= 0) throw noRoom();
     disk.files.set(target.uri, contentOf(this.uri));
-    this.delete();
+    disk.files.delete(this.uri);
     this.uri = target.uri;
   }
 
   delete(): void {
+    beginChange('delete', this.uri);
     if (!disk.files.delete(this.uri)) throw new Error(`ENOENT: ${this.uri}`);
   }
 }

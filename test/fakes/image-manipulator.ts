@@ -2,7 +2,7 @@ import type { Size } from '@/features/imaging/types';
 import { encode } from 'jpeg-js';
 import { cut, resample, toPng, turnClockwise } from '../support/raster';
 import { decodeFile, NativeImage } from './bitmap';
-import { disk, putInCache } from './file-system';
+import { disk, noRoom, putInCache } from './file-system';
 
 export const SaveFormat = { PNG: 'png', JPEG: 'jpeg' };
 
@@ -10,7 +10,7 @@ let saved = 0;
 
 class Rendered extends NativeImage {
   async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
-    if (disk.room <= 0 && !disk.hidesShortWrites) throw new Error('ENOSPC (No space left on device)');
+    if (disk.room <= 0 && !disk.hidesShortWrites) throw noRoom();
     const bytes = format === SaveFormat.PNG ? toPng(this.pixels, 1) : encode(this.pixels, compress * 100).data;
     const uri = putInCache(`ImageManipulator/${++saved}.${format}`, bytes);
     return { uri, width: this.width, height: this.height };

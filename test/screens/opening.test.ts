@@ -59,5 +59,5 @@ test('a photo that arrives after the owner has opened another picture leaves its
   await screen.findByText('Done');
   await press('Back to Home');
   await advance(1000);
-  expect(disk.urisIn(Paths.cache.uri).filter((uri) => !uri.includes('/bundle/'))).toEqual([]);
+  expect(disk.urisIn(Paths.cache.uri)).toEqual([]);
 });

@@ -9,13 +9,6 @@ import { album } from '../fakes/media-library';
 import { forgetMemory } from '../fakes/zustand';
 import { resetNfc } from './phone-nfc';
 
-// Only Metro has `require.context`.
-jest.mock('@/features/artwork/utils/bundled-images', () => ({
-  bundledImageUri: (path) => {
-    const content = jest.requireActual('node:fs').readFileSync(`content/${path}`);
-    return jest.requireActual('../fakes/file-system').putInCache(`bundle/${path}`, content);
-  },
-}));
 // The library's own mock hides that a provider shows nothing until its insets have arrived.
 jest.mock('react-native-safe-area-context', () => {
   const { createElement, useEffect, useState } = jest.requireActual('react');

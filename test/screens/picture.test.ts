@@ -118,7 +118,7 @@ test('Choose another opens the album, and the next picture casts in two more tap
   await press('Choose another');
   expect(cornersOf(await previewedPixels())).toEqual(Array(4).fill(YELLOW));
   await press('Back');
-  await waitFor(() => expect(disk.urisIn(Paths.cache.uri).filter((uri) => !uri.includes('/bundle/'))).toEqual([]));
+  await waitFor(() => expect(disk.urisIn(Paths.cache.uri)).toEqual([]));
 });
 
 test('a picked photo opens even if the owner has changed tab meanwhile', async () => {

@@ -3,7 +3,7 @@ import { backendUrl } from '@/services/backend';
 import { createFeed, type Feed } from '@/services/feed';
 import { create } from 'zustand';
 import { artworkSchema, type ArtworkItem } from '../types';
-import { bundledImageUri } from '../utils/bundled-images';
+import { bundledImages } from '../utils/bundled-images';
 
 const nothingToDo = async (): Promise<void> => {};
 
@@ -12,12 +12,10 @@ function bundledFeed(): Feed<ArtworkItem> {
   const items = content.filter(({ thumbUrl, fullUrl }) =>
     [thumbUrl, fullUrl].every((url) => url.startsWith('artwork/')),
   );
-  const uriOf = async (path: string): Promise<string> => bundledImageUri(path);
   return {
     useFeed: create(() => ({ items, status: 'fresh', isRefreshing: false })),
     images: {
-      localUri: uriOf,
-      freshCopy: uriOf,
+      ...bundledImages,
       has: async () => true,
       distrust: nothingToDo,
       keepOnly: nothingToDo,
