@@ -1,6 +1,8 @@
 import '@/global.css';
+import { StandingMessage } from '@/components/ui/toasts';
 import { DemoCaseFrame } from '@/features/demo-case/components/demo-case-frame';
 import { radio } from '@/features/nfc/radio';
+import { UndoOffer } from '@/features/recents/components/undo-offer';
 import { useColors } from '@/hooks/use-colors';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -40,7 +42,9 @@ export function App(): ReactElement {
           {isReady && (
             <Surround>
               <ErrorBoundary>
-                <Navigator />
+                <StandingMessage value={<UndoOffer />}>
+                  <Navigator />
+                </StandingMessage>
               </ErrorBoundary>
             </Surround>
           )}

@@ -6,15 +6,14 @@ import { restoreRecents } from '@/features/recents/stores/recents-store';
 import { productFeed } from '@/features/shop/stores/shop-store';
 import { clearTemporary } from '@/services/files';
 import { notify } from '@/services/notify';
+import { retrier } from '@/utils/timing';
 import Feather from '@expo/vector-icons/Feather';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import { loadAsync } from 'expo-font';
 
-const REREAD_MS = 2000;
-
 /** A read that fails is most often a passing fault. The app starts without the data only if it lasts, and keeps trying. */
 async function restoreUntilRead(restore: () => Promise<void>, what: string): Promise<void> {
-  const tryLater = (): void => void setTimeout(() => restore().catch(tryLater), REREAD_MS);
+  const tryLater = retrier(restore);
   await restore()
     .catch(restore)
     .catch(() => {

@@ -23,30 +23,29 @@ interface DocumentOptions<T> {
   salvage?(data: unknown): T;
   /** The paths that a value names. They are not set aside with the damage. */
   filesOf?(value: T): string[];
-  /** Without this, a file that cannot be opened is dropped, which suits only a cache. */
+  /** Without this the document is a cache: it keeps no spare copies, and drops a file that cannot be opened. */
   onSetAside?(): void;
 }
 
-interface Found<T> {
-  value: T;
-  /** The numbers of newer files that gave nothing. */
-  unusable: number[];
-  isSalvaged: boolean;
+interface Version<T> {
+  path: string;
+  text: string;
+  value?: T;
+  isWhole?: boolean;
 }
 
 interface StoredDocument<T> {
   load(): Promise<T>;
-  /** Changes run in order, each on what the last one stored. `tidy` runs after the write, or its failure. */
-  update(change: (stored: T) => T | Promise<T>, tidy?: (stored: T) => Promise<void>): Promise<T>;
-  /** Deletes the value and its folder's files. It writes nothing, so it works on a full disk. */
+  /** Changes run in order, each on what the last one stored. One that rejects has stored nothing. */
+  update(change: (stored: T) => T | Promise<T>): Promise<T>;
+  /** Deletes the value, and what was set aside. It writes nothing, so it works on a full disk. */
   drop(): Promise<void>;
-  /** Deletes the copies of whatever could not be opened. */
-  dropSetAside(): Promise<void>;
 }
 
 /**
- * A JSON value in a folder. A file cannot be replaced atomically, so each version gets a new number and the older
- * ones go afterwards: a crash at any step leaves the old value or the new one.
+ * A JSON value in a folder. A file cannot be replaced atomically, so each version gets a new number: a crash at any step
+ * leaves the old value or the new one. It is written twice, against damage to one file. The version before stays too,
+ * since a power cut can leave both new files empty.
  */
 export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> {
   const { files, folder, schema, empty, migrations = [], salvage, filesOf, onSetAside } = options;
@@ -59,85 +58,85 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
     return numbers.map(Number).sort((a, b) => b - a);
   }
 
-  function parse(bytes: Uint8Array): Omit<Found<T>, 'unusable'> | undefined {
+  function parse(text: string): Pick<Version<T>, 'value' | 'isWhole'> {
     try {
-      const stored = v.parse(envelope, JSON.parse(strFromU8(bytes)));
-      if (stored.format > format) return undefined;
+      const stored = v.parse(envelope, JSON.parse(text));
+      if (stored.format > format) return {};
       const data = migrations.slice(stored.format - 1).reduce((older, migrate) => migrate(older), stored.data);
       const { success, output } = v.safeParse(schema, data);
-      return success ? { value: output, isSalvaged: false } : salvage && { value: salvage(data), isSalvaged: true };
+      return { value: success ? output : salvage?.(data), isWhole: success };
     } catch {
-      return undefined;
+      return {};
     }
   }
 
-  async function inspect(): Promise<Found<T>> {
-    const unusable: number[] = [];
-    for (const number of await numbersNewestFirst()) {
-      const parsed = parse(await files.read(pathOf(number)));
-      if (parsed) return { ...parsed, unusable };
-      unusable.push(number);
-    }
-    return { value: empty, unusable, isSalvaged: false };
+  /** Newest first. */
+  async function readVersions(): Promise<Version<T>[]> {
+    const paths = (await numbersNewestFirst()).map(pathOf);
+    const texts = await Promise.all(paths.map(async (path) => strFromU8(await files.read(path))));
+    return texts.map((text, index) => ({ path: paths[index], text, ...parse(text) }));
   }
 
-  async function repair({ value, unusable, isSalvaged }: Found<T>): Promise<void> {
-    if ((isSalvaged || unusable.length > 0) && onSetAside) {
+  function valueIn(versions: Version<T>[]): T {
+    return (versions.find(({ isWhole }) => isWhole) ?? versions.find(({ value }) => value))?.value ?? empty;
+  }
+
+  /** Gives the older numbers. */
+  async function append(text: string): Promise<number[]> {
+    const older = await numbersNewestFirst();
+    await putWhole(files, pathOf((older[0] ?? 0) + 1), (draft) => files.write(draft, strToU8(text)));
+    return older;
+  }
+
+  async function write(data: T): Promise<void> {
+    const text = JSON.stringify({ format, data });
+    const older = await append(text);
+    // The new version stands whatever happens from here.
+    await Promise.allSettled(older.slice(onSetAside ? 1 : 0).map((number) => files.remove(pathOf(number))));
+    if (onSetAside) await append(text).catch(() => {});
+  }
+
+  async function clearDamage(versions: Version<T>[]): Promise<void> {
+    const damaged = versions.filter(({ isWhole }) => !isWhole);
+    if (damaged.length === 0) return;
+    const value = valueIn(versions);
+    if (onSetAside) {
       const target = `${SET_ASIDE}/${folder}-${Date.now()}`;
       const inUse = new Set(filesOf?.(value));
       for (const name of await files.list(folder)) {
         const path = `${folder}/${name}`;
-        if (!inUse.has(path)) await files.copyIn(files.uriOf(path), `${target}/${name}`);
+        if (!inUse.has(path)) await files.write(`${target}/${name}`, await files.read(path));
       }
       onSetAside();
     }
-    for (const number of unusable) await files.remove(pathOf(number));
-    if (isSalvaged) await write(value);
-  }
-
-  async function read(): Promise<T> {
-    const found = await inspect();
-    await repair(found);
-    return found.value;
-  }
-
-  async function write(data: T): Promise<void> {
-    const older = await numbersNewestFirst();
-    const content = strToU8(JSON.stringify({ format, data }));
-    await putWhole(files, pathOf((older[0] ?? 0) + 1), (draft) => files.write(draft, content));
-    // The new version stands whatever happens here, and the next write tries again.
-    await Promise.allSettled(older.map((number) => files.remove(pathOf(number))));
+    if (damaged.some((version) => version.value === value)) await append(JSON.stringify({ format, data: value }));
+    for (const { path } of damaged) await files.remove(path);
   }
 
   return {
     load: () =>
       queue(async () => {
-        const found = await inspect();
-        // What is sound can be shown even if there is no room yet to set the rest aside.
-        await repair(found).catch(() => {});
-        return found.value;
+        const versions = await readVersions();
+        const [newest, spare] = versions.filter(({ isWhole }) => isWhole);
+        // What is sound can be shown even if there is no room yet for these.
+        await clearDamage(versions).catch(() => {});
+        if (onSetAside && newest?.text !== spare?.text) await append(newest.text).catch(() => {});
+        return valueIn(versions);
+      }),
+    update: (change) =>
+      queue(async () => {
+        const versions = await readVersions();
+        await clearDamage(versions);
+        const stored = valueIn(versions);
+        const changed = await change(stored);
+        if (changed !== stored) await write(changed);
+        return changed;
       }),
     drop: () =>
       queue(async () => {
-        // Oldest first, and before the files that they name, so that a crash brings nothing back and breaks nothing.
+        await removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`));
+        // Oldest first, so that a crash brings nothing back.
         for (const number of (await numbersNewestFirst()).reverse()) await files.remove(pathOf(number));
-        await removeAllBut(files, folder, () => false);
-      }),
-    dropSetAside: () => queue(() => removeAllBut(files, SET_ASIDE, (path) => !path.startsWith(`${folder}-`))),
-    update: (change, tidy) =>
-      queue(async () => {
-        const stored = await read();
-        try {
-          const changed = await change(stored);
-          if (changed !== stored) await write(changed);
-          return changed;
-        } finally {
-          // Leftovers harm nothing, and the next tidy takes them.
-          if (tidy)
-            await read()
-              .then(tidy)
-              .catch(() => {});
-        }
       }),
   };
 }

@@ -27,7 +27,8 @@ export async function putWhole(files: FileStore, path: string, put: (draft: stri
     await files.remove(draft);
     await put(draft);
     await files.rename(draft, path);
-  } finally {
+  } catch (error) {
     await files.remove(draft);
+    throw error;
   }
 }

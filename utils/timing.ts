@@ -34,3 +34,14 @@ export async function waitUpTo(limitMs: number, event: Promise<unknown>, signal?
 export function pause(ms: number, signal?: AbortSignal): Promise<void> {
   return waitUpTo(ms, new Promise(() => {}), signal);
 }
+
+const RETRY_MS = 2000;
+
+/** Gives a way to run `work` in a moment, and again until it succeeds. Asking twice starts one round of tries. */
+export function retrier(work: () => Promise<unknown>): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return function tryLater() {
+    clearTimeout(timer);
+    timer = setTimeout(() => work().catch(tryLater), RETRY_MS);
+  };
+}

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyScreen, Loading } from '@/components/ui/empty-state';
 import { caster } from '@/features/cast/stores/cast-store';
 import type { Recipe } from '@/features/imaging/recipe';
-import { describePictureError } from '@/features/imaging/source/import-picture';
+import { describePictureError, GoneError } from '@/features/imaging/source/import-picture';
 import type { Frame } from '@/features/imaging/types';
 import { PicturePreview } from '@/features/preview/components/picture-preview';
 import { recordCast } from '@/features/recents/stores/recents-store';
@@ -22,8 +22,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
       <Screen title="Preview" onBack={navigation.goBack}>
         {failure ? (
           <EmptyScreen icon="alert-circle" message={describePictureError(failure.cause)}>
-            {/* A recent cast fails to open only when its picture is gone for good. */}
-            {!('record' in params) && <Button icon="refresh-cw" label="Retry" onPress={retry} />}
+            {!(failure.cause instanceof GoneError) && <Button icon="refresh-cw" label="Retry" onPress={retry} />}
           </EmptyScreen>
         ) : (
           <Loading label={'artwork' in params ? `Loading ${params.artwork.title}` : 'Opening the picture'} />

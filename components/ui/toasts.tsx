@@ -1,37 +1,56 @@
+import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { hostMessages } from '@/services/notify';
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Icon } from './icon';
-import { Pressable } from './pressable';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-function renderToast({ type, text1, isVisible, props }: ToastConfigParams<{ undo?(): void }>): ReactElement {
+interface MessageProps {
+  icon: IconName;
+  text?: string;
+  isHidden?: boolean;
+  children?: ReactNode;
+}
+
+export function Message({ icon, text, isHidden, children }: MessageProps): ReactElement {
   return (
     <View
-      aria-hidden={!isVisible}
+      collapsable={false}
+      aria-hidden={isHidden}
       role="alert"
       className="mx-5 min-h-11 max-w-column flex-row items-center gap-3 rounded-xl bg-primary px-4"
     >
-      <Icon name={type === 'success' ? 'check-circle' : 'alert-circle'} tone="inverse" />
+      <Icon name={icon} tone="inverse" />
       <Text kind="label" tone="inverse" className="shrink py-3">
-        {text1}
+        {text}
       </Text>
-      {isVisible && props.undo && (
-        <Pressable aria-label="Undo" onPress={props.undo} className="-mr-2 justify-center px-2">
-          <Text kind="label" tone="inverse" className="font-bold underline">
-            Undo
-          </Text>
-        </Pressable>
-      )}
+      {children}
     </View>
   );
 }
 
-const config: ToastConfig = { success: renderToast, error: renderToast };
+const config: ToastConfig = {
+  success: ({ text1, isVisible }) => <Message icon="check-circle" text={text1} isHidden={!isVisible} />,
+  error: ({ text1, isVisible }) => <Message icon="alert-circle" text={text1} isHidden={!isVisible} />,
+};
+
+/** A message that follows the owner from screen to screen. Toasts stack beyond it. */
+export const StandingMessage = createContext<ReactNode>(null);
 
 /** Shows messages at `offset` from one edge of its parent. */
 export function Toasts({ edge, offset }: { edge: 'top' | 'bottom'; offset: number }): ReactElement {
+  const [standing, onLayout] = useMeasuredSize();
+  const beyond = offset + (standing?.height ? standing.height + 8 : 0);
   useEffect(hostMessages, []);
-  return <Toast config={config} position={edge} topOffset={offset} bottomOffset={offset} />;
+  return (
+    <>
+      <View className="absolute w-full items-center" style={[styles.passing, { [edge]: offset }]} onLayout={onLayout}>
+        {use(StandingMessage)}
+      </View>
+      <Toast config={config} position={edge} topOffset={beyond} bottomOffset={beyond} />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ passing: { pointerEvents: 'box-none' } });

@@ -9,60 +9,27 @@ import {
   previewedPixels,
   records,
   restartApp,
-  startAppForSign,
 } from './owner';
 
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { GestureDetector, State } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/src/jestUtils';
+import { act, screen, within } from '@testing-library/react-native';
 import { disk, Paths } from '../fakes/file-system';
+import { seedRecords } from '../support/seed-records';
 import { placeDevice } from './phone-nfc';
+import { openTwoRecents, rows, swipe } from './recents-list';
 
-const rows = () => screen.queryAllByTestId('record-row');
 const keptPictures = () => disk.urisIn(Paths.document.uri).filter((uri) => !uri.endsWith('.json'));
 
-async function castTwice() {
-  placeDevice('sign-2.9-bw');
-  await openPreview(cardPhoto);
-  await cast();
-  await cast('Cast again');
-  await hasRecords(2);
-  await press('Back to Home');
-  await press('See all');
+async function whileChangesFail(work) {
+  disk.before = (operation) => {
+    if (!/^(read|list)/.test(operation)) throw new Error('EIO');
+  };
+  await work();
+  disk.before = () => {};
 }
 
-async function swipe(row, translationX, restMs = 5000) {
-  const [detector] = within(row).UNSAFE_getAllByType(GestureDetector);
-  fireEvent(detector.children[0].children[0], 'layout', { nativeEvent: { layout: { width: 350 } } });
-  const events = [
-    { state: State.BEGAN },
-    { state: State.ACTIVE },
-    { translationX },
-    { state: State.END, translationX },
-  ];
-  await act(async () =>
-    fireGestureHandler(
-      detector.props.gesture,
-      events.map((event) => ({ velocityX: 0, ...event })),
-    ),
-  );
-  await advance(restMs);
-}
-
-beforeEach(startAppForSign);
-
-test('check 9: a swipe deletes one of two casts, and one remains after a restart', async () => {
-  await castTwice();
-  const [, older] = records();
-  await swipe(rows()[0], -250);
-  await restartApp();
-  await press('See all');
-  expect(rows()).toHaveLength(1);
-  expect(records()).toEqual([older]);
-});
+beforeEach(openTwoRecents);
 
 test('a short swipe deletes nothing, and the row still opens', async () => {
-  await castTwice();
   await swipe(rows()[0], -30);
   expect(rows()).toHaveLength(2);
   await press(/^Cast to Sign 2.9″ Mono/);
@@ -70,15 +37,12 @@ test('a short swipe deletes nothing, and the row still opens', async () => {
 });
 
 test('each row gives its model and date, and has a button to delete it', async () => {
-  jest.setSystemTime(new Date(2027, 2, 4, 9, 30));
-  await castTwice();
-  expect(rows()[0]).toHaveTextContent(/Sign 2.9″ Mono4 Mar 2027, 09:3\d/);
+  expect(rows()[0]).toHaveTextContent(/Sign 2.9″ Mono4 Mar 2027, 09:31/);
   await press(/^Delete the cast/);
   await hasRecords(1);
 });
 
 test('Clear all asks first, and then leaves "Nothing cast yet" and no picture', async () => {
-  await castTwice();
   await press('Clear all');
   await press('Cancel');
   await advance(100);
@@ -91,14 +55,13 @@ test('Clear all asks first, and then leaves "Nothing cast yet" and no picture', 
 });
 
 test('Clear all also removes the pictures of casts that had to be set aside', async () => {
-  await castTwice();
-  const list = disk.urisIn(`${Paths.document.uri}recents/`).find((uri) => uri.endsWith('.json'));
-  disk.files.set(list, Uint8Array.of(0));
+  for (const uri of disk.urisIn(Paths.document.uri)) if (uri.endsWith('.json')) disk.files.set(uri, Uint8Array.of(0));
   await restartApp();
   await screen.findByText(/set aside, not deleted/);
   expect(keptPictures()).toHaveLength(3);
 
-  await castTwice();
+  await act(() => seedRecords(2));
+  await press('See all');
   await press('Clear all');
   await press('Delete all');
   await screen.findByText('Nothing cast yet');
@@ -107,7 +70,6 @@ test('Clear all also removes the pictures of casts that had to be set aside', as
 });
 
 test('a swipe holds even if Back follows at once, and can still be undone from Home', async () => {
-  await castTwice();
   const both = records();
   await swipe(rows()[0], -250, 20);
   await press('Back');
@@ -121,7 +83,6 @@ test('a swipe holds even if Back follows at once, and can still be undone from H
 });
 
 test('one Undo brings back all that was just deleted, picture and all', async () => {
-  await castTwice();
   const kept = keptPictures();
   await press(/^Delete the cast/);
   await screen.findByText('Cast deleted');
@@ -135,20 +96,58 @@ test('one Undo brings back all that was just deleted, picture and all', async ()
 });
 
 test('the files go once the offer to undo has passed', async () => {
-  await castTwice();
   await press(/^Delete the cast/);
   await screen.findByLabelText('Undo');
-  await advance(7500);
+  await advance(6100);
   expect(screen.queryByLabelText('Undo')).toBeNull();
   expect(keptPictures()).toHaveLength(2);
 });
 
+test('Undo never brings back a deletion whose offer has ended', async () => {
+  const [, older] = records();
+  await press(/^Delete the cast/);
+  await advance(6400);
+  await press(/^Delete the cast/);
+  await screen.findByText('Cast deleted');
+  await press('Undo');
+  expect(records()).toEqual([older]);
+});
+
+test('Undo needs no room', async () => {
+  const [both, kept] = [records(), keptPictures()];
+  await press(/^Delete the cast/);
+  disk.room = 0;
+  await press('Undo');
+  await restartApp();
+  expect([records(), keptPictures()]).toEqual([both, kept]);
+});
+
+test('an Undo that fails says so, and stays on offer', async () => {
+  const kept = keptPictures();
+  await press(/^Delete the cast/);
+  await whileChangesFail(() => press('Undo'));
+  await screen.findByText('Undo did not work. Try again.');
+  await advance(7000);
+  await press('Undo');
+  await hasRecords(2);
+  expect(keptPictures()).toEqual(kept);
+});
+
+test('nothing around Undo takes over a touch that slips', async () => {
+  await press(/^Delete the cast/);
+  const rivals = [];
+  for (let view = await screen.findByLabelText('Undo'); view; view = view.parent) {
+    if (view.props.onMoveShouldSetResponder || view.props.onMoveShouldSetResponderCapture) rivals.push(view.type);
+  }
+  expect(rivals).toEqual([]);
+});
+
 test('on a full disk a deletion holds through a restart, and frees the picture with its last cast', async () => {
-  await castTwice();
   const [, older] = records();
   disk.room = 0;
   await press(/^Delete the cast/);
-  await screen.findByText('Cast deleted');
+  await screen.findByText(/^Cast deleted for good/);
+  expect(screen.queryByLabelText('Undo')).toBeNull();
   await restartApp();
   expect(records()).toEqual([older]);
   await press('See all');
@@ -162,7 +161,6 @@ test('on a full disk a deletion holds through a restart, and frees the picture w
 });
 
 test('Clear all works on a full disk', async () => {
-  await castTwice();
   disk.room = 0;
   await press('Clear all');
   await press('Delete all');
@@ -171,29 +169,39 @@ test('Clear all works on a full disk', async () => {
   expect([records(), keptPictures()]).toEqual([[], []]);
 });
 
-test('a deletion that cannot be stored says so, and keeps the cast', async () => {
-  await castTwice();
-  disk.failingReads = { recents: 1 };
+test('a deletion that fails says so and keeps the cast, and the one before can still be undone', async () => {
   await press(/^Delete the cast/);
+  await whileChangesFail(() => press(/^Delete the cast/));
   await screen.findByText('The cast was not deleted. Try again.');
-  expect(rows()).toHaveLength(2);
+  expect(rows()).toHaveLength(1);
+  await press('Undo');
+  await hasRecords(2);
+});
+
+test('a Clear all that fails says so, and ends no offer', async () => {
+  await press(/^Delete the cast/);
+  await press('Clear all');
+  await whileChangesFail(() => press('Delete all'));
+  await screen.findByText('The casts were not cleared. Try again.');
+  await press('Undo');
+  await hasRecords(2);
 });
 
 test("Home's strip shows a repeated picture once, in its panel's shape", async () => {
-  await castTwice();
   await press('Back');
   const { width, height } = within(screen.getByLabelText(/^Cast to/)).UNSAFE_getByType('ExpoImage').props.style;
   expect(width / height).toBeCloseTo(296 / 128);
 });
 
 test("after a restart, Home's strip opens a cast with its crop, to the same dots", async () => {
-  placeDevice('sign-4.2-color4');
+  placeDevice('case-3.7-color4');
+  await press('Back');
   await openPreview(cardPhoto);
   await press('Rotate a quarter turn');
   const previewed = await previewedPixels();
   await cast();
-  await hasRecords(1);
+  await hasRecords(3);
   await restartApp();
-  await press(/^Cast to Sign 4.2″/);
+  await press(/^Cast to Case 3.7″/);
   expect(Buffer.compare((await layOutPreview()).data, previewed.data)).toBe(0);
 });

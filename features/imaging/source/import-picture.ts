@@ -11,6 +11,8 @@ const HEIC = /^[^]{4}ftyphei[cx]/;
 
 /** Its message is for the owner. */
 export class PictureError extends Error {}
+/** For a picture that no retry can bring. */
+export class GoneError extends PictureError {}
 
 export function describePictureError(error: unknown): string {
   if (error instanceof PictureError) return error.message;

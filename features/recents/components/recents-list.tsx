@@ -25,9 +25,7 @@ export function RecentsList({ onOpen, onBack }: { onOpen(record: CastRecord): vo
             detail="Their pictures are removed from the app. Your album and your device's screen stay as they are."
             action="Delete all"
             isDestructive
-            onAction={() =>
-              clearRecords().then(notify.clear, () => notify.problem('The casts were not cleared. Try again.'))
-            }
+            onAction={() => clearRecords().catch(() => notify.problem('The casts were not cleared. Try again.'))}
             onClose={() => setIsAsking(false)}
           />
         )

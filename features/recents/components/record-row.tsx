@@ -6,7 +6,7 @@ import { notify } from '@/services/notify';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { deleteRecord, undoDeletions } from '../stores/recents-store';
+import { deleteRecord } from '../stores/recents-store';
 import type { CastRecord } from '../types';
 import { describeRecord, RecordThumb } from './record-parts';
 
@@ -17,13 +17,8 @@ export function RecordRow({ record, onOpen }: { record: CastRecord; onOpen(recor
   const { model, date } = describeRecord(record);
 
   function remove(): void {
-    const undo = () =>
-      undoDeletions().catch(() => notify.problem('The cast was not brought back. Storage may be full.'));
     deleteRecord(record).then(
-      (count) => {
-        if (count === 0) notify.success('Cast deleted');
-        else notify.undoable(count === 1 ? 'Cast deleted' : `${count} casts deleted`, undo);
-      },
+      (canUndo) => (canUndo ? notify.clear() : notify.success('Cast deleted for good, since storage is full')),
       () => {
         swipeable.current?.close();
         notify.problem('The cast was not deleted. Try again.');

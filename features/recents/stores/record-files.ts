@@ -1,6 +1,7 @@
-// The records as they lie on the disk: a list, and the pictures that it names.
+// The records as they lie on the disk. One stands while it is listed, has its thumbnail, and is not marked as deleted.
+// So each change takes effect by one file operation, and an older list cannot bring a deleted record back.
 import { openDocument } from '@/services/document';
-import { removeAllBut } from '@/services/file-store';
+import { putWhole, removeAllBut } from '@/services/file-store';
 import { keptFiles } from '@/services/files';
 import { notify } from '@/services/notify';
 import * as v from 'valibot';
@@ -8,9 +9,9 @@ import { recentsMigrations } from '../migrations';
 import { castRecordSchema, type CastRecord } from '../types';
 
 export const FOLDER = 'recents';
+const MAX_RECORDS = 50;
 
 const filesOf = (records: CastRecord[]): string[] => records.flatMap((record) => [record.imagePath, record.thumbPath]);
-/** A file of this name says that its record is deleted, though there was no room to write the list without it. */
 const markOf = ({ id }: CastRecord): string => `${FOLDER}/${id}.deleted`;
 
 const stored = openDocument({
@@ -21,45 +22,47 @@ const stored = openDocument({
   migrations: recentsMigrations,
   salvage: (data) => v.parse(v.array(v.unknown()), data).filter((record) => v.is(castRecordSchema, record)),
   filesOf,
-  onSetAside: () => notify.problem('Some recent casts could not be read. They were set aside, not deleted.'),
+  onSetAside: () => notify.problem('A list of recent casts could not be read. It was set aside, not deleted.'),
 });
 
-async function withoutMarked(records: CastRecord[]): Promise<CastRecord[]> {
+async function standing(listed: CastRecord[], undoable: CastRecord[] = []): Promise<CastRecord[]> {
   const paths = new Set((await keptFiles.list(FOLDER)).map((name) => `${FOLDER}/${name}`));
-  const kept = records.filter((record) => !paths.has(markOf(record)));
-  return kept.length === records.length ? records : kept;
+  for (const record of undoable) paths.delete(markOf(record));
+  return listed.filter((record) => paths.has(record.thumbPath) && !paths.has(markOf(record)));
 }
 
-/** It waits for every change that was asked for before it. */
 export async function loadRecords(): Promise<CastRecord[]> {
-  return withoutMarked(await stored.load());
+  return standing(await stored.load());
 }
 
-/**
- * Images are written before the list that names them, and deleted only after the list that drops them, unless they
- * belong to one of the `spared`.
- */
-export function updateRecords(
-  edit: (records: CastRecord[]) => CastRecord[] | Promise<CastRecord[]>,
-  spared: () => CastRecord[],
-): Promise<CastRecord[]> {
-  return stored.update(
-    async (records) => edit(await withoutMarked(records)),
-    (listed) => {
-      const used = new Set([...filesOf([...listed, ...spared()]), ...listed.map(markOf)]);
-      return removeAllBut(keptFiles, FOLDER, (name) => name.endsWith('.json') || used.has(`${FOLDER}/${name}`));
-    },
-  );
+/** `make` writes the record's images, before the list that names them. */
+export function addRecord(make: () => Promise<CastRecord>): Promise<CastRecord[]> {
+  return stored.update(async (listed) => [await make(), ...(await standing(listed))].slice(0, MAX_RECORDS));
 }
 
-/** For a full disk: it frees the record's picture, and needs no room. */
-export async function deleteWithoutWriting(record: CastRecord, others: CastRecord[]): Promise<void> {
-  if (!filesOf(others).includes(record.imagePath)) await keptFiles.remove(record.imagePath);
-  await keptFiles.rename(record.thumbPath, markOf(record));
+export function markDeleted(record: CastRecord): Promise<void> {
+  return putWhole(keptFiles, markOf(record), (draft) => keptFiles.write(draft, Uint8Array.of(0)));
 }
 
-/** It writes nothing, so it works on a full disk. */
-export async function dropRecords(): Promise<void> {
-  await stored.drop();
-  await stored.dropSetAside();
+export function unmark(record: CastRecord): Promise<void> {
+  return keptFiles.remove(markOf(record));
+}
+
+/** It needs no room. */
+export function deleteForGood(record: CastRecord): Promise<void> {
+  return keptFiles.remove(record.thumbPath);
+}
+
+export const dropRecords: () => Promise<void> = stored.drop;
+
+/** Removes all that neither a standing record nor an `undoable` one needs. */
+export async function tidyRecords(undoable: CastRecord[]): Promise<void> {
+  await stored.update(async (listed) => {
+    const kept = await standing(listed, undoable);
+    const used = new Set([...filesOf(kept), ...undoable.map(markOf)]);
+    // Marks go last, or their records would stand again.
+    for (const spared of [/\.(json|deleted)$/, /\.json$/])
+      await removeAllBut(keptFiles, FOLDER, (name) => spared.test(name) || used.has(`${FOLDER}/${name}`));
+    return kept.length === listed.length ? listed : kept;
+  });
 }

@@ -1,0 +1,113 @@
+// Phones hold data like these fixtures. If a change breaks these tests, write a migration and leave the fixtures alone.
+import * as devices from '@/features/devices/stores/device-store';
+import { deleteRecord, openRecord, restoreRecents, useRecentsStore } from '@/features/recents/stores/recents-store';
+import { hostMessages } from '@/services/notify';
+import { AccessibilityInfo } from 'react-native';
+import { contentOf, disk, Paths } from '../fakes/file-system';
+import { forgetMemory } from '../fakes/zustand';
+import { restoreFixture } from '../support/stored-fixture';
+
+const ROOT = Paths.document.uri;
+const dataIn = (path) => JSON.parse(Buffer.from(contentOf(ROOT + path))).data;
+const store = (path, format, data) => disk.files.set(ROOT + path, Buffer.from(JSON.stringify({ format, data })));
+const has = (path) => disk.files.has(ROOT + path);
+const pathsIn = (folder) => disk.urisIn(`${ROOT}${folder}/`).map((uri) => uri.slice(ROOT.length));
+const setAside = () => pathsIn('set-aside').map((path) => path.replace(/^set-aside\/(\w+)-\d+/, '$1'));
+
+/** Gives the records, what the owner was told, and the files that were changed or removed. */
+async function launch() {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const before = [...disk.files];
+  forgetMemory();
+  await Promise.all([restoreRecents(), devices.restoreDeviceSettings()]);
+  return {
+    records: useRecentsStore.getState().records,
+    told: announce.mock.calls.map(([text]) => text),
+    changed: before.filter(([uri, bytes]) => disk.files.get(uri) !== bytes).map(([uri]) => uri),
+  };
+}
+
+jest.useFakeTimers();
+hostMessages();
+beforeEach(disk.reset);
+
+describe('format 1', () => {
+  beforeEach(() => restoreFixture('format-1'));
+
+  test('opens whole, and no file changes', async () => {
+    const { records, told, changed } = await launch();
+    expect(records).toHaveLength(4);
+    expect(records).toMatchObject(dataIn('recents/1.json'));
+    expect(devices.useDeviceStore.getState()).toMatchObject(dataIn('settings/1.json'));
+    expect(devices.targetModel().modelId).toBe('sign-2.9-bw');
+    const pictures = await Promise.all(records.map(openRecord));
+    expect(pictures.map(({ format }) => format)).toEqual(['png', 'jpeg', 'png', 'png']);
+    expect([told, changed]).toEqual([[], []]);
+  });
+
+  test('a shared picture goes with the last record that names it', async () => {
+    const [, , again, first] = (await launch()).records;
+    await deleteRecord(again);
+    await launch();
+    expect([has(again.thumbPath), has(again.imagePath)]).toEqual([false, true]);
+    await deleteRecord(first);
+    await launch();
+    expect(has(again.imagePath)).toBe(false);
+  });
+
+  test.each([
+    ['has no date', (record) => ({ ...record, createdAt: 'soon' })],
+    ['is no record', () => null],
+  ])('one that %s is set aside with its own files, once, and the rest open', async (_, damage) => {
+    const [good, bad, ...rest] = dataIn('recents/1.json');
+    store('recents/1.json', 1, [good, damage(bad), ...rest]);
+    const { records, told } = await launch();
+    expect(records).toMatchObject([good, ...rest]);
+    expect(setAside()).toEqual(['recents/1.json', bad.thumbPath, bad.imagePath].sort());
+    expect(told).toHaveLength(1);
+    expect(await launch()).toEqual({ records, told: [], changed: [] });
+  });
+
+  test('recents from a newer version are set aside with every picture, and the owner is told', async () => {
+    store('recents/1.json', 99, dataIn('recents/1.json'));
+    const before = pathsIn('recents');
+    expect(await launch()).toMatchObject({ records: [], told: [expect.stringContaining('set aside')] });
+    expect([setAside(), pathsIn('recents')]).toEqual([before, []]);
+  });
+});
+
+describe('format 2', () => {
+  beforeEach(() => restoreFixture('format-2'));
+
+  test('opens whole, with its panel, its correction and its times, and no file changes', async () => {
+    const { records, told, changed } = await launch();
+    expect(records).toMatchObject(dataIn('recents/3.json'));
+    expect(records.map(({ cropJson: { look, margin } }) => `${look} on ${margin}`)).toEqual([
+      'brighter on white',
+      'text on black',
+      'photo on white',
+    ]);
+    expect(await Promise.all(records.map(openRecord))).toHaveLength(3);
+
+    expect(devices.useDeviceStore.getState()).toMatchObject(dataIn('settings/8.json'));
+    const models = records.map((record) => devices.ownersModels().find(({ modelId }) => modelId === record.modelId));
+    expect(models).toMatchObject([
+      { name: 'Panel 296×152', widthPx: 296, heightPx: 152, layout: { transpose: true, flipX: false, flipY: true } },
+      { name: 'Sign 2.9″ Mono', widthPx: 128, heightPx: 296, layout: { transpose: false, flipX: true, flipY: false } },
+      { name: 'Keyring 1.54″' },
+    ]);
+    expect(devices.targetModel()).toBe(models[0]);
+    expect(models.map(devices.measuredRedrawMs)).toEqual([18_300, 3700, 1800]);
+    expect(devices.takeLayoutQuestion(models[2])).toBe(false);
+    expect([told, changed]).toEqual([[], []]);
+  });
+
+  test('a cast that version 1.1 deleted on a full disk stays deleted', async () => {
+    const [deleted, ...rest] = dataIn('recents/3.json');
+    disk.files.set(`${ROOT}recents/${deleted.id}.deleted`, contentOf(ROOT + deleted.thumbPath));
+    for (const path of [deleted.thumbPath, deleted.imagePath]) disk.files.delete(ROOT + path);
+    expect((await launch()).records).toMatchObject(rest);
+    expect((await launch()).records).toMatchObject(rest);
+    expect(pathsIn('recents').join()).not.toContain(deleted.id);
+  });
+});
