@@ -108,12 +108,14 @@ describe('at start-up', () => {
   });
 
   test('reads that go on failing are named, and tried again until they work', async () => {
-    disk.failingReads = { settings: 3, recents: 3 };
+    disk.failingReads = { settings: Infinity, recents: Infinity };
     await restartApp();
     expect(
       screen.getByText(/(?=.*recent casts could not be opened).*device settings could not be opened/),
     ).toBeOnTheScreen();
-    await advance(4500);
+    await advance(2500);
+    disk.failingReads = {};
+    await advance(2000);
     expect(records()).toHaveLength(1);
     await openPreview();
     expect(screen.getByLabelText(/^Sign 2.9″ Mono/)).toBeOnTheScreen();
