@@ -7,9 +7,13 @@ import { EXPO_CLI, expoEnvironment } from './expo';
 
 const { PORT = '8081', BACKEND_PORT = '8787' } = process.env;
 
-serve({ fetch: createBackend(optionsFromEnvironment()).fetch, port: Number(BACKEND_PORT) }, ({ port }) => {
+function startApp({ port }: { port: number }): void {
   const env = { EXPO_PUBLIC_BACKEND_URL: `http://localhost:${port}`, ...expoEnvironment };
   const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--web', '--port', PORT], { env, stdio: 'inherit' });
   expo.on('exit', (code) => process.exit(code ?? 0));
   process.on('SIGTERM', () => expo.kill());
-});
+}
+
+void createBackend(optionsFromEnvironment()).then(({ fetch }) =>
+  serve({ fetch, port: Number(BACKEND_PORT) }, startApp),
+);

@@ -1,6 +1,6 @@
 import { artworkSchema } from '@/features/artwork/types';
 import { productSchema } from '@/features/shop/types';
-import { Hono, type Context } from 'hono';
+import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { etag } from 'hono/etag';
@@ -12,17 +12,25 @@ import { publishFeed } from './published-feed';
 
 export const FOR_GOOD = 'public, max-age=31536000, immutable';
 
-/** Read-only, and it logs nothing about its callers. */
-export function createBackend({ contentFolder, publicUrl, failFeeds, delayFeedsMs }: BackendOptions): Hono {
-  const app = new Hono();
-  const origin = (context: Context): string => publicUrl?.replace(/\/+$/, '') || new URL(context.req.url).origin;
+const logBroken = (error: Error): void => console.error(`Broken content: ${error.message}`);
 
-  function serveFeed<T extends { id: string }>(feed: FeedFile<T>): void {
+/** Read-only, and it logs nothing about its callers. It resolves once it has read every image, so that no caller waits for that. */
+export async function createBackend({
+  contentFolder,
+  publicUrl,
+  failFeeds,
+  delayFeedsMs,
+}: BackendOptions): Promise<Hono> {
+  const app = new Hono();
+  const origin = (url: string): string => publicUrl?.replace(/\/+$/, '') || new URL(url).origin;
+
+  async function serveFeed<T extends { id: string }>(feed: FeedFile<T>): Promise<void> {
     const editionFor = publishFeed(contentFolder, feed);
-    app.get(`/${feed.name}`, cors({ allowMethods: ['GET'] }), compress(), async (context) => {
+    await editionFor(origin('http://localhost')).catch(logBroken);
+    app.get(`/${feed.name}`, cors({ allowMethods: ['GET'], exposeHeaders: ['ETag'] }), compress(), async (context) => {
       if (delayFeedsMs) await sleep(delayFeedsMs);
       if (failFeeds) return context.text('Set to fail', 503, { 'Cache-Control': 'no-store' });
-      const { json, tag } = await editionFor(origin(context));
+      const { json, tag } = await editionFor(origin(context.req.url));
       // A CDN may keep it for a minute; an app asks each time, and mostly gets a 304.
       const headers = { 'Cache-Control': 'public, max-age=0, s-maxage=60', ETag: `W/${tag}`, Vary: 'Accept-Encoding' };
       // Hono's `etag` would copy the whole body before it answers 304.
@@ -31,13 +39,13 @@ export function createBackend({ contentFolder, publicUrl, failFeeds, delayFeedsM
     });
   }
 
-  serveFeed({
+  await serveFeed({
     name: 'artwork',
     schema: artworkSchema,
     imageFields: ['thumbUrl', 'fullUrl'],
     compare: (a, b) => a.order - b.order,
   });
-  serveFeed({ name: 'products', schema: productSchema, imageFields: ['imageUrl'] });
+  await serveFeed({ name: 'products', schema: productSchema, imageFields: ['imageUrl'] });
 
   app.get('/images/:path{.+}', cors({ allowMethods: ['GET'] }), etag(), async (context) => {
     const image = await readImage(contentFolder, context.req.param('path'));
@@ -51,7 +59,7 @@ export function createBackend({ contentFolder, publicUrl, failFeeds, delayFeedsM
   });
 
   app.onError((error, context) => {
-    console.error(`Broken content: ${error.message}`);
+    logBroken(error);
     return context.text("The content is broken. The server's log names the cause.", 500, {
       'Cache-Control': 'no-store',
     });

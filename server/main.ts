@@ -5,12 +5,12 @@ import { createBackend } from './backend';
 import { optionsFromEnvironment } from './options';
 import { createWebApp } from './web-app';
 
-const app = createBackend(optionsFromEnvironment());
+void createBackend(optionsFromEnvironment()).then((app) => {
+  // `npm run build` puts the web app beside the server.
+  const webApp = join(__dirname, 'web');
+  if (existsSync(webApp)) app.route('/', createWebApp(webApp));
 
-// `npm run build` puts the web app beside the server.
-const webApp = join(__dirname, 'web');
-if (existsSync(webApp)) app.route('/', createWebApp(webApp));
-
-serve({ fetch: app.fetch, port: Number(process.env.PORT ?? 8787) }, ({ port }) =>
-  console.log(`Listening on http://localhost:${port}`),
-);
+  serve({ fetch: app.fetch, port: Number(process.env.PORT ?? 8787) }, ({ port }) =>
+    console.log(`Listening on http://localhost:${port}`),
+  );
+});

@@ -1,10 +1,10 @@
 import { MAX_FEED_BYTES, MAX_IMAGE_BYTES } from '@/constants/limits';
 import { within } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
+import { buf as crc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
 import { Platform } from 'react-native';
 
-const FEED_MS = 10_000;
 /** An image may take any time, as long as it keeps arriving. */
 const SILENCE_MS = 30_000;
 
@@ -14,32 +14,49 @@ const UNCACHED: RequestInit =
 
 export class TooLargeError extends Error {}
 
+export class RefusedError extends Error {
+  constructor(readonly status: number) {
+    super(`The server answered ${status}`);
+  }
+}
+
 /** Null on a phone build that has no backend. A web build is served by its own. */
 export function backendUrl(): string | null {
   const configured = process.env.EXPO_PUBLIC_BACKEND_URL?.replace(/\/+$/, '');
   return configured || (Platform.OS === 'web' ? window.location.origin : null);
 }
 
-export async function downloadFeed(name: string, signal: AbortSignal): Promise<unknown> {
-  return JSON.parse(strFromU8(await within(FEED_MS, download(`${backendUrl()}/${name}`, MAX_FEED_BYTES, { signal }))));
+/** Null if it still has `knownTag`. Its tag is the backend's, or else a checksum. */
+export async function downloadFeed(
+  name: string,
+  knownTag: string | undefined,
+  signal: AbortSignal,
+): Promise<{ tag: string; json: unknown } | null> {
+  // A browser's own cache asks this way.
+  const headers = knownTag && Platform.OS !== 'web' ? { 'If-None-Match': knownTag } : undefined;
+  const response = await get(`${backendUrl()}/${name}`, { headers }, signal);
+  const givenTag = response.headers.get('ETag');
+  if (response.status === 304 || (response.ok && givenTag === knownTag)) return null;
+  const bytes = await bodyOf(response, MAX_FEED_BYTES, signal);
+  const tag = givenTag ?? `"${bytes.length}/${crc32(bytes)}"`;
+  return tag === knownTag ? null : { tag, json: JSON.parse(strFromU8(bytes)) };
 }
 
 export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
-  const bytes = await download(url, MAX_IMAGE_BYTES, { ...UNCACHED, signal });
+  const bytes = await bodyOf(await get(url, UNCACHED, signal), MAX_IMAGE_BYTES, signal);
   // A Wi-Fi login page answers any address, and on Android a body that was cut off can end like a whole one.
   if (!isWholeImage(bytes)) throw new Error(`${url} is not a whole image`);
   return bytes;
 }
 
-/** The app's only way onto the network: a GET that carries nothing of the owner's. After a failure, the caller aborts it. */
-async function download(
-  url: string,
-  maxBytes: number,
-  init: RequestInit & { signal: AbortSignal },
-): Promise<Uint8Array> {
-  const heard = <T>(step: Promise<T>): Promise<T> => within(SILENCE_MS, step, init.signal);
-  const response = await heard(fetch(url, { ...init, credentials: 'omit' }));
-  if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}`);
+/** The app's only way onto the network: a GET that carries nothing of the owner's. The caller aborts it when done. */
+function get(url: string, init: RequestInit, signal: AbortSignal): Promise<Response> {
+  return within(SILENCE_MS, fetch(url, { ...init, signal, credentials: 'omit' }), signal);
+}
+
+async function bodyOf(response: Response, maxBytes: number, signal: AbortSignal): Promise<Uint8Array> {
+  const heard = <T>(step: Promise<T>): Promise<T> => within(SILENCE_MS, step, signal);
+  if (!response.ok || !response.body) throw new RefusedError(response.status);
   if (Number(response.headers.get('Content-Length')) > maxBytes) throw new TooLargeError();
 
   const reader = response.body.getReader();

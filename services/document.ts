@@ -27,12 +27,12 @@ interface DocumentOptions<T> {
   onSetAside?(): void;
 }
 
-interface Version<T> {
-  path: string;
-  text: string;
+interface Parsed<T> {
   value?: T;
   isWhole?: boolean;
 }
+
+type Version<T> = Parsed<T> & { path: string; text: string };
 
 interface StoredDocument<T> {
   load(): Promise<T>;
@@ -51,6 +51,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
   const { files, folder, schema, empty, migrations = [], salvage, filesOf, onSetAside } = options;
   const format = migrations.length + 1;
   const queue = createQueue();
+  let parsed = new Map<string, Parsed<T>>();
   const pathOf = (number: number): string => `${folder}/${number}.json`;
 
   async function numbersNewestFirst(): Promise<number[]> {
@@ -58,7 +59,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
     return numbers.map(Number).sort((a, b) => b - a);
   }
 
-  function parse(text: string): Pick<Version<T>, 'value' | 'isWhole'> {
+  function parse(text: string): Parsed<T> {
     try {
       const stored = v.parse(envelope, JSON.parse(text));
       if (stored.format > format) return {};
@@ -70,11 +71,12 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
     }
   }
 
-  /** Newest first. */
+  /** Newest first. The same text is checked once, however many files and reads hold it. */
   async function readVersions(): Promise<Version<T>[]> {
     const paths = (await numbersNewestFirst()).map(pathOf);
     const texts = await Promise.all(paths.map(async (path) => strFromU8(await files.read(path))));
-    return texts.map((text, index) => ({ path: paths[index], text, ...parse(text) }));
+    parsed = new Map([...new Set(texts)].map((text) => [text, parsed.get(text) ?? parse(text)]));
+    return texts.map((text, index) => ({ path: paths[index], text, ...parsed.get(text) }));
   }
 
   function valueIn(versions: Version<T>[]): T {

@@ -1,4 +1,5 @@
 import { MAX_FEED_ITEMS } from '@/constants/limits';
+import { within } from '@/utils/timing';
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { downloadFeed } from './backend';
@@ -7,12 +8,16 @@ import { inTurn } from './download-queue';
 import { cachedFiles } from './files';
 import { createImageCache, type ImageCache } from './image-cache';
 
+const FEED_MS = 10_000;
+
 export interface FeedState<T> {
   /** Null until a list has been had, from the cache or the backend. */
   items: T[] | null;
   /** How the last refresh ended. */
   status: 'loading' | 'fresh' | 'failed';
   isRefreshing: boolean;
+  /** Names the list on show, once it is cached too. */
+  tag?: string;
 }
 
 export interface Feed<T> {
@@ -35,34 +40,38 @@ export function createFeed<T extends { id: string }>(
   const cache = openDocument({
     files: cachedFiles,
     folder: name,
-    schema: v.nullable(v.object({ feedCachedAt: v.string(), items: v.array(itemSchema) })),
+    schema: v.nullable(v.object({ feedCachedAt: v.string(), tag: v.optional(v.string()), items: v.array(itemSchema) })),
     empty: null,
   });
   let underWay: { calledOff: AbortController; done: Promise<void> } | null = null;
 
-  async function fetchItems(signal: AbortSignal): Promise<T[]> {
-    const reply = await inTurn('feed', (stopped) => downloadFeed(name, stopped), signal);
-    const entries = v.parse(v.pipe(v.array(v.unknown()), v.maxLength(MAX_FEED_ITEMS)), reply);
+  /** Null if it has not changed. */
+  async function fetchList(signal: AbortSignal): Promise<{ tag: string; items: T[] } | null> {
+    const download = (stopped: AbortSignal) => within(FEED_MS, downloadFeed(name, useFeed.getState().tag, stopped));
+    const reply = await inTurn('feed', download, signal);
+    if (!reply) return null;
+    const entries = v.parse(v.pipe(v.array(v.unknown()), v.maxLength(MAX_FEED_ITEMS)), reply.json);
     const items = new Map<string, T>();
     for (const entry of entries) {
       const { success, output } = v.safeParse(itemSchema, entry);
       if (success && !items.has(output.id)) items.set(output.id, output);
     }
     if (entries.length > 0 && items.size === 0) throw new Error(`No usable item in ${name}`);
-    return [...items.values()];
+    return { tag: reply.tag, items: [...items.values()] };
   }
 
   async function refresh(signal: AbortSignal): Promise<void> {
-    const items = await fetchItems(signal).catch(() => null);
+    const list = await fetchList(signal).catch(() => 'failed' as const);
     if (signal.aborted) return;
     underWay = null;
-    if (!items) return useFeed.setState({ status: 'failed', isRefreshing: false });
-    useFeed.setState({ items, status: 'fresh', isRefreshing: false });
-    // A cache that cannot be written costs only the offline list.
-    await cache
-      .update(() => ({ feedCachedAt: new Date().toISOString(), items }))
-      .then(() => images.keepOnly(items.flatMap(imagesOf)))
-      .catch(() => {});
+    if (list === 'failed') return useFeed.setState({ status: 'failed', isRefreshing: false });
+    if (!list) return useFeed.setState({ status: 'fresh', isRefreshing: false });
+    const dropped = new Set(useFeed.getState().items?.flatMap(imagesOf));
+    for (const url of list.items.flatMap(imagesOf)) dropped.delete(url);
+    useFeed.setState({ ...list, status: 'fresh', isRefreshing: false });
+    const saving = cache.update(() => ({ feedCachedAt: new Date().toISOString(), ...list }));
+    // Without its tag, a list that could not be saved is fetched and saved again.
+    await Promise.all([saving, images.forget([...dropped])]).catch(() => useFeed.setState({ tag: undefined }));
   }
 
   return {
@@ -70,7 +79,7 @@ export function createFeed<T extends { id: string }>(
     images,
     async restore() {
       const cached = await cache.load();
-      useFeed.setState(({ items }) => ({ items: items ?? cached?.items ?? null }));
+      if (cached && !useFeed.getState().items) useFeed.setState({ items: cached.items, tag: cached.tag });
     },
     refresh() {
       if (!underWay) {

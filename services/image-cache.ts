@@ -1,4 +1,5 @@
 import { MAX_CACHE_BYTES } from '@/constants/limits';
+import { createPace } from '@/utils/pace';
 import { createQueue } from '@/utils/queue';
 import { AbortedError } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
@@ -15,22 +16,21 @@ export interface ImageCache {
   /** A local address to show the image from, downloaded if it is not saved. */
   localUri(url: string, purpose: Purpose, signal: AbortSignal): Promise<string>;
   /** A temporary copy to decode, which the caller deletes. iOS never loads a path again once it has failed. */
-  freshCopy(url: string, signal?: AbortSignal): Promise<string>;
+  freshCopy(url: string, signal: AbortSignal): Promise<string>;
   has(url: string): Promise<boolean>;
   /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
   distrust(url: string): void;
-  keepOnly(urls: string[]): Promise<void>;
+  forget(urls: string[]): Promise<void>;
   /** Downloads that are under way are not kept either. */
   clear(): Promise<void>;
 }
 
 /** A changed image gets a new address from the backend, so a cached one never goes stale. */
 export function createImageCache(folder: string): ImageCache {
-  const nameOf = (url: string): string => v5(url, v5.URL);
-  const pathOf = (url: string): string => `${folder}/${nameOf(url)}`;
+  const pathOf = (url: string): string => `${folder}/${v5(url, v5.URL)}`;
   const changes = createQueue();
   const distrusted = new Set<string>();
-  let timesCleared = 0;
+  let cleared = new AbortController();
   /** The bytes that are known to fit. */
   let room = 0;
 
@@ -58,13 +58,13 @@ export function createImageCache(folder: string): ImageCache {
   }
 
   async function obtain(url: string, purpose: Purpose, signal: AbortSignal): Promise<Uint8Array> {
-    const [path, clearedBefore] = [pathOf(url), timesCleared];
+    const [path, notWanted] = [pathOf(url), cleared.signal];
     const saved = await readSaved(path);
     if (saved && !distrusted.has(url)) return saved;
     try {
       const bytes = await inTurn(purpose, (stopped) => downloadImage(url, stopped), signal);
       await changes(async () => {
-        if (timesCleared !== clearedBefore) throw new AbortedError();
+        if (notWanted.aborted) throw new AbortedError();
         // Another tile may have saved it meanwhile, and be showing that file.
         if (saved || !(await readSaved(path))) await save(path, bytes);
       });
@@ -76,20 +76,19 @@ export function createImageCache(folder: string): ImageCache {
     }
   }
 
-  function keepOnly(urls: string[]): Promise<void> {
-    const wanted = new Set(urls.map(nameOf));
-    return changes(() => removeAllBut(cachedFiles, folder, (name) => wanted.has(name)));
-  }
-
   return {
     localUri: (url, purpose, signal) => obtain(url, purpose, signal).then(() => cachedFiles.uriOf(pathOf(url))),
-    freshCopy: (url, signal = new AbortController().signal) => obtain(url, 'opened', signal).then(writeTemporary),
+    freshCopy: (url, signal) => obtain(url, 'opened', signal).then(writeTemporary),
     has: (url) => cachedFiles.exists(pathOf(url)),
     distrust: (url) => void distrusted.add(url),
-    keepOnly,
+    async forget(urls) {
+      const pace = createPace();
+      for (const url of urls) await changes(() => cachedFiles.remove(pathOf(url))).then(pace);
+    },
     clear() {
-      timesCleared++;
-      return keepOnly([]);
+      cleared.abort();
+      cleared = new AbortController();
+      return changes(() => removeAllBut(cachedFiles, folder, () => false));
     },
   };
 }

@@ -9,12 +9,12 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 let root, contentFolder, app, log;
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
   root = mkdtempSync(join(tmpdir(), 'backend-'));
   contentFolder = join(root, 'content');
   cpSync(join(__dirname, '../../content'), contentFolder, { recursive: true });
-  app = createBackend({ contentFolder });
+  app = await createBackend({ contentFolder });
   log = jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 
@@ -93,7 +93,7 @@ test('a replaced image gets a new address, and its old one is no longer cached f
 test('a redeploy, which changes only file times, keeps every address', async () => {
   const before = await list('products');
   for (const { imageUrl } of entries('products')) utimesSync(join(contentFolder, imageUrl), 1000, 1000);
-  app = createBackend({ contentFolder });
+  app = await createBackend({ contentFolder });
   expect(await list('products')).toEqual(before);
 });
 
@@ -111,6 +111,14 @@ test.each([
   expect((await app.request(before[0].imageUrl)).status).toBe(500);
   write('products/case.png', whole);
   expect(await list('products')).toEqual(before);
+});
+
+test('the first caller waits for no image to be read, whatever address it asks at', async () => {
+  const readFile = jest.spyOn(jest.requireActual('node:fs/promises'), 'readFile');
+  const response = await app.request('http://backend.test/artwork');
+  expect(readFile.mock.calls).toEqual([[join(contentFolder, 'artwork.json')]]);
+  expect(response.headers.get('Access-Control-Expose-Headers')).toBe('ETag');
+  readFile.mockRestore();
 });
 
 test('an unchanged feed is not read again', async () => {
@@ -169,7 +177,7 @@ test.each(['été 夏.png', 'no #1?.PNG', '100%.png'])('an image may be named %s
 });
 
 test('the public address goes before local images, and a full address is kept', async () => {
-  app = createBackend({ contentFolder, publicUrl: 'https://cdn.example.com/ink/' });
+  app = await createBackend({ contentFolder, publicUrl: 'https://cdn.example.com/ink/' });
   write('products.json', withSecond({ imageUrl: 'https://example.com/a.png' })(entries('products')));
   const [local, remote] = await list('products');
   expect(local.imageUrl).toMatch(/^https:\/\/cdn\.example\.com\/ink\/images\/products\//);
@@ -236,7 +244,7 @@ describe('the environment', () => {
     const environment = jest.replaceProperty(process, 'env', { CONTENT_DIR: contentFolder, ...variables });
     const options = optionsFromEnvironment();
     environment.restore();
-    return createBackend(options).request('/artwork');
+    return createBackend(options).then((backend) => backend.request('/artwork'));
   };
 
   test('can set the feeds to fail', async () => {

@@ -1,5 +1,6 @@
 // The real backend's replies, behind the app's `fetch`. Import this before the app, which reads the address as it loads.
 import { createBackend } from '@/server/backend';
+import { fingerprint } from '@/server/images';
 import { act } from '@testing-library/react-native';
 import { connection } from '../fakes/connection';
 
@@ -10,7 +11,10 @@ process.env.EXPO_PUBLIC_BACKEND_URL = ADDRESS;
 type Reply = Uint8Array | AsyncGenerator<Uint8Array>;
 
 export const backend = {
-  mood: 'well' as 'well' | 'failing' | 'silent',
+  mood: 'well' as 'well' | 'failing' | 'silent' | 'emptied',
+  givesTags: true,
+  /** How often it has answered 304. */
+  unsentBodies: 0,
   requests: [] as string[],
   /** The addresses that are being fetched now. */
   open: [] as string[],
@@ -26,7 +30,7 @@ const replies = new Map<string, Buffer>();
 beforeAll(async () => {
   // The backend's own timers would outlive this file.
   jest.useFakeTimers();
-  const app = createBackend({ contentFolder: 'content' });
+  const app = await createBackend({ contentFolder: 'content' });
   const gather = async (url) => replies.set(url, Buffer.from(await (await app.request(url)).arrayBuffer())).get(url);
   for (const feed of ['artwork', 'products']) {
     const list = (await gather(`${ADDRESS}/${feed}`)).toString();
@@ -36,7 +40,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  Object.assign(backend, { mood: 'well', requests: [], open: [] });
+  Object.assign(backend, { mood: 'well', givesTags: true, unsentBodies: 0, requests: [], open: [] });
   backend.mend();
 });
 
@@ -51,20 +55,24 @@ async function* partsOf(reply: Reply) {
   else yield reply;
 }
 
-globalThis.fetch = async (url, { method = 'GET', body, signal } = {}) => {
+globalThis.fetch = async (url, { method = 'GET', body, signal, headers } = {}) => {
   backend.requests.push(`${method} ${url}${body ?? ''}`);
   if (!connection.isOn) throw new TypeError('Network request failed');
   const { open } = backend;
   open.push(url);
   signal.addEventListener('abort', () => open.splice(open.indexOf(url), 1));
   if (backend.mood === 'silent') return new Promise(() => {});
-  const status = backend.mood === 'failing' ? 503 : replies.has(url) ? 200 : 404;
   const real = replies.get(url);
-  const parts = partsOf(answers.find(({ pattern }) => pattern.test(url))?.reply(real) ?? real);
+  const reply = answers.find(({ pattern }) => pattern.test(url))?.reply(real) ?? real;
+  const ETag = backend.givesTags && ArrayBuffer.isView(reply) && `"${fingerprint(reply)}"`;
+  const found = ETag && headers?.['If-None-Match'] === ETag ? 304 : 200;
+  const status = { failing: 503, emptied: 404, well: real ? found : 404 }[backend.mood];
+  if (status === 304) backend.unsentBodies++;
+  const parts = partsOf(status === 200 ? reply : Buffer.alloc(0));
   return {
     ok: status === 200,
     status,
-    headers: new Headers(),
+    headers: new Headers(ETag ? { ETag } : {}),
     body: { getReader: () => ({ read: () => parts.next() }) },
   };
 };

@@ -2,6 +2,7 @@ import { backend } from './backend';
 import { advance, layOutPreview, leaveAndReturn, press, restartApp, startApp } from './owner';
 
 import { MAX_CACHE_BYTES } from '@/constants/limits';
+import { artworkFeed } from '@/features/artwork/stores/artwork-store';
 import { createImageCache } from '@/services/image-cache';
 import { pause } from '@/utils/timing';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
@@ -222,17 +223,20 @@ describe('what Home says', () => {
     expect(screen.queryByText(/saved artwork/)).toBeNull();
   });
 
-  test('offline, the tiles that cannot open are marked', async () => {
+  test.each([
+    ['You are offline', setConnected],
+    ['Could not refresh', (isOn) => ((backend.mood = isOn ? 'well' : 'failing'), leaveAndReturn())],
+  ])('under "%s", the tiles that cannot open are marked', async (reason, setReachable) => {
     const isMarked = (title) => screen.queryAllByHintText(/^Not saved/).includes(screen.getByLabelText(title));
     const badges = () => screen.queryAllByText('Not saved', { includeHiddenElements: true });
     await startAndSettle();
     await opensKoi();
     await press('Back');
-    await setConnected(false);
-    await screen.findByText('You are offline. Showing saved artwork.');
+    await setReachable(false);
+    await screen.findByText(`${reason}. Showing saved artwork.`);
     expect(['Koi Pond', 'Desert Road'].map(isMarked)).toEqual([false, true]);
     expect(badges()).toHaveLength(screen.getAllByHintText(/^Not saved/).length);
-    await setConnected(true);
+    await setReachable(true);
     expect(badges()).toEqual([]);
   });
 
@@ -244,5 +248,51 @@ describe('what Home says', () => {
     expect(screen.getByLabelText('Retry')).toBeBusy();
     await advance(400);
     expect(screen.getByLabelText('Retry')).toBeEnabled();
+  });
+});
+
+test.each([
+  ['emptied', /^This artwork has been withdrawn/, false],
+  ['failing', /^The server could not send this artwork/, true],
+])('artwork from a backend that is %s does not blame the connection', async (mood, message, offersRetry) => {
+  await startAndSettle();
+  backend.mood = mood;
+  await press('Koi Pond');
+  await screen.findByText(message);
+  expect(screen.queryByLabelText('Retry') !== null).toBe(offersRetry);
+});
+
+describe.each([true, false])('a feed whose backend gives a tag: %s', (givesTags) => {
+  beforeEach(async () => {
+    backend.givesTags = givesTags;
+    await startAndSettle();
+  });
+
+  test('unchanged, it touches no file and renders no new list, after a restart too', async () => {
+    const saved = disk.urisIn(Paths.cache.uri);
+    await restartApp();
+    await advance(500);
+    const [{ items }, operations] = [artworkFeed.useFeed.getState(), []];
+    disk.before = (operation) => operations.push(operation);
+    await leaveAndReturn();
+    expect([requestsFor(/artwork$/).length, backend.unsentBodies]).toEqual([3, givesTags ? 2 : 0]);
+    expect([operations, disk.urisIn(Paths.cache.uri)]).toEqual([[], saved]);
+    expect(artworkFeed.useFeed.getState().items).toBe(items);
+  });
+
+  test('changed, it drops the images that it no longer names', async () => {
+    backend.answer(/artwork$/, (real) => Buffer.from(JSON.stringify(JSON.parse(real).slice(0, 1))));
+    await leaveAndReturn();
+    await advance(100);
+    expect(cachedImages()).toHaveLength(1);
+    await showsKoi();
+  });
+
+  test('one that a full disk did not take is saved on the next return', async () => {
+    backend.answer(/artwork$/, (real) => Buffer.from(String(real).replace('Koi Pond', 'Carp')));
+    for (disk.room of [0, Infinity]) await leaveAndReturn();
+    await setConnected(false);
+    await restartApp();
+    expect(screen.getByLabelText('Carp')).toBeOnTheScreen();
   });
 });

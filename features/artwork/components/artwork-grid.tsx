@@ -49,7 +49,7 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
         ListEmptyComponent={<NoArtwork status={items ? 'fresh' : status} retry={retry} />}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, paddingHorizontal: GAP / 2 }}>
-            <ArtworkTile item={item} isOffline={isOffline} onPress={() => onOpen(item)} />
+            <ArtworkTile item={item} isCutOff={isOffline || status === 'failed'} onPress={() => onOpen(item)} />
           </View>
         )}
       />

@@ -12,13 +12,14 @@ const NOT_SAVED = 'Not saved';
 
 interface ArtworkTileProps {
   item: ArtworkItem;
-  isOffline: boolean;
+  /** From the backend, so that only saved artwork opens. */
+  isCutOff: boolean;
   onPress(): void;
 }
 
-export function ArtworkTile({ item, isOffline, onPress }: ArtworkTileProps): ReactElement {
+export function ArtworkTile({ item, isCutOff, onPress }: ArtworkTileProps): ReactElement {
   const { value: cannotOpen } = useResult(
-    useCallback(async () => isOffline && !(await artworkFeed.images.has(item.fullUrl)), [isOffline, item.fullUrl]),
+    useCallback(async () => isCutOff && !(await artworkFeed.images.has(item.fullUrl)), [isCutOff, item.fullUrl]),
   );
   return (
     <View>

@@ -18,7 +18,7 @@ function bundledFeed(): Feed<ArtworkItem> {
       ...bundledImages,
       has: async () => true,
       distrust: nothingToDo,
-      keepOnly: nothingToDo,
+      forget: nothingToDo,
       clear: nothingToDo,
     },
     restore: nothingToDo,
