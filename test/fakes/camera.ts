@@ -40,6 +40,8 @@ export class CameraView extends Component<{
 }> {
   componentDidMount(): void {
     if (camera.status !== 'granted') throw new Error('The camera was opened without permission');
+    // Android reports nothing of a camera that it cannot open.
+    if (camera.isTaken && Platform.OS === 'android') return;
     void Promise.resolve().then(camera.isTaken ? this.props.onMountError : this.props.onCameraReady);
   }
 

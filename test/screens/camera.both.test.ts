@@ -1,4 +1,5 @@
 import {
+  advance,
   cast,
   hasRecords,
   layOutPreview,
@@ -61,11 +62,15 @@ test('a shot goes to Preview with the camera off, is recorded as a camera cast, 
   expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
 });
 
-test('the toggle shoots with the front camera', async () => {
+test('the toggle shoots with the front camera, and so does a retake', async () => {
   await press('Camera');
   await press('Use the front camera');
-  await press('Take photo');
-  expect(cornersOf(await layOutPreview())).toEqual(Array(4).fill(YELLOW));
+  for (let take = 0; take < 2; take++) {
+    await advance(6000);
+    await press('Take photo');
+    expect(cornersOf(await layOutPreview())).toEqual(Array(4).fill(YELLOW));
+    await press('Back');
+  }
 });
 
 test.each(['back', 'front'])('a shot with the %s camera is what the viewfinder showed', async (lens) => {

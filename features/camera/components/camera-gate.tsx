@@ -16,7 +16,9 @@ export function CameraGate({ children }: { children: ReactNode }): ReactElement 
       const check = (ask: boolean) => cameraPermission({ ask }).catch(() => 'denied');
       const answer = firstAnswer.current ? firstAnswer.current.then(() => check(false)) : check(true);
       firstAnswer.current ??= answer;
-      setIsAllowed((await answer) === 'granted');
+      const status = await answer;
+      // A browser may not remember what it has allowed.
+      setIsAllowed((earlier) => (status === 'undetermined' ? Boolean(earlier) : status === 'granted'));
     }, []),
   );
 

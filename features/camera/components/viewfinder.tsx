@@ -4,18 +4,37 @@ import { Pressable } from '@/components/ui/pressable';
 import type { ImageFile } from '@/features/imaging/types';
 import { notify } from '@/services/notify';
 import { CameraView, type CameraType } from 'expo-camera';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 
-export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> }): ReactElement {
+/** Android reports nothing of a camera that another app holds. */
+const START_MS = 5000;
+
+/** It outlasts the viewfinder, so that a retake keeps its lens. */
+const useFacing = create<CameraType>(() => 'back');
+
+// A browser would crop the view, and mirror any webcam, but do neither to its shot.
+const AS_SHOT = {
+  back: 'web:[&_video]:!object-contain web:[&_video]:![transform:none]',
+  front: 'web:[&_video]:!object-contain web:[&_video]:![transform:scaleX(-1)]',
+};
+
+export function Viewfinder({ onShot }: { onShot(file: ImageFile): void }): ReactElement {
   const camera = useRef<CameraView>(null);
-  const [facing, setFacing] = useState<CameraType>('back');
+  const facing = useFacing();
   const [state, setState] = useState<'starting' | 'ready' | 'shooting' | 'broken'>('starting');
+
+  useEffect(() => {
+    if (state !== 'starting') return;
+    const timer = setTimeout(() => setState('broken'), START_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
 
   async function shoot(): Promise<void> {
     setState('shooting');
-    const shot = await camera.current?.takePictureAsync().catch(() => undefined);
-    if (shot) await onShot(shot);
+    const shot = await camera.current?.takePictureAsync({ isImageMirror: facing === 'front' }).catch(() => undefined);
+    if (shot) onShot(shot);
     else notify.problem('The photo was not taken. Try again.');
     setState('ready');
   }
@@ -29,7 +48,7 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
   }
   return (
     <>
-      <View testID="viewfinder" className="mx-5 flex-1 overflow-hidden rounded-xl bg-black">
+      <View testID="viewfinder" className={`mx-5 flex-1 overflow-hidden rounded-xl bg-black ${AS_SHOT[facing]}`}>
         <CameraView
           ref={camera}
           facing={facing}
@@ -38,7 +57,8 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
           ratio="4:3"
           responsiveOrientationWhenOrientationLocked
           style={{ flex: 1 }}
-          onCameraReady={() => setState('ready')}
+          // A browser says so even after an error.
+          onCameraReady={() => setState((now) => (now === 'starting' ? 'ready' : now))}
           onMountError={() => setState('broken')}
         />
       </View>
@@ -56,7 +76,7 @@ export function Viewfinder({ onShot }: { onShot(file: ImageFile): Promise<void> 
           icon="refresh-cw"
           iconOnly
           label={facing === 'back' ? 'Use the front camera' : 'Use the back camera'}
-          onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+          onPress={() => useFacing.setState(facing === 'back' ? 'front' : 'back')}
         />
       </View>
     </>
