@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   'nativewind',
   '@gluestack-ui',
   '@gorhom',
+  'image-dimensions',
   'moti',
   'uuid',
 ];

@@ -1,9 +1,10 @@
 import { advance, cast, layOutPreview, openPreview, photoOf, press, redPhoto, startApp, YELLOW } from './owner';
 
 import { act, screen } from '@testing-library/react-native';
+import { encode } from 'jpeg-js';
 import { disk, Paths } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
-import { cornersOf } from '../support/raster';
+import { cornersOf, paint } from '../support/raster';
 import { placeDevice } from './phone-nfc';
 
 /** As with a large photo, or one that has to come from the cloud. Gives the way to let it arrive. */
@@ -60,4 +61,26 @@ test('a photo that arrives after the owner has opened another picture leaves its
   await press('Back to Home');
   await advance(1000);
   expect(disk.urisIn(Paths.cache.uri)).toEqual([]);
+});
+
+const jpeg = encode(paint(80, 60, (x, y) => [x * 3, y * 4, 0])).data;
+function pngClaiming(width, height) {
+  const bytes = Buffer.from(redPhoto.bytes);
+  bytes.writeUInt32BE(width, 16);
+  bytes.writeUInt32BE(height, 20);
+  return bytes;
+}
+
+// A picker gives no size for a file that it cannot decode.
+test.each([
+  ['a cut-off JPEG', jpeg.subarray(0, -200), /^This picture's file is damaged/],
+  ['a JPEG cut off in its header', jpeg.subarray(0, 30), /^This picture's file is damaged/],
+  ['a cut-off PNG', redPhoto.bytes.subarray(0, -30), /^This picture's file is damaged/],
+  ['a garbled PNG', pngClaiming(81, 60), /^This picture's file is damaged/],
+  ['a PNG past the limit', pngClaiming(30_000, 30_000), 'This picture is too large: 900 megapixels. The limit is 250.'],
+  ['a PNG that the decoder cannot hold', pngClaiming(15_000, 15_000), /^This picture is too large to open here/],
+])('%s is named as such', async (_, bytes, message) => {
+  picker.choice = { width: 0, height: 0, bytes };
+  await press('Album');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
