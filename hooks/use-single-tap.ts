@@ -4,7 +4,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 type OnPress = (event: GestureResponderEvent) => void;
 
-let last = { control: '', at: 0, x: 0, y: 0 };
+let last = { control: '', at: -Infinity, x: 0, y: 0 };
 
 /**
  * Drops the second tap of a double tap, whichever control it lands on. A tap anywhere else acts at once, and so does
@@ -15,8 +15,9 @@ export function useSingleTap(onPress: OnPress | null | undefined, repeats = fals
   return (event) => {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
     if (x !== 0 || y !== 0) {
-      const at = Date.now();
-      const isSecond = Math.abs(at - last.at) < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
+      // The touch's own time, since its handler is late by however long the first tap kept the app busy.
+      const at = event.nativeEvent.timestamp ?? event.timeStamp;
+      const isSecond = at - last.at < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
       if (isSecond && !(repeats && control === last.control)) return;
       last = { control, at, x, y };
     }

@@ -27,6 +27,8 @@ export function Screen({ title, onBack, action, sheet, hasFooter, children }: Sc
   return (
     <View className="flex-1 bg-page web:overflow-clip">
       <View
+        // Hiding it from screen readers would unflatten it, which can crash Android.
+        collapsable={false}
         className="flex-1"
         style={{ paddingTop: top, paddingBottom: bottomInset, paddingLeft: left, paddingRight: right }}
         accessibilityElementsHidden={Boolean(sheet)}

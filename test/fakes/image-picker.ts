@@ -4,7 +4,7 @@ import { putInCache } from './file-system';
 /** What the owner chooses next. Null cancels. */
 export const picker = {
   choice: null as (Size & { bytes: Uint8Array }) | null,
-  /** Chosen after Android killed the activity that asked. */
+  /** Chosen after Android destroyed the activity that asked. It is held in the process's memory. */
   orphaned: null as (Size & { bytes: Uint8Array }) | null,
   /** The picker answers once this has resolved. */
   wait: Promise.resolve() as Promise<unknown>,

@@ -44,6 +44,13 @@ describe('Android', () => {
     });
   });
 
+  test('a change of type size, display size or language keeps the activity, and so the picker, alive', () => {
+    const [activity] = manifest.application[0].activity;
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['uiMode', 'fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection']),
+    );
+  });
+
   test('a phone without NFC can install it', () => {
     expect(manifest['uses-feature']).toBeUndefined();
     expect(libraryManifests()).not.toMatch(/<uses-feature(?![^>]*required="false")[^>]*nfc/);
