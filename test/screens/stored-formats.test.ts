@@ -1,5 +1,12 @@
 // Phones hold data like these fixtures. If a change breaks these tests, write a migration and leave the fixtures alone.
-import * as devices from '@/features/devices/stores/device-store';
+import {
+  measuredRedrawMs,
+  ownersModels,
+  restoreDeviceSettings,
+  takeLayoutQuestion,
+  targetModel,
+  useDeviceStore,
+} from '@/features/devices/stores/device-store';
 import { deleteRecord, openRecord, restoreRecents, useRecentsStore } from '@/features/recents/stores/recents-store';
 import { hostMessages } from '@/services/notify';
 import { AccessibilityInfo } from 'react-native';
@@ -19,7 +26,7 @@ async function launch() {
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
   const before = [...disk.files];
   forgetMemory();
-  await Promise.all([restoreRecents(), devices.restoreDeviceSettings()]);
+  await Promise.all([restoreRecents(), restoreDeviceSettings()]);
   return {
     records: useRecentsStore.getState().records,
     told: announce.mock.calls.map(([text]) => text),
@@ -38,8 +45,8 @@ describe('format 1', () => {
     const { records, told, changed } = await launch();
     expect(records).toHaveLength(4);
     expect(records).toMatchObject(dataIn('recents/1.json'));
-    expect(devices.useDeviceStore.getState()).toMatchObject(dataIn('settings/1.json'));
-    expect(devices.targetModel().modelId).toBe('sign-2.9-bw');
+    expect(useDeviceStore.getState()).toMatchObject(dataIn('settings/1.json'));
+    expect(targetModel().modelId).toBe('sign-2.9-bw');
     const pictures = await Promise.all(records.map(openRecord));
     expect(pictures.map(({ format }) => format)).toEqual(['png', 'jpeg', 'png', 'png']);
     expect([told, changed]).toEqual([[], []]);
@@ -89,16 +96,16 @@ describe('format 2', () => {
     ]);
     expect(await Promise.all(records.map(openRecord))).toHaveLength(3);
 
-    expect(devices.useDeviceStore.getState()).toMatchObject(dataIn('settings/8.json'));
-    const models = records.map((record) => devices.ownersModels().find(({ modelId }) => modelId === record.modelId));
+    expect(useDeviceStore.getState()).toMatchObject(dataIn('settings/8.json'));
+    const models = records.map((record) => ownersModels().find(({ modelId }) => modelId === record.modelId));
     expect(models).toMatchObject([
       { name: 'Panel 296×152', widthPx: 296, heightPx: 152, layout: { transpose: true, flipX: false, flipY: true } },
       { name: 'Sign 2.9″ Mono', widthPx: 128, heightPx: 296, layout: { transpose: false, flipX: true, flipY: false } },
       { name: 'Keyring 1.54″' },
     ]);
-    expect(devices.targetModel()).toBe(models[0]);
-    expect(models.map(devices.measuredRedrawMs)).toEqual([18_300, 3700, 1800]);
-    expect(devices.takeLayoutQuestion(models[2])).toBe(false);
+    expect(targetModel()).toBe(models[0]);
+    expect(models.map(measuredRedrawMs)).toEqual([18_300, 3700, 1800]);
+    expect(takeLayoutQuestion(models[2])).toBe(false);
     expect([told, changed]).toEqual([[], []]);
   });
 
