@@ -1,5 +1,8 @@
 const phoneProject = require('./test/phone-project');
 
+/** `either` does not differ by phone, and the iPhone's held refresh takes the fewest steps to play. */
+const RADIO_FOLDERS = { android: 'contract,android', ios: 'contract,ios,either' };
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -16,7 +19,7 @@ module.exports = {
       {
         displayName: `${platform} radio`,
         preset: `jest-expo/${platform}`,
-        testMatch: [`<rootDir>/test/radio/{contract,${platform}}/*.test.ts`],
+        testMatch: [`<rootDir>/test/radio/{${RADIO_FOLDERS[platform]}}/*.test.ts`],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
         sandboxInjectedGlobals: ['Math'],
         modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],

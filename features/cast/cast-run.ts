@@ -1,10 +1,11 @@
+import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
-import { CastFailure, isUnconfirmed, StartOver } from '@/features/nfc/failure';
-import type { CastTransport, Progress } from '@/features/nfc/types';
+import { CastFailure, StartOver } from '@/features/nfc/failure';
+import type { CastDriver, CastTransport, Progress } from '@/features/nfc/types';
 import { AbortedError } from '@/utils/timing';
 import { Countdown } from './countdown';
 import type { CastJob, CastSession } from './types';
-import { systemSheetText } from './utils/system-sheet';
+import { SYSTEM_PROMPT, systemSheetText } from './utils/system-sheet';
 
 export const DETECT_MS = 30_000;
 const TICK_MS = 250;
@@ -18,38 +19,49 @@ export function isRedrawing(session: CastSession | null): boolean {
   return session !== null && (session.state === 'refreshing' || session.isOutwaiting);
 }
 
+/** Two units of one model differ in this only if one of them stands on its side. */
+function showsAlike(model: DeviceModel, other: DeviceModel | undefined): boolean {
+  return model.modelId === other?.modelId && model.widthPx === other.widthPx;
+}
+
 /** What a Retry keeps of the session that failed, although the preview has since changed to the device's model. */
 export interface Adjustment {
-  previewedId: string;
+  previewed: DeviceModel;
   adjusted: Frame | null;
 }
 
 /** One session, from `waiting` to its end. Once it has ended, it ignores whatever still arrives. */
 export class CastRun {
-  isOver = false;
+  private readonly ending = new AbortController();
+  private readonly transport: CastTransport;
   private session: CastSession;
-  private countdown = new Countdown(Date.now() + DETECT_MS);
+  private countdown = new Countdown(performance.now() + DETECT_MS);
   private readonly ticker = setInterval(() => this.publish(), TICK_MS);
-  private frame: Frame | null = null;
+  private sent: { frame: Frame; device: Device } | null = null;
   private shown = '';
 
   constructor(
     private readonly job: CastJob,
-    private readonly transport: CastTransport,
+    driver: CastDriver,
     private readonly earlier: Adjustment,
     /** Null means that the session was cancelled, with nothing to tell. */
     private readonly onChange: (session: CastSession | null) => void,
   ) {
+    this.transport = driver.open(SYSTEM_PROMPT, this.ending.signal);
     this.session = {
       state: 'waiting',
       isOutwaiting: false,
-      startedAt: Date.now(),
+      startedAt: performance.now(),
       ...this.countdown.read(),
       bytesTotal: 0,
       deviceModelId: null,
       adjusted: earlier.adjusted,
       failure: null,
     };
+  }
+
+  get isOver(): boolean {
+    return this.ending.signal.aborted;
   }
 
   /** Null unless the session has failed. */
@@ -75,15 +87,18 @@ export class CastRun {
   /** A cancel that can have spoiled nothing just closes the sheet. */
   fail({ code, refused }: CastFailure): void {
     if (this.isOver) return;
-    const mayBeHalfDrawn = isRedrawing(this.session);
-    const failure = { code, refused, mayBeHalfDrawn, details: this.transport.details() };
-    this.finish({ state: 'failed', failure });
+    const { state, isOutwaiting, adjusted } = this.session;
+    const doubts = this.transport.doubts();
+    const mayBeHalfDrawn = doubts !== null || isOutwaiting;
+    const failure = { code, refused, doubts, mayBeHalfDrawn, details: this.transport.details() };
+    // What an earlier try adjusted says nothing of a device that this one never identified.
+    this.finish({ state: 'failed', failure, adjusted: state === 'waiting' ? null : adjusted });
     this.onChange(code === 'cancelled' && !mayBeHalfDrawn ? null : this.session);
   }
 
   /** The owner says that an unconfirmed cast looks right. */
   vouch(): void {
-    if (!isUnconfirmed(this.session.failure?.code)) return;
+    if (!this.session.failure?.doubts) return;
     this.transport.vouch();
     this.session = { ...this.session, state: 'done', failure: null };
     this.announceDone(true);
@@ -91,19 +106,20 @@ export class CastRun {
 
   private async castOnce(): Promise<void> {
     const { job, transport } = this;
-    this.countdown = new Countdown(Date.now() + DETECT_MS);
+    this.countdown = new Countdown(performance.now() + DETECT_MS);
     this.enter({ state: 'waiting', isOutwaiting: false });
-    const model = await transport.detect(DETECT_MS, job.models());
-    const adjusted = this.session.adjusted?.model.modelId === model.modelId ? this.session.adjusted : null;
+    const device = await transport.detect(DETECT_MS, job);
+    const { model } = device;
+    const adjusted = showsAlike(model, this.session.adjusted?.model) ? this.session.adjusted : null;
     this.enter({ state: 'connected', deviceModelId: model.modelId, adjusted });
-    job.onIdentified(model);
+    job.onIdentified(device);
 
     const frame = await job.frameFor(model).catch((error: unknown) => {
       transport.note('no picture', error);
       throw new CastFailure('picture-failed');
     });
-    this.frame = frame;
-    this.enter({ bytesTotal: frame.bytes.length, adjusted: model.modelId === this.earlier.previewedId ? null : frame });
+    this.sent = { frame, device };
+    this.enter({ bytesTotal: frame.bytes.length, adjusted: showsAlike(model, this.earlier.previewed) ? null : frame });
     await transport.draw(frame, (progress) => this.follow(progress));
     if (this.isOver) return;
     this.finish({ state: 'done' });
@@ -136,7 +152,7 @@ export class CastRun {
   }
 
   private finish(change: Partial<CastSession>): void {
-    this.isOver = true;
+    this.ending.abort();
     clearInterval(this.ticker);
     this.session = { ...this.session, ...change, isOutwaiting: false, secondsLeft: 0, hold: null };
     this.transport.close({ succeeded: this.session.state === 'done', text: systemSheetText(this.session) });
@@ -144,6 +160,6 @@ export class CastRun {
 
   private announceDone(isVouched: boolean): void {
     this.onChange(this.session);
-    this.job.onDone?.(this.frame!, isVouched);
+    this.job.onDone?.({ ...this.sent!, isVouched });
   }
 }

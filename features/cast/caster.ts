@@ -3,7 +3,6 @@ import { CastFailure } from '@/features/nfc/failure';
 import type { CastDriver } from '@/features/nfc/types';
 import { CastRun, type Adjustment } from './cast-run';
 import type { CastJob, CastSession } from './types';
-import { SYSTEM_PROMPT } from './utils/system-sheet';
 
 /** Touching a tag can send an Android app to the background for a moment. */
 const BACKGROUND_GRACE_MS = 1000;
@@ -62,11 +61,11 @@ export class Caster {
   onAppState(state: string): void {
     const interrupt = () => this.current?.fail(new CastFailure('interrupted'));
     if (state === 'background') {
-      this.away ??= { since: Date.now(), timer: setTimeout(interrupt, BACKGROUND_GRACE_MS) };
+      this.away ??= { since: performance.now(), timer: setTimeout(interrupt, BACKGROUND_GRACE_MS) };
     } else if (this.away) {
       clearTimeout(this.away.timer);
-      // Timers stand still in the background, so the clock decides.
-      if (Date.now() - this.away.since >= BACKGROUND_GRACE_MS) interrupt();
+      // Timers stand still in the background, so the clock decides. If it slept too, the lost tag ends the cast.
+      if (performance.now() - this.away.since >= BACKGROUND_GRACE_MS) interrupt();
       this.away = null;
     }
   }
@@ -74,8 +73,8 @@ export class Caster {
   private begin(job: CastJob, earlier: Adjustment | null): void {
     if (this.current?.isOver === false) return;
     const previewed = job.previewedModel();
-    const adjustment = earlier ?? { previewedId: previewed.modelId, adjusted: null };
-    const run: CastRun = new CastRun(job, this.driver.open(SYSTEM_PROMPT), adjustment, (session) => {
+    const adjustment = earlier ?? { previewed, adjusted: null };
+    const run: CastRun = new CastRun(job, this.driver, adjustment, (session) => {
       if (run !== this.current) return;
       if (session) this.onChange(session);
       else this.dismiss();

@@ -19,13 +19,13 @@ export class Countdown {
   }
 
   update(progress: Progress): void {
-    this.latest = { progress, at: Date.now() };
+    this.latest = { progress, at: performance.now() };
     // A figure that jumps up is worse than none for a moment.
-    if (!progress.isRough) this.holdStartedAt ??= Date.now();
+    if (!progress.isRough) this.holdStartedAt ??= performance.now();
   }
 
   read(): Counts {
-    const now = Date.now();
+    const now = performance.now();
     if (!this.latest) {
       return {
         deadlineAt: this.searchEndsAt,

@@ -1,6 +1,7 @@
-import type { DeviceModel } from '@/features/devices/types';
+import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import type { FailureCode, RefusedPanel } from '@/features/nfc/failure';
+import type { Doubts, Search } from '@/features/nfc/types';
 
 export type CastState = 'waiting' | 'connected' | 'transferring' | 'refreshing' | 'done' | 'failed';
 
@@ -8,7 +9,7 @@ export interface CastSession {
   state: CastState;
   /** Connected, and waiting for an earlier cast's redraw to end. */
   isOutwaiting: boolean;
-  /** Epoch milliseconds. */
+  /** By `performance.now()`, like the deadline. */
   startedAt: number;
   /** When the present state is expected to end. */
   deadlineAt: number;
@@ -38,20 +39,20 @@ export interface Hold {
 export interface Failure {
   code: FailureCode;
   refused?: RefusedPanel;
-  /** It came during a redraw. */
+  /** Null unless a refresh was sent and not refused. Then only the owner can tell how it ended. */
+  doubts: Doubts | null;
+  /** It came during a redraw, this cast's or an earlier one's. */
   mayBeHalfDrawn: boolean;
   /** The cast's log, for "Copy details". */
   details: string;
 }
 
 /** What to cast. It is kept for Retry and "Cast again". */
-export interface CastJob {
+export interface CastJob extends Search {
   /** The model on show, read when each session starts. */
   previewedModel(): DeviceModel;
-  /** Those that a tag may be taken for, read when each session starts. The first that suits it wins. */
-  models(): readonly DeviceModel[];
   frameFor(model: DeviceModel): Promise<Frame>;
-  onIdentified(model: DeviceModel): void;
+  onIdentified(device: Device): void;
   /** Called once for each cast that the tag confirms, or that its owner says looks right. */
-  onDone?(frame: Frame, isVouched: boolean): void;
+  onDone?(cast: { frame: Frame; device: Device; isVouched: boolean }): void;
 }

@@ -1,5 +1,5 @@
 import { bitsPerPixel, type InkSet } from './inks';
-import type { DeviceModel, PanelReport } from './types';
+import type { DeviceModel, PanelRecord, PanelReport } from './types';
 
 const RECORD_FIELDS = ['maker', 'colorCode', 'x', 'y'] as const;
 
@@ -10,10 +10,14 @@ export function suitsInks({ hasMarker, inkTable }: PanelReport, { colorMode, pal
   return !inkTable || (inkTable.inkCodes.length === palette.length && Math.max(...inkTable.inkCodes) < codeLimit);
 }
 
+export function hasRecordOf(record: PanelRecord, { reports }: DeviceModel): boolean {
+  return RECORD_FIELDS.every((field) => reports[field] === record[field]);
+}
+
 export function isModelOf(report: PanelReport, model: DeviceModel): boolean {
   // A panel that was set up is known exactly, so another product with its record is not taken for it.
   if (model.unlisted && model.unlisted.hasMarker !== report.hasMarker) return false;
-  return RECORD_FIELDS.every((field) => model.reports[field] === report[field]) && suitsInks(report, model);
+  return hasRecordOf(report, model) && suitsInks(report, model);
 }
 
 /** The first of `models` that the tag can be, with the slots and ink codes that the tag itself gives. */

@@ -55,3 +55,10 @@ export interface DeviceModel {
   /** For a panel that its owner sets up: what the model was made from. */
   unlisted?: PanelReport;
 }
+
+/** One unit that has answered, and the model that draws upright on it. */
+export interface Device {
+  model: DeviceModel;
+  /** From its device info. It never leaves the phone. */
+  unitId: string;
+}

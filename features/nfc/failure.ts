@@ -4,8 +4,11 @@ export type FailureCode =
   | 'no-device'
   | 'moved-away'
   | 'unsupported'
+  /** Not the one that a test card is for. */
+  | 'wrong-device'
   | 'low-power'
   | 'chunk-refused'
+  /** It was refused, so nothing was drawn. */
   | 'refresh-failed'
   /** The tag's answers show neither that it drew the picture nor that it did not. */
   | 'unconfirmed'
@@ -19,8 +22,6 @@ export type FailureCode =
   | 'nfc-forbidden'
   /** iOS's time ran out before the redraw began. */
   | 'time-limit'
-  /** iOS's time ran out during the redraw. */
-  | 'cut-short'
   /** Even a fresh iOS session cannot hold this cast. */
   | 'too-long'
   | 'interrupted'
@@ -33,6 +34,7 @@ export interface RefusedPanel {
   reason: 'unlisted' | 'locked' | 'undrawable';
   /** Of an unlisted one, from which its owner can set it up. */
   report?: PanelReport;
+  unitId: string;
 }
 
 export class CastFailure extends Error {
@@ -51,11 +53,6 @@ export function isFailure(error: unknown, code: FailureCode): boolean {
 /** Whether a search for a tag should just go on. */
 export function isLostContact(error: unknown): boolean {
   return isFailure(error, 'moved-away') || isFailure(error, 'time-limit');
-}
-
-/** Whether only the owner can tell how the cast ended. */
-export function isUnconfirmed(code: FailureCode | undefined): boolean {
-  return code === 'unconfirmed' || code === 'cut-short';
 }
 
 /** The connection is new: the device must be identified and the whole frame uploaded again. */

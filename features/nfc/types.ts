@@ -1,4 +1,4 @@
-import type { DeviceModel } from '@/features/devices/types';
+import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import type { Silence } from './protocol/replies';
 
@@ -19,8 +19,8 @@ export interface RadioLink {
   redrawTimes?: RedrawTimes;
   availability(): Promise<NfcAvailability>;
   openSettings?(): Promise<void>;
-  /** Starts one cast's use of the radio. It queues behind the close of the last. */
-  open(prompt: string, note: Note): RadioChannel;
+  /** Starts one cast's use of the radio. It queues behind the close of the last, and `signal` drops all that is to come. */
+  open(signal: AbortSignal, note: Note, prompt: string): RadioChannel;
   /** No cast will follow at once, so the reader can go off. */
   rest(): void;
 }
@@ -30,12 +30,12 @@ export interface RadioChannel {
   find(): Promise<void>;
   exchange(command: Uint8Array, expectedMs?: number): Promise<Uint8Array | Silence>;
   /**
-   * Tries briefly to connect again after silence. A `resumable` connection takes a new upload; a `probe` serves only
-   * to tell a lost tag from a failed chunk.
+   * Tries briefly to connect again after silence. On a `resumable` connection the cast starts over; a `probe` tells a
+   * lost tag from a chunk that it will not take.
    */
   reconnect(): Promise<'resumable' | 'probe' | 'gone'>;
   systemSession?: SystemSession;
-  /** Returns at once, and drops whatever is still to come. */
+  /** Gives the radio back, and returns at once. */
   close(ending: Ending): void;
 }
 
@@ -74,26 +74,43 @@ export interface Progress {
   /** The time expected until this frame's redraw starts, and then for that redraw. */
   untilRedrawMs: number;
   redrawMs: number;
-  /** True until this phone's own pace has been measured. */
+  /** True until this phone's own speed has been measured. */
   isRough: boolean;
+}
+
+/** What speaks against a redraw that was not confirmed. */
+export interface Doubts {
+  lackedPower: boolean;
+  /** By the system's time limit. */
+  wasCut: boolean;
+}
+
+/** What a cast looks for. It is asked when a tag answers. */
+export interface Search {
+  /** The models that this unit may be taken for. The first that suits it wins. */
+  models(unitId: string): readonly DeviceModel[];
+  /** Any other device is sent nothing. With no `unitId`, any unit of the model will do. */
+  wanted?(): { model: DeviceModel; unitId?: string } | undefined;
 }
 
 /** All that a session sees of the tags. */
 export interface CastDriver {
   /** Does ahead of the touch whatever sending this frame will need. */
   prepare(frame: Frame): void;
-  open(prompt: string): CastTransport;
+  /** Abort `signal` and then close the transport, however the cast ends. */
+  open(prompt: string, signal: AbortSignal): CastTransport;
   rest(): void;
 }
 
 /** One cast's conversation with a tag. `detect` and `draw` may throw `StartOver`. */
 export interface CastTransport {
-  /** The first of `models` that the tag can be. */
-  detect(timeoutMs: number, models: readonly DeviceModel[]): Promise<DeviceModel>;
+  detect(timeoutMs: number, search: Search): Promise<Device>;
   /** False if the tag has lost its place, and needs the upload from its first chunk. */
   sendChunk(bytes: Uint8Array): Promise<boolean>;
   /** Resolves only once the tag has confirmed its redraw. */
   draw(frame: Frame, onProgress: (progress: Progress) => void): Promise<void>;
+  /** Null unless a refresh was sent and not refused. */
+  doubts(): Doubts | null;
   /** The owner has seen that an unconfirmed redraw was whole. */
   vouch(): void;
   show(text: string): void;

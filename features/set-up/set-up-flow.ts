@@ -49,12 +49,12 @@ export function cardJob(step: CardStep, onStep: (step: Step) => void): CastJob {
     previewedModel: () => step.model ?? targetModel(),
     models: () => [...tried, ...ownersModels()],
     frameFor: testCardFrame,
-    onIdentified(model) {
+    onIdentified({ model }) {
       if (ownersModel(model)) noteConnected(model);
       // After "Cast again", what the earlier card showed no longer counts.
       onStep(step);
     },
-    onDone: ({ model }) =>
+    onDone: ({ device: { model } }) =>
       onStep({ name: 'answer', model, isSecondTry: step.isSecondTry && step.model?.modelId === model.modelId }),
   };
 }

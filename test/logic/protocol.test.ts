@@ -1,7 +1,7 @@
 import { deviceModels, findModel } from '@/features/devices/models';
 import { recognise } from '@/features/devices/recognise';
 import { packFrame, unpackFrame } from '@/features/imaging/frame';
-import { packetsFor } from '@/features/nfc/driver/upload-plan';
+import { uploadsFor } from '@/features/nfc/driver/upload-plan';
 import { DEVICE_INFO, READ_MARKER, REFRESH_ANSWER_AT_ONCE, UNLOCK } from '@/features/nfc/protocol/commands';
 import { parseDeviceInfo } from '@/features/nfc/protocol/device-info';
 import { compressBlock } from '@/features/nfc/protocol/lzo';
@@ -173,8 +173,8 @@ describe('choice of upload', () => {
     [true, 202],
   ])("a command carries the model's chunkBytes (compression: %s)", async (compression, payload) => {
     const model = { ...findModel('sign-4.2-color4'), chunkBytes: 200 };
-    const packets = await packetsFor({ model, bytes: testFrame(model.modelId) }, compression);
-    expect(Math.max(...packets.map(({ command }) => command[4]))).toBe(payload);
+    const [upload] = await uploadsFor({ model, bytes: testFrame(model.modelId) }, compression);
+    expect(Math.max(...upload.commands().map((command) => command[4]))).toBe(payload);
   });
 });
 

@@ -27,6 +27,8 @@ export class FakeAndroidNfc extends FakePhone {
   dropsTagWithReader = true;
   /** Before the patch of December 2022, an old handle may reach a tag that the system has found again. */
   takesOldHandles = false;
+  /** A tag that has left is still held, so that its handle connects and no other is found, until the reader is cycled. */
+  holdsGoneTag = false;
   /** Some phones reset the field when a connection closes. */
   closeDropsPower = false;
   /** How long a busy JavaScript thread leaves each result waiting. */
@@ -56,7 +58,7 @@ export class FakeAndroidNfc extends FakePhone {
   place(tag: FieldTag | null, { isIsoDep = true } = {}): void {
     this.cutPower();
     this.visit = tag && { tag, isIsoDep, wasAnnounced: false };
-    this.dropTag();
+    if (!this.holdsGoneTag || !this.finding) this.dropTag();
   }
 
   setEnabled(isEnabled: boolean): void {
@@ -157,7 +159,7 @@ export class FakeAndroidNfc extends FakePhone {
     const { slot } = this;
     if (!slot?.finding) return callback('no tech request available');
     const { finding } = slot;
-    const isLive = () => !slot.isBroken && finding === this.finding;
+    const isLive = () => !slot.isBroken && finding === this.finding && finding.visit === this.visit;
     const settleAfter = (ms: number, reply = (): number[] => null) =>
       void setTimeout(() => {
         const heard = isLive() && reply();

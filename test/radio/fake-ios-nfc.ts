@@ -95,14 +95,14 @@ export class FakeIosNfc extends FakePhone {
 
   /** The system ends the session, and stays busy for a while. */
   cut(reason = 202, commandCode = 103): void {
-    if (this.end('system', reason, commandCode, 50)) this.busyUntil = Date.now() + BUSY_MS;
+    if (this.end('system', reason, commandCode, 50)) this.busyUntil = performance.now() + BUSY_MS;
   }
 
   /** The system at last confirms the close. */
   confirmClose(reason = 200): void {
     const { sheet, request, close } = this.session!;
     this.session = null;
-    sheet.closedAt = Date.now();
+    sheet.closedAt = performance.now();
     send(request, nfcError(reason));
     send(close);
     // Events travel apart from callbacks, so the next session may have begun.
@@ -115,7 +115,7 @@ export class FakeIosNfc extends FakePhone {
     isTagSessionAvailable: (callback: Callback) => send(callback, null, this.hasSession),
 
     requestTechnology: (techs: string[], { alertMessage }: { alertMessage: string }, callback: Callback) => {
-      const at = Date.now();
+      const at = performance.now();
       const refusal = this.session ? 'Duplicated registration' : at < this.busyUntil ? nfcError(203) : undefined;
       this.requests.push({ at, refusal });
       if (this.session) return send(callback, refusal);

@@ -38,7 +38,7 @@ export abstract class FakePhone {
   }
 
   protected logCommand(bytes: number[]): Fault {
-    this.commands.push({ bytes, at: Date.now() });
+    this.commands.push({ bytes, at: performance.now() });
     return this.onCommand(bytes);
   }
 

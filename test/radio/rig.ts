@@ -55,7 +55,7 @@ export class Rig {
     }),
     (session) => {
       this.session = session;
-      this.updates.push({ at: Date.now(), session });
+      this.updates.push({ at: performance.now(), session });
       this.onChange(session);
     },
   );
@@ -100,8 +100,8 @@ export class Rig {
       previewedModel: () => findModel(this.previewedId),
       models: () => deviceModels,
       frameFor: (model) => pictureFor(picture, model).frame,
-      onIdentified: ({ modelId }) => (this.previewedId = modelId),
-      onDone: (frame) => this.records.push(frame),
+      onIdentified: ({ model }) => (this.previewedId = model.modelId),
+      onDone: ({ frame }) => this.records.push(frame),
       ...job,
     });
   }

@@ -21,6 +21,12 @@ test('a build that asks for the demo case casts to it, says so, and leaves the r
   expect(nfc.commands).toEqual([]);
 
   await press('Show demo controls');
+  await press('Unconfirmed redraw');
+  await press('Cast again');
+  await screen.findByText('Sent but not confirmed');
+  await press('It looks right');
+  await hasRecords(2);
+
   await press('Fail a chunk');
   await press('Cast again');
   expect(await screen.findByText('The device refused part of the picture')).toBeOnTheScreen();

@@ -80,9 +80,15 @@ export async function previewedPixels() {
   );
 }
 
+/** For what is seconds away, since `findByText` searches the screen every 50 ms. */
+export async function seesLater(text) {
+  for (let steps = 0; steps < 120 && !screen.queryByText(text); steps++) await advance(500);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
 export async function cast(button = 'Cast Now') {
   await press(button);
-  await screen.findByText('Done');
+  await seesLater('Done');
 }
 
 export const records = () => useRecentsStore.getState().records;

@@ -5,14 +5,10 @@ import { installPhone } from '../radio/install-phone';
 /** One phone serves a whole file, as the app has one radio. */
 export const nfc = installPhone();
 
-/**
- * A quick panel, which differs from its model as `unit` says. It says that it is busy, since an iPhone would not
- * believe so early a word that it had finished.
- */
+/** A panel about as quick as is believed of its model, from which it differs as `unit` says. */
 export function placeDevice(modelId, unit = {}) {
   const tag = new StandInTag({ ...(panels[modelId] ?? unlistedPanels[modelId]), ...unit });
-  tag.refreshMs = 1500;
-  tag.habits.heldRefresh = { isEarly: true, draws: true, data: [1] };
+  tag.refreshMs = (panels[modelId]?.refreshMs ?? 30_000) / 3 + 100;
   nfc.place(tag);
   return tag;
 }
@@ -24,6 +20,6 @@ export function removeDevice() {
 export function resetNfc() {
   removeDevice();
   nfc.clearFaults();
-  nfc.hasNfc = true;
+  Object.assign(nfc, { hasNfc: true, busyUntil: 0 });
   nfc.setEnabled?.(true);
 }

@@ -192,7 +192,7 @@ describe('the test card', () => {
     await press('Close');
     expect(offersAnswers()).toBe(false);
 
-    placeDevice(SIGN).habits.glitches = [{ answer: 'low-power', afterMs: 1300, polls: 5 }];
+    placeDevice(SIGN).habits.idleAtFirstMs = Infinity;
     await press('Cast test card');
     await press('It has redrawn');
     await press('Choose what it shows');
@@ -236,7 +236,7 @@ describe('a model of unsure layout', () => {
   });
 
   test('is not asked about again by an owner who has just said that it looks right', async () => {
-    placeDevice(KEYRING).habits.glitches = [{ answer: 'low-power', afterMs: 1300, polls: 5 }];
+    placeDevice(KEYRING).habits.idleAtFirstMs = Infinity;
     await press('Cast Now');
     await cast('It looks right');
     expect(screen.queryByText(QUESTION)).toBeNull();

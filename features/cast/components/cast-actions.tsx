@@ -1,6 +1,5 @@
 import { Button } from '@/components/ui/button';
 import type { PanelReport } from '@/features/devices/types';
-import { isUnconfirmed } from '@/features/nfc/failure';
 import { radio } from '@/features/nfc/radio';
 import { openNfcSettings } from '@/features/nfc/stores/nfc-status-store';
 import { announce } from '@/services/announce';
@@ -52,7 +51,7 @@ export function CastActions({ failure, ...ways }: CastWays & { failure: Failure 
     ? [
         report && { label: 'Set it up', onPress: () => setUp(report) },
         repeat,
-        isUnconfirmed(failure.code) && { label: vouchLabel, onPress: () => caster.vouch() },
+        failure.doubts && { label: vouchLabel, onPress: () => caster.vouch() },
         failure.code === 'nfc-off' && radio.openSettings && { label: 'Open NFC settings', onPress: openNfcSettings },
         { label: copied === failure ? 'Details copied' : 'Copy details', onPress: copy },
       ]

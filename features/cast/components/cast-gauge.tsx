@@ -1,6 +1,5 @@
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { isUnconfirmed } from '@/features/nfc/failure';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DETECT_MS } from '../cast-run';
@@ -14,7 +13,7 @@ export function CastGauge({ session }: { session: CastSession }): ReactElement {
     return <CountdownRing seconds={secondsLeft} totalSeconds={DETECT_MS / 1000} />;
   }
   if (state === 'done') return <Icon name="check-circle" size={88} tone="success" />;
-  if (isUnconfirmed(failure?.code)) return <Icon name="help-circle" size={88} tone="muted" />;
+  if (failure?.code === 'unconfirmed') return <Icon name="help-circle" size={88} tone="muted" />;
   if (state === 'failed') return <Icon name="alert-circle" size={88} tone="danger" />;
   return <HoldGauge session={session} />;
 }

@@ -1,8 +1,10 @@
+import { notify } from '@/services/notify';
 import { useFocusEffect, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { isRedrawing } from '../cast-run';
+import { isActive, isRedrawing } from '../cast-run';
 import { caster, useCastStore } from '../stores/cast-store';
+import { describeLeaving } from '../utils/wording';
 
 /** Whether this screen's Cast sheet is open. Leaving the screen, or the app, ends its session. */
 export function useCastSheet(): boolean {
@@ -11,7 +13,7 @@ export function useCastSheet(): boolean {
       const subscription = AppState.addEventListener('change', (state) => caster.onAppState(state));
       return () => {
         subscription.remove();
-        caster.dismiss();
+        leave();
       };
     }, []),
   );
@@ -19,4 +21,11 @@ export function useCastSheet(): boolean {
   // A swipe back during a redraw stays on the screen, so that the sheet can say what it has done.
   usePreventRemove(useCastStore((store) => isRedrawing(store.session)) && isFocused, () => caster.cancel());
   return useCastStore((store) => store.session !== null) && isFocused;
+}
+
+function leave(): void {
+  const { session } = useCastStore.getState();
+  caster.dismiss();
+  // A message ends with the screen that shows it, so this one waits for the next screen.
+  if (isActive(session)) setTimeout(() => notify.problem(describeLeaving(isRedrawing(session))));
 }

@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { version as nfcVersion } from 'react-native-nfc-manager/package.json';
 import type { Failure } from '../types';
+import { describeFailure } from './wording';
 
 function describePhone(): string {
   if (Platform.OS === 'ios') return `iOS ${Platform.Version}`;
@@ -14,12 +15,16 @@ function describePhone(): string {
 }
 
 /** The clipboard is the only place that a report ever goes. */
-export async function copyDetails({ code, mayBeHalfDrawn, details }: Failure): Promise<boolean> {
+export async function copyDetails(failure: Failure): Promise<boolean> {
+  const { code, refused, mayBeHalfDrawn, details } = failure;
+  const { title, advice } = describeFailure(failure);
+  const kindOfTag = code === 'unsupported' ? ` (${refused?.reason ?? 'foreign'})` : '';
   const { name, version, sdkVersion } = Constants.expoConfig ?? {};
   const report = [
     `${name} ${version}, Expo ${sdkVersion}, react-native-nfc-manager ${nfcVersion}`,
     `${describePhone()}${radio.isDemo ? ', with the Demo case' : ''}`,
-    `Outcome: ${code}${mayBeHalfDrawn ? ', during a redraw' : ''}`,
+    `Outcome: ${code}${kindOfTag}${mayBeHalfDrawn ? ', during a redraw' : ''}`,
+    `Shown: ${title}. ${advice}`,
     'start ms, +length ms, times, command > reply',
     details,
   ].join('\n');

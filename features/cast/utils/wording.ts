@@ -2,7 +2,10 @@ import type { FailureCode, RefusedPanel } from '@/features/nfc/failure';
 import type { CastSession, CastState, Failure } from '../types';
 
 export const PROMPT = "Hold the phone's back to the device";
-const HALF_DRAWN = 'The picture may be half drawn';
+const HALF_DRAWN = 'The picture may be half drawn.';
+const WAS_CUT = "iPhone's time limit ended the refresh.";
+const WHERE_TO_HOLD = "Hold the phone's antenna on it: an iPhone's top edge, or another phone's upper back.";
+const LACKED_POWER = `The device had too little power. ${WHERE_TO_HOLD}`;
 
 interface Message {
   title: string;
@@ -17,34 +20,35 @@ const FAILURES: Record<FailureCode, Message> = {
   'moved-away': { title: 'Cast failed: moved away', advice: 'Retry, and hold still until the tick shows.' },
   unsupported: {
     title: 'Unsupported device',
-    advice: 'The app cannot cast to this tag. Move any cards or other tags aside and retry.',
+    advice: 'This tag is not an e-ink device of this series. Move any cards or other tags aside and retry.',
+  },
+  'wrong-device': {
+    title: 'That is another device',
+    advice:
+      'It is not the one being set up, so it was sent nothing. Move it aside, or take it off the phone, and retry.',
   },
   'low-power': {
     title: 'Too little power',
-    advice: 'The device draws its power from the phone. Shift the phone a little and retry.',
+    advice: `The device draws its power from the phone. ${WHERE_TO_HOLD} Then retry.`,
   },
   'chunk-refused': {
     title: 'The device refused part of the picture',
-    advice: 'It failed after 3 retries. Hold the phone flat against the device and retry.',
+    advice: 'It failed after 3 retries, however it was sent. Hold the phone flat against the device and retry.',
   },
   'refresh-failed': {
     title: 'The refresh failed',
-    advice: 'The device did not finish redrawing, or never began. Shift the phone a little and retry.',
+    advice: 'The device refused to redraw, so its picture is unchanged. Shift the phone a little and retry.',
   },
   unconfirmed: {
     title: 'Sent but not confirmed',
-    advice: 'The device did not say that it finished. Look at it, and retry if it is not right.',
-  },
-  'cut-short': {
-    title: 'Sent but not confirmed',
-    advice: "iPhone's time limit ended the refresh. Look at the device, and retry if it is not right.",
+    advice: 'Look at the device, and retry if it is not right.',
   },
   cancelled: { title: 'Cancelled', advice: 'Cast again, and hold still until the tick shows.' },
   'nfc-off': { title: 'NFC is off', advice: "Turn NFC on in the phone's settings, then retry." },
   'nfc-busy': { title: 'NFC is busy', advice: 'The phone is using NFC for something else. Wait a moment and retry.' },
   'nfc-stuck': {
     title: 'NFC is still busy',
-    advice: 'The system has not released NFC. Retry, and if it stays busy, restart the phone.',
+    advice: 'The iPhone has not released NFC, which no app can mend. Restart the phone, then cast again.',
   },
   'nfc-forbidden': {
     title: 'This build may not use NFC',
@@ -94,10 +98,20 @@ export function describeSession({ state, failure, isOutwaiting, hold }: CastSess
   return isOutwaiting ? OUTWAITING : PROGRESS[state];
 }
 
-function describeFailure({ code, refused, mayBeHalfDrawn }: Failure): Message {
+export function describeFailure({ code, refused, doubts, mayBeHalfDrawn }: Failure): Message {
   const { title, advice } = FAILURES[code];
   if (refused) return { title, advice: `${REFUSALS[refused.reason]} Its code is ${refused.panelCode}.` };
-  return { title, advice: mayBeHalfDrawn ? `${HALF_DRAWN}. ${advice}` : advice };
+  const sentences = [
+    mayBeHalfDrawn && HALF_DRAWN,
+    doubts?.wasCut && WAS_CUT,
+    doubts?.lackedPower && LACKED_POWER,
+    advice,
+  ];
+  return { title, advice: sentences.filter(Boolean).join(' ') };
+}
+
+export function describeLeaving(wasRedrawing: boolean): string {
+  return `The cast was stopped. ${wasRedrawing ? HALF_DRAWN : 'The device is unchanged.'}`;
 }
 
 export function adjustmentNote({ adjusted }: CastSession): string | null {

@@ -33,7 +33,7 @@ export function measuredRedrawMs({ modelId }: DeviceModel): number | undefined {
 }
 
 export function learnRedrawTime(model: DeviceModel, ms: number): void {
-  if (ms < 1 || Math.abs(ms - (measuredRedrawMs(model) ?? Infinity)) < REDRAW_STEP_MS) return;
+  if (Math.abs(ms - (measuredRedrawMs(model) ?? Infinity)) < REDRAW_STEP_MS) return;
   void change(({ redrawMs }) => ({ redrawMs: { ...redrawMs, [model.modelId]: ms } }), letGo);
 }
 

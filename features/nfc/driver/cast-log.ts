@@ -17,18 +17,18 @@ interface Entry {
 
 /** What passed in one cast, for an owner's report. Nothing of the picture or the tag's identity ever enters it. */
 export class CastLog {
-  private readonly startedAt = Date.now();
+  private readonly startedAt = performance.now();
   private readonly entries: Entry[] = [];
   /** The command that has no reply yet. */
   private pending: { command: Uint8Array; sentAt: number } | null = null;
 
   note(event: string, error?: unknown): void {
     const text = `# ${event}${error === undefined ? '' : `: ${scrubbed(error)}`}`;
-    this.add({ kind: text, text, startedAt: Date.now() });
+    this.add({ kind: text, text, startedAt: performance.now() });
   }
 
   sent(command: Uint8Array): void {
-    this.pending = { command, sentAt: Date.now() };
+    this.pending = { command, sentAt: performance.now() };
   }
 
   answered(reply: Uint8Array | Silence): void {
@@ -47,14 +47,14 @@ export class CastLog {
       .sort((a, b) => a.startedAt - b.startedAt)
       .map(({ text, lastHeader, count, startedAt, endedAt }) => {
         const run = lastHeader && !text.startsWith(lastHeader) ? text.replace(' ', `..${lastHeader} `) : text;
-        return `${startedAt - this.startedAt} +${endedAt - startedAt} x${count} ${run}`;
+        return `${Math.round(startedAt - this.startedAt)} +${Math.round(endedAt - startedAt)} x${count} ${run}`;
       })
       .join('\n');
   }
 
   private add(entry: Omit<Entry, 'count' | 'endedAt'>): void {
     const last = this.entries.at(-1);
-    const endedAt = Date.now();
+    const endedAt = performance.now();
     if (last?.kind !== entry.kind) this.entries.push({ ...entry, count: 1, endedAt });
     else Object.assign(last, { count: last.count + 1, lastHeader: entry.lastHeader, endedAt });
   }

@@ -1,6 +1,7 @@
 import { pause } from '@/utils/timing';
 import { CastFailure, isLostContact, StartOver } from '../failure';
 import { DEVICE_INFO } from '../protocol/commands';
+import { hex } from '../protocol/hex';
 import { isSilence, parseReply, type Reply } from '../protocol/replies';
 import type { RadioChannel } from '../types';
 import type { CastLog } from './cast-log';
@@ -14,6 +15,7 @@ const POLL_MS = 100;
 export class Conversation {
   private hasResumed = false;
   private lastSentAt = 0;
+  private firstInfo = '';
 
   constructor(
     private readonly channel: RadioChannel,
@@ -25,7 +27,7 @@ export class Conversation {
 
   /** Exactly once. */
   async send(command: Uint8Array, expectedMs?: number): Promise<Reply> {
-    this.lastSentAt = Date.now();
+    this.lastSentAt = performance.now();
     this.log.sent(command);
     const reply = await this.channel.exchange(command, expectedMs);
     this.log.answered(reply);
@@ -34,7 +36,7 @@ export class Conversation {
 
   /** As `send`, but a poll's interval after the last command. */
   async poll(command: Uint8Array): Promise<Reply> {
-    const waitMs = Math.min(POLL_MS, this.lastSentAt + POLL_MS - Date.now());
+    const waitMs = this.lastSentAt + POLL_MS - performance.now();
     if (waitMs > 0) await pause(waitMs, this.signal);
     return this.send(command);
   }
@@ -45,6 +47,7 @@ export class Conversation {
       await this.channel.find();
       try {
         const reply = await this.send(DEVICE_INFO);
+        this.firstInfo = hex(reply.data);
         if (!isSilence(reply)) return reply;
       } catch (error) {
         if (!isLostContact(error)) throw error;
@@ -55,10 +58,10 @@ export class Conversation {
   /** Retries silence, low power and whatever `isRefusal`. Only a refusal that lasts is returned. */
   async ask(command: Uint8Array, isRefusal: (reply: Reply) => boolean = () => false): Promise<Reply> {
     let reply = await this.send(command);
-    const patientUntil = this.mayBeDrawing() ? Date.now() + PATIENCE_MS : 0;
+    const patientUntil = this.mayBeDrawing() ? performance.now() + PATIENCE_MS : 0;
     for (let retries = 0; isSilence(reply) || reply.status === 'low-power' || isRefusal(reply); retries++) {
       if (retries < RETRIES) reply = await this.send(command);
-      else if (Date.now() < patientUntil) reply = await this.poll(command);
+      else if (performance.now() < patientUntil) reply = await this.poll(command);
       else break;
     }
     if (reply.status === 'maybe-cut') throw new CastFailure('time-limit');
@@ -73,7 +76,9 @@ export class Conversation {
       this.hasResumed = true;
       return new StartOver();
     }
-    const isStillThere = connection === 'probe' && !isSilence(await this.send(DEVICE_INFO));
+    const info = connection === 'probe' ? await this.send(DEVICE_INFO) : null;
+    // Another tag may have taken its place, and must not be sent its picture.
+    const isStillThere = info?.status === 'ok' && hex(info.data) === this.firstInfo;
     return new CastFailure(isStillThere ? 'chunk-refused' : 'moved-away');
   }
 }

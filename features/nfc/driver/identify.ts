@@ -1,5 +1,5 @@
-import { recognise } from '@/features/devices/recognise';
-import type { DeviceModel, PanelReport } from '@/features/devices/types';
+import { hasRecordOf, recognise } from '@/features/devices/recognise';
+import type { Device, PanelReport } from '@/features/devices/types';
 import { possibleModels } from '@/features/devices/unlisted';
 import { frameLength } from '@/features/imaging/frame';
 import { CastFailure, type RefusedPanel } from '../failure';
@@ -7,10 +7,10 @@ import { DEVICE_INFO, READ_MARKER, UNLOCK } from '../protocol/commands';
 import { parseDeviceInfo } from '../protocol/device-info';
 import { hasFourColorMarker, isSilence, type Reply } from '../protocol/replies';
 import { canUpload } from '../protocol/upload';
+import type { Search } from '../types';
 import type { Conversation } from './conversation';
 
-export interface IdentifiedTag {
-  model: DeviceModel;
+interface IdentifiedTag extends Device {
   compression: boolean;
 }
 
@@ -21,16 +21,20 @@ export class Identifier {
 
   constructor(private readonly tag: Conversation) {}
 
-  async identify(firstReply: Reply, models: readonly DeviceModel[]): Promise<IdentifiedTag> {
+  async identify(firstReply: Reply, search: Search): Promise<IdentifiedTag> {
     // A refusal from a panel that may still be drawing does not make it a stranger.
     const mayPass = ({ status }: Reply): boolean =>
       status === 'low-power' || (status !== 'ok' && this.tag.mayBeDrawing());
     const info = parseDeviceInfo(mayPass(firstReply) ? await this.tag.ask(DEVICE_INFO, mayPass) : firstReply);
     if (!info) throw new CastFailure('unsupported');
 
-    const { panel, panelCode, compression } = info;
+    const { panel, panelCode, unitId, compression } = info;
+    const wanted = search.wanted?.();
+    if (wanted && !(panel && hasRecordOf(panel, wanted.model) && unitId === (wanted.unitId ?? unitId))) {
+      throw new CastFailure('wrong-device');
+    }
     const refuse = (reason: RefusedPanel['reason'], report?: PanelReport): CastFailure =>
-      new CastFailure('unsupported', { panelCode, reason, report });
+      new CastFailure('unsupported', { panelCode, reason, report, unitId });
     const isDrawable = (report: PanelReport): boolean =>
       possibleModels(report).some((model) => canUpload(frameLength(model), { ...model, compression }));
     // The marker can only narrow the choice, so a hopeless tag is sent nothing more.
@@ -39,9 +43,9 @@ export class Identifier {
     const marker = await this.readMarker(info.takesUnlock);
     if (marker.status === 'locked') throw refuse('locked');
     const report = { ...panel, hasMarker: hasFourColorMarker(marker) };
-    const model = recognise(report, models);
+    const model = recognise(report, search.models(unitId));
     if (!model) throw isDrawable(report) ? refuse('unlisted', report) : refuse('undrawable');
-    return { model, compression };
+    return { model, unitId, compression };
   }
 
   /** The reply is `locked` only from a tag that will stay so. */

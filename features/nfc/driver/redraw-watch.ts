@@ -1,68 +1,74 @@
-import type { FailureCode } from '../failure';
-import { isSilence, panelActivity, type Reply, type Status } from '../protocol/replies';
+import { isSilence, panelActivity, type Reply } from '../protocol/replies';
+import type { Doubts } from '../types';
 
-/** How long a panel may take to say busy, and how long it may give no usable answer. */
+/** How long a tag may take to answer a refresh or to say busy, and how long it may be out of reach. */
 export const PATIENCE_MS = 3000;
+/** Tags have reported an end with nothing drawn, so one is believed only after this share of the expected time. */
+export const BELIEVABLE_SHARE = 1 / 3;
 const IDLES_IN_A_ROW = 3;
 
-export interface Verdict {
-  /** None if the polls confirm a whole redraw. */
-  failure?: FailureCode;
-  /** Whether the panel is known not to be drawing. */
-  hasEnded: boolean;
-  hasSeenBusy: boolean;
+export type Verdict = 'done' | 'unconfirmed' | 'refresh-failed' | 'moved-away' | 'time-limit';
+
+export interface RedrawTiming {
+  /** Of the refresh command. The others count from it. */
+  sentAt: number;
+  expectedMs: number;
+  limitMs: number;
 }
 
-/** The failure that each reply stands for if nothing better follows it. The unlock is lost with the power. */
-const TROUBLES: Partial<Record<Status, FailureCode>> = {
-  silent: 'moved-away',
-  locked: 'moved-away',
-  'maybe-cut': 'cut-short',
-  'low-power': 'low-power',
-  'no-redraw': 'refresh-failed',
-};
-
-/** Judges a redraw from the replies to its polls. It does no I/O. */
+/** The one rule for a redraw (docs/radio.md). It does no I/O, and a verdict of null means keep polling. */
 export class RedrawWatch {
-  private hasSeenBusy = false;
+  readonly doubts: Doubts = { lackedPower: false, wasCut: false };
+  /** Outright, and with no busy since. */
+  isRefused = false;
+  /** When the tag said that it had finished, unless it has been busy since. */
+  cleanEndMs: number | null = null;
   private idles = 0;
-  /** Since the last busy. A tag that lost power meanwhile answers idle over a half-drawn screen. */
-  private hasMissedPoll = false;
-  private trouble: { failure: FailureCode; since: number } | null = null;
+  /** Just before those idles. After any other reply, they may come from a tag that lost power half drawn. */
+  private wasBusy = false;
+  private notBusyFromMs: number | null = null;
+  private lostFromMs: number | null = null;
 
-  constructor(
-    /** When the refresh command came back, and when to stop waiting for its redraw. */
-    private readonly answeredAt: number,
-    private readonly limitAt: number,
-  ) {}
+  constructor(readonly timing: RedrawTiming) {}
 
-  /** Null means keep polling. */
-  judge(reply: Reply, now: number): Verdict | null {
+  get isIdle(): boolean {
+    return this.idles >= IDLES_IN_A_ROW;
+  }
+
+  get elapsedMs(): number {
+    return performance.now() - this.timing.sentAt;
+  }
+
+  judgeRefresh(reply: Reply, isHeld: boolean): Verdict | null {
+    const { status, data } = reply;
+    if (this.elapsedMs < PATIENCE_MS) this.isRefused = status !== 'ok' && status !== 'low-power' && !isSilence(reply);
+    else if (isHeld && status === 'ok' && data.every((byte) => byte === 0)) this.cleanEndMs = this.elapsedMs;
+    return this.judge(reply, false);
+  }
+
+  judgePoll(reply: Reply): Verdict | null {
     const activity = panelActivity(reply);
-    const troubleNow = TROUBLES[reply.status];
     this.idles = activity === 'idle' ? this.idles + 1 : 0;
-    this.trouble = troubleNow ? (this.trouble ?? { failure: troubleNow, since: now }) : null;
-    if (activity !== 'idle') this.hasMissedPoll = activity === 'unknown';
-    this.hasSeenBusy ||= activity === 'busy';
-
-    const { hasSeenBusy, trouble } = this;
-    const hasEnded = this.idles >= IDLES_IN_A_ROW && (hasSeenBusy || now - this.answeredAt >= PATIENCE_MS);
-    const verdict = (failure?: FailureCode): Verdict => ({ failure, hasEnded, hasSeenBusy });
-    if (hasEnded && this.hasMissedPoll) return verdict('unconfirmed');
-    if (hasEnded) return hasSeenBusy ? verdict() : verdict('refresh-failed');
-    if (trouble && now - trouble.since >= PATIENCE_MS) return verdict(trouble.failure);
-    if (now >= this.limitAt) return verdict(activity === 'busy' ? 'refresh-failed' : 'unconfirmed');
-    return null;
+    if (activity !== 'idle') this.wasBusy = activity === 'busy';
+    if (this.wasBusy && this.idles === IDLES_IN_A_ROW) this.cleanEndMs = this.elapsedMs;
+    if (activity === 'busy') [this.isRefused, this.cleanEndMs] = [false, null];
+    return this.judge(reply, activity === 'busy');
   }
-}
 
-/** The polls' verdict, in the light of the reply to the refresh itself. */
-export function outcomeOf(refresh: Reply, { failure, hasSeenBusy }: Verdict): FailureCode | undefined {
-  if (refresh.status === 'ok') return failure;
-  if (hasSeenBusy) {
-    // After a refusal, the redraw that was seen may be of some other picture.
-    return failure ?? (isSilence(refresh) || refresh.status === 'low-power' ? undefined : 'unconfirmed');
+  private judge(reply: Reply, isBusy: boolean): Verdict | null {
+    const { elapsedMs, cleanEndMs, timing } = this;
+    const hasLasted = (fromMs: number | null): boolean => fromMs !== null && elapsedMs - fromMs >= PATIENCE_MS;
+    // The unlock is lost with the power.
+    const isLost = isSilence(reply) || reply.status === 'locked';
+    this.lostFromMs = isLost ? (this.lostFromMs ?? elapsedMs) : null;
+    this.notBusyFromMs = isBusy ? null : (this.notBusyFromMs ?? elapsedMs);
+    this.doubts.lackedPower ||= reply.status === 'low-power';
+
+    if (cleanEndMs !== null && cleanEndMs >= timing.expectedMs * BELIEVABLE_SHARE) return 'done';
+    if (hasLasted(this.lostFromMs)) return reply.status === 'maybe-cut' ? 'time-limit' : 'moved-away';
+    if (elapsedMs >= timing.limitMs) return 'unconfirmed';
+    if (isLost || !hasLasted(this.notBusyFromMs)) return null;
+    if (this.isRefused) return 'refresh-failed';
+    return elapsedMs >= timing.expectedMs ? 'unconfirmed' : null;
   }
-  if (refresh.status === 'silent') return failure === 'refresh-failed' ? 'unconfirmed' : failure;
-  return TROUBLES[refresh.status] ?? 'refresh-failed';
 }

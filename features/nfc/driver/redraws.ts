@@ -1,119 +1,101 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { CastFailure, isFailure, type FailureCode } from '../failure';
+import { CastFailure, isFailure } from '../failure';
 import { ASK_BUSY, REFRESH_ANSWER_AT_END, REFRESH_ANSWER_AT_ONCE } from '../protocol/commands';
 import { isSilence, panelActivity } from '../protocol/replies';
-import type { RedrawTimes, SystemSession } from '../types';
+import type { RedrawTimes } from '../types';
 import type { Conversation } from './conversation';
-import { outcomeOf, PATIENCE_MS, RedrawWatch, type Verdict } from './redraw-watch';
+import { BELIEVABLE_SHARE, PATIENCE_MS, RedrawWatch, type RedrawTiming, type Verdict } from './redraw-watch';
+import type { UnitHabits } from './unit-habits';
 
-/** A refresh that should answer at its end has also answered with no redraw. It is believed after this share of one. */
-const BELIEVABLE_SHARE = 1 / 3;
-
-interface Redraw {
-  sentAt: number;
-  answeredAt: number;
-  expectedEndAt: number;
-  limitAt: number;
+export interface Redraw {
+  model: DeviceModel;
+  habits: UnitHabits;
+  /** Whether its refresh is the one that answers at the end. */
+  isHeld: boolean;
+  watch: RedrawWatch;
 }
 
 /**
- * Starts redraws and sees them through, and remembers one for the next cast. From the refresh command on, nothing is
- * repeated or reconnected, and a panel that may be drawing is not let go.
+ * Starts redraws and sees them through, and remembers one for the next cast. From an accepted refresh on, nothing is
+ * repeated or reconnected.
  */
 export class Redraws {
   /** The last redraw, until its end has been seen. */
-  private running: Redraw | null = null;
-  /** The last refresh that should have answered at its end, if it answered too soon to believe. */
-  private earlyAnswer: { model: DeviceModel; ms: number } | null = null;
+  private running: RedrawTiming | null = null;
 
   constructor(private readonly times: RedrawTimes) {}
 
   expectedMs(model: DeviceModel): number {
-    return this.times.measuredMs(model) ?? model.refreshSeconds * 1000;
+    return this.times.measuredMs(model) ?? listedMs(model);
   }
 
   mayBeRunning(): boolean {
-    return this.running !== null && this.running.sentAt <= Date.now() && Date.now() < this.running.limitAt;
+    return this.running !== null && performance.now() < this.running.sentAt + this.running.limitMs;
   }
 
-  /** Returns once an earlier cast's redraw is over, or past its time limit. */
-  async outwait(tag: Conversation, onBusy: (msLeft: number) => void): Promise<void> {
-    const earlier = this.running;
-    if (!earlier || !this.mayBeRunning()) return;
-    const { failure } = await this.watch(tag, earlier, () => onBusy(Math.max(0, earlier.expectedEndAt - Date.now())));
-    if (failure === 'moved-away' || failure === 'low-power') throw new CastFailure(failure);
+  /** Returns once an earlier cast's redraw is over, or past its time. */
+  async outwait(tag: Conversation, onWait: (msLeft: number) => void): Promise<void> {
+    if (!this.running || !this.mayBeRunning()) return;
+    const watch = new RedrawWatch(this.running);
+    for (let verdict: Verdict | null = null; !verdict && !watch.isIdle;) {
+      const reply = await tag.poll(ASK_BUSY);
+      verdict = watch.judgePoll(reply);
+      if (verdict === 'moved-away') throw new CastFailure(verdict);
+      if (panelActivity(reply) !== 'idle') onWait(Math.max(0, watch.timing.expectedMs - watch.elapsedMs));
+    }
     this.running = null;
   }
 
-  async run(tag: Conversation, model: DeviceModel, session: SystemSession | undefined): Promise<void> {
-    const sentAt = Date.now();
-    const [expectedMs, assumedMs] = [this.expectedMs(model), model.refreshSeconds * 1000];
-    const limitAt = sentAt + 2 * Math.max(expectedMs, assumedMs) + 10_000;
-    const redraw = { sentAt, answeredAt: sentAt, expectedEndAt: sentAt + expectedMs, limitAt };
-    const isPolled = !session || this.isBetterPolled(model, session);
-    this.running = redraw;
-    this.earlyAnswer = null;
-
-    try {
-      const failure = await (isPolled ? this.pollToEnd(tag, redraw) : this.holdToEnd(tag, redraw, model));
-      if (failure) throw new CastFailure(failure);
-    } catch (error) {
-      if (!isFailure(error, 'time-limit') && !isFailure(error, 'cut-short')) throw error;
-      // A time that was learned too short must not have every later redraw polled into the cut.
-      if (isPolled && expectedMs < assumedMs) this.times.learn(model, assumedMs);
-      throw new CastFailure('cut-short');
-    }
-    this.times.learn(model, Date.now() - sentAt);
-  }
-
-  /** A panel that is quicker than we assumed would otherwise stay unconfirmed for ever. */
-  vouch(): void {
-    if (this.earlyAnswer) this.times.learn(this.earlyAnswer.model, this.earlyAnswer.ms);
-    this.earlyAnswer = null;
-  }
-
   /**
-   * Where contact is limited, only a pending command may outlast it. But its answer proves nothing of a redraw so
-   * short that a mere acceptance takes a believable share of it, or from a tag that answered early last time.
+   * Where contact is limited, only a pending command may outlast it. Polls that fit serve better for a redraw so short
+   * that a mere acceptance takes a believable share of it, and for a unit that does not answer at the end.
    */
-  private isBetterPolled(model: DeviceModel, session: SystemSession): boolean {
+  isBetterHeld(model: DeviceModel, habits: UnitHabits, contactLeftMs: number): boolean {
     const expectedMs = this.expectedMs(model);
-    const isInDoubt = expectedMs * BELIEVABLE_SHARE < PATIENCE_MS || this.earlyAnswer?.model.modelId === model.modelId;
-    return isInDoubt && expectedMs < session.timeLeft().contactMs;
+    return expectedMs >= contactLeftMs || (habits.answersAtEnd && expectedMs * BELIEVABLE_SHARE >= PATIENCE_MS);
   }
 
-  private async pollToEnd(tag: Conversation, redraw: Redraw): Promise<FailureCode | undefined> {
-    const reply = await tag.send(REFRESH_ANSWER_AT_ONCE);
-    redraw.answeredAt = Date.now();
-    return outcomeOf(reply, await this.watch(tag, redraw));
+  /** For a refresh that is sent this instant. */
+  watchFor(model: DeviceModel): RedrawWatch {
+    const expectedMs = this.expectedMs(model);
+    const limitMs = 2 * Math.max(expectedMs, listedMs(model)) + 10_000;
+    return new RedrawWatch({ sentAt: performance.now(), expectedMs, limitMs });
   }
 
-  private async holdToEnd(tag: Conversation, redraw: Redraw, model: DeviceModel): Promise<FailureCode | undefined> {
-    const reply = await tag.send(REFRESH_ANSWER_AT_END, redraw.limitAt - redraw.sentAt);
-    redraw.answeredAt = Date.now();
-    if (redraw.answeredAt >= redraw.limitAt && isSilence(reply)) return 'unconfirmed';
+  async run(tag: Conversation, redraw: Redraw): Promise<Verdict> {
+    const { model, habits, isHeld, watch } = redraw;
+    this.running = watch.timing;
+    const verdict = await follow(tag, redraw).catch((error: unknown): Verdict => {
+      if (isFailure(error, 'time-limit')) return 'time-limit';
+      throw error;
+    });
+    if (verdict === 'done' || watch.isRefused || watch.isIdle) this.running = null;
+    if (verdict === 'done') this.learnFrom(redraw);
+    if (verdict !== 'time-limit' || watch.isRefused) return verdict;
 
-    const ms = redraw.answeredAt - redraw.sentAt;
-    const saysEnded = reply.status === 'ok' && reply.data.every((byte) => byte === 0);
-    if (saysEnded && ms >= Math.max(this.expectedMs(model) * BELIEVABLE_SHARE, PATIENCE_MS)) {
-      this.running = null;
-      return undefined;
+    if (!isHeld) {
+      // The polls did not fit after all, and the next redraw must not be polled into the cut as well.
+      habits.answersAtEnd = true;
+      if (watch.timing.expectedMs < listedMs(model)) this.times.learn(model, listedMs(model));
     }
-
-    const verdict = await this.watch(tag, redraw);
-    if (reply.status !== 'ok' || verdict.hasSeenBusy) return outcomeOf(reply, verdict);
-    this.earlyAnswer = { model, ms };
-    return verdict.failure === 'low-power' ? 'low-power' : 'unconfirmed';
+    watch.doubts.wasCut = watch.cleanEndMs === null;
+    return 'unconfirmed';
   }
 
-  private async watch(tag: Conversation, { answeredAt, limitAt }: Redraw, onBusy?: () => void): Promise<Verdict> {
-    const watch = new RedrawWatch(answeredAt, limitAt);
-    for (;;) {
-      const reply = await tag.poll(ASK_BUSY);
-      const verdict = watch.judge(reply, Date.now());
-      if (verdict?.hasEnded) this.running = null;
-      if (verdict) return verdict;
-      if (panelActivity(reply) === 'busy') onBusy?.();
-    }
+  /** From a Done, or on the owner's word: a panel that is quicker than listed would otherwise never be confirmed. */
+  learnFrom({ model, watch }: Redraw): void {
+    if (watch.cleanEndMs !== null) this.times.learn(model, Math.ceil(watch.cleanEndMs));
   }
+}
+
+export function listedMs({ refreshSeconds }: DeviceModel): number {
+  return refreshSeconds * 1000;
+}
+
+async function follow(tag: Conversation, { habits, isHeld, watch }: Redraw): Promise<Verdict> {
+  const reply = await tag.send(isHeld ? REFRESH_ANSWER_AT_END : REFRESH_ANSWER_AT_ONCE, watch.timing.limitMs);
+  let verdict = watch.judgeRefresh(reply, isHeld);
+  if (isHeld && !isSilence(reply)) habits.answersAtEnd = verdict === 'done';
+  while (!verdict) verdict = watch.judgePoll(await tag.poll(ASK_BUSY));
+  return verdict;
 }

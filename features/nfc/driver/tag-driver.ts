@@ -1,17 +1,20 @@
 import type { CastDriver, RadioLink, RedrawTimes } from '../types';
-import { CommandPace } from './command-pace';
+import { CommandTime } from './command-time';
 import { Redraws } from './redraws';
-import { TagTransport } from './transport';
-import { packetsFor } from './upload-plan';
+import { TagTransport, type Experience } from './transport';
+import { uploadsFor } from './upload-plan';
 
-/** The one driver for the series. It owns all that is the tag's, and what one cast leaves for the next. */
+/** The one driver for the series. It owns all that is the tag's. */
 export function createDriver(link: RadioLink, times: RedrawTimes): CastDriver {
-  const pace = new CommandPace(link.commandMs);
-  const redraws = new Redraws(link.redrawTimes ?? times);
+  const experience: Experience = {
+    commandTime: new CommandTime(link.commandMs),
+    redraws: new Redraws(link.redrawTimes ?? times),
+    habitsByUnit: new Map(),
+  };
   return {
     // If it fails, the cast's own request reports that.
-    prepare: (frame) => void packetsFor(frame).catch(() => {}),
-    open: (prompt) => new TagTransport(link, prompt, pace, redraws),
+    prepare: (frame) => void uploadsFor(frame).catch(() => {}),
+    open: (prompt, signal) => new TagTransport(link, prompt, signal, experience),
     rest: () => link.rest(),
   };
 }

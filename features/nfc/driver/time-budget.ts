@@ -30,16 +30,23 @@ export class TimeBudget {
     const afresh = chanceOf(expected, least, this.afresh);
     const rest = (work: Work): Work => (isUploaded ? { ...work, uploadMs: 0 } : work);
     const now = chanceOf(rest(expected), rest(least), this.session.timeLeft());
-    if (afresh > now && this.renewals++ < RENEWALS) {
-      this.session.renew();
-      throw new StartOver();
-    }
+    if (afresh > now && this.renewals++ < RENEWALS) this.startOver();
     if (now === 0) throw new CastFailure(afresh === 0 ? 'too-long' : 'time-limit');
+  }
+
+  /** Polls end with the contact, so a redraw that may outlast what is left of it gets a whole one. */
+  makeRoomToPoll(redrawMs: number): void {
+    if (!fitsInContact({ uploadMs: 0, redrawMs }, this.session.timeLeft())) this.startOver();
   }
 
   /** Whether a fresh session would cut this upload off as well. */
   isTooLong(uploadMs: number): boolean {
     return !fits({ uploadMs, redrawMs: 0 }, this.afresh);
+  }
+
+  private startOver(): never {
+    this.session.renew();
+    throw new StartOver();
   }
 }
 

@@ -1,53 +1,70 @@
-import type { DeviceModel } from '@/features/devices/types';
+import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import { DeadlineError, within } from '@/utils/timing';
 import { CastFailure, isFailure } from '../failure';
 import type { Reply } from '../protocol/replies';
-import type { Packet } from '../protocol/upload';
-import type { CastTransport, Ending, Note, Progress, RadioChannel, RadioLink } from '../types';
+import type { UploadForm } from '../protocol/upload';
+import type { CastTransport, Doubts, Ending, Note, Progress, RadioChannel, RadioLink, Search } from '../types';
 import { CastLog } from './cast-log';
-import type { CommandPace } from './command-pace';
+import type { CommandTime } from './command-time';
 import { Conversation } from './conversation';
 import { Identifier } from './identify';
-import type { Redraws } from './redraws';
+import { listedMs, type Redraw, type Redraws } from './redraws';
 import { TimeBudget } from './time-budget';
-import { packetsFor } from './upload-plan';
+import { UnitHabits } from './unit-habits';
+import { uploadsFor } from './upload-plan';
 
 const UPLOAD_RESTARTS = 3;
 
-const isRefusal = ({ status }: Reply): boolean => status === 'refused' || status === 'no-redraw';
+const isRefusal = ({ status }: Reply): boolean => status === 'refused';
 
-/** One cast, over any link. The pace and the redraws outlive it. */
+/** What one cast leaves for the next. */
+export interface Experience {
+  commandTime: CommandTime;
+  redraws: Redraws;
+  habitsByUnit: Map<string, UnitHabits>;
+}
+
+/** One cast, over any link. */
 export class TagTransport implements CastTransport {
-  private readonly closing = new AbortController();
   private readonly log = new CastLog();
   readonly note: Note = (event, error) => this.log.note(event, error);
   private readonly channel: RadioChannel;
   private readonly tag: Conversation;
   private readonly identifier: Identifier;
   private readonly budget: TimeBudget | undefined;
+  /** In this cast, which does not try them again, on a new connection either. */
+  private readonly refused = new Set<UploadForm | 'held refresh'>();
+  /** The packets at which the tag has lost its place. Twice at the same one is no accident. */
+  private restartedAt: number[] = [];
   private compression = false;
+  private habits = new UnitHabits();
+  private redraw: Redraw | null = null;
 
   constructor(
     link: RadioLink,
     prompt: string,
-    private readonly pace: CommandPace,
-    private readonly redraws: Redraws,
+    private readonly signal: AbortSignal,
+    private readonly experience: Experience,
   ) {
-    this.channel = link.open(prompt, this.note);
-    this.tag = new Conversation(this.channel, this.log, this.closing.signal, () => redraws.mayBeRunning());
+    this.channel = link.open(signal, this.note, prompt);
+    this.tag = new Conversation(this.channel, this.log, signal, () => experience.redraws.mayBeRunning());
     this.identifier = new Identifier(this.tag);
     this.budget = this.channel.systemSession && new TimeBudget(this.channel.systemSession);
   }
 
-  async detect(timeoutMs: number, models: readonly DeviceModel[]): Promise<DeviceModel> {
-    const info = await within(timeoutMs, this.tag.firstAnswer(), this.closing.signal).catch((error: unknown) => {
+  async detect(timeoutMs: number, search: Search): Promise<Device> {
+    const info = await within(timeoutMs, this.tag.firstAnswer(), this.signal).catch((error: unknown) => {
       throw error instanceof DeadlineError ? new CastFailure('no-device') : error;
     });
-    const { model, compression } = await this.identifier.identify(info, models);
+    const { model, unitId, compression } = await this.identifier.identify(info, search);
+    const { habitsByUnit, redraws } = this.experience;
+    const unit = `${model.modelId} ${unitId}`;
     this.compression = compression;
-    this.note(`${model.modelId}, redraw expected in ${this.redraws.expectedMs(model)} ms`);
-    return model;
+    this.habits = habitsByUnit.get(unit) ?? new UnitHabits();
+    habitsByUnit.set(unit, this.habits);
+    this.note(`${model.modelId}, redraw expected in ${redraws.expectedMs(model)} ms`);
+    return { model, unitId };
   }
 
   async sendChunk(bytes: Uint8Array): Promise<boolean> {
@@ -59,35 +76,55 @@ export class TagTransport implements CastTransport {
   }
 
   async draw(frame: Frame, onProgress: (progress: Progress) => void): Promise<void> {
-    const { pace, redraws, tag } = this;
+    const { commandTime, redraws } = this.experience;
     const { model } = frame;
-    const packets = await packetsFor(frame, this.compression);
+    const untried = (await uploadsFor(frame, this.compression)).filter(({ form }) => !this.refused.has(form));
+    const upload = this.habits.likeliest(untried);
+    if (!upload) {
+      // Then the form was not the trouble.
+      this.habits.refusedForms = [];
+      throw new CastFailure('chunk-refused');
+    }
+    const commands = upload.commands();
     const redrawMs = redraws.expectedMs(model);
     const report = (phase: Progress['phase'], sent: number, waitMs = 0): void =>
       onProgress({
         phase,
-        bytesSent: packets[sent - 1]?.frameBytesSent ?? 0,
-        untilRedrawMs: waitMs + (packets.length - sent) * pace.ms,
+        // Counted evenly over the commands, so that they go at one rate however they compress.
+        bytesSent: Math.round((frame.bytes.length * sent) / commands.length),
+        untilRedrawMs: waitMs + (commands.length - sent) * commandTime.ms,
         redrawMs,
-        isRough: !pace.isMeasured && phase === 'transferring',
+        isRough: !commandTime.isMeasured && phase === 'transferring',
       });
     const admit = (isUploaded: boolean): void =>
       this.budget?.admit(
-        { uploadMs: packets.length * pace.ms, redrawMs },
-        { uploadMs: packets.length * pace.bestMs, redrawMs: Math.min(redrawMs, model.refreshSeconds * 1000) },
+        { uploadMs: commands.length * commandTime.ms, redrawMs },
+        { uploadMs: commands.length * commandTime.bestMs, redrawMs: Math.min(redrawMs, listedMs(model)) },
         isUploaded,
       );
 
-    await redraws.outwait(tag, (msLeft) => report('outwaiting', 0, msLeft));
-    admit(false);
-    await this.upload(packets, (sent) => report('transferring', sent));
+    await redraws.outwait(this.tag, (msLeft) => report('outwaiting', 0, msLeft));
+    const isTaken = await this.upload(commands, (sent) => {
+      if (sent === 0) admit(false);
+      report('transferring', sent);
+    });
+    if (!isTaken) {
+      this.restartedAt = [];
+      this.note(`${upload.form} upload refused`);
+      this.refused.add(upload.form);
+      this.habits.refusedForms.push(upload.form);
+      return this.draw(frame, onProgress);
+    }
     admit(true);
-    report('refreshing', packets.length);
-    await redraws.run(tag, model, this.channel.systemSession);
+    await this.refresh(model, () => report('refreshing', commands.length));
+  }
+
+  doubts(): Doubts | null {
+    return this.redraw && !this.redraw.watch.isRefused ? this.redraw.watch.doubts : null;
   }
 
   vouch(): void {
-    this.redraws.vouch();
+    if (this.redraw) this.experience.redraws.learnFrom(this.redraw);
   }
 
   show(text: string): void {
@@ -99,24 +136,43 @@ export class TagTransport implements CastTransport {
   }
 
   close(ending: Ending): void {
-    this.closing.abort();
     this.channel.close(ending);
   }
 
-  private async upload(packets: Packet[], onSent: (count: number) => void): Promise<void> {
-    this.pace.startUpload();
+  /** False if the tag keeps refusing it. */
+  private async upload(commands: Uint8Array[], onSent: (count: number) => void): Promise<boolean> {
+    const { commandTime } = this.experience;
+    commandTime.startUpload();
     try {
-      for (let sent = 0, restarts = 0; sent < packets.length;) {
+      for (let sent = 0; sent < commands.length;) {
         onSent(sent);
-        const sentAt = Date.now();
-        const isTaken = await this.sendChunk(packets[sent].command);
-        this.pace.add(Date.now() - sentAt);
-        if (!isTaken && ++restarts > UPLOAD_RESTARTS) throw new CastFailure('chunk-refused');
+        const sentAt = performance.now();
+        const isTaken = await this.sendChunk(commands[sent]);
+        commandTime.add(performance.now() - sentAt);
+        if (!isTaken && (this.restartedAt.includes(sent) || this.restartedAt.push(sent) > UPLOAD_RESTARTS))
+          return false;
         sent = isTaken ? sent + 1 : 0;
       }
+      return true;
     } catch (error) {
-      const isHopeless = isFailure(error, 'time-limit') && this.budget?.isTooLong(packets.length * this.pace.ms);
+      if (isFailure(error, 'chunk-refused')) return false;
+      const isHopeless = isFailure(error, 'time-limit') && this.budget?.isTooLong(commands.length * commandTime.ms);
       throw isHopeless ? new CastFailure('too-long') : error;
     }
+  }
+
+  private async refresh(model: DeviceModel, onStart: () => void): Promise<void> {
+    const { habits } = this;
+    const { redraws } = this.experience;
+    const session = this.refused.has('held refresh') ? undefined : this.channel.systemSession;
+    const isHeld = !!session && redraws.isBetterHeld(model, habits, session.timeLeft().contactMs);
+    onStart();
+    this.redraw = { model, habits, isHeld, watch: redraws.watchFor(model) };
+    const verdict = await redraws.run(this.tag, this.redraw);
+    if (verdict === 'done') return;
+    if (verdict !== 'refresh-failed' || !isHeld) throw new CastFailure(verdict);
+    this.refused.add('held refresh');
+    this.budget?.makeRoomToPoll(redraws.expectedMs(model));
+    return this.refresh(model, onStart);
   }
 }

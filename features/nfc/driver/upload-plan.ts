@@ -1,11 +1,11 @@
 import type { Frame } from '@/features/imaging/types';
 import { createPace } from '@/utils/pace';
-import { planUpload, type Packet } from '../protocol/upload';
+import { planUpload, type Upload } from '../protocol/upload';
 
-const compressedPlans = new WeakMap<Frame, Promise<Packet[]>>();
+const compressedPlans = new WeakMap<Frame, Promise<Upload[]>>();
 
 /** A frame is compressed once. Call this early, and no contact time goes on it. */
-export function packetsFor(frame: Frame, compression = true): Promise<Packet[]> {
+export function uploadsFor(frame: Frame, compression = true): Promise<Upload[]> {
   const { slots, chunkBytes } = frame.model;
   const options = { compression, slots, chunkBytes };
   if (!compression) return planUpload(frame.bytes, options);

@@ -15,7 +15,7 @@ const REASON_WAIT_MS = { tag: 150, session: 3500 };
 
 /** One showing of the system's NFC sheet. */
 export class IosSession {
-  private readonly startedAt = Date.now();
+  private readonly startedAt = performance.now();
   private contact: { first: number; last: number } | null = null;
   private end: { reason: unknown; at: number } | null = null;
   /** Why the tag has not answered, ever since it last did. */
@@ -30,7 +30,7 @@ export class IosSession {
 
   /** None once a limit has ended the session. It throws if anything else has. */
   timeLeft(): Allowance {
-    const now = Date.now();
+    const now = performance.now();
     const failure = this.end && this.failureAt(this.end.at);
     if (failure && !isFailure(failure, 'time-limit')) throw failure;
     if (failure) return { sessionMs: 0, contactMs: 0 };
@@ -76,7 +76,7 @@ export class IosSession {
 
   /** The last session's event can come after this one has begun, so the native side is asked whose it is. */
   async onClosedEvent(reason: unknown): Promise<void> {
-    const at = Date.now();
+    const at = performance.now();
     if (!this.contact || (await within(CALL_LIMIT_MS, NfcManager.isTagSessionAvailableIOS()).catch(() => true))) return;
     this.end = { reason: reason ?? new NfcError.UserCancel(), at };
     this.note('session ended', nameOf(this.end.reason));
@@ -108,7 +108,7 @@ export class IosSession {
   private noteContact(technology: NfcTech | null): void {
     this.note(technology === NfcTech.IsoDep ? 'tag found' : 'tag found, without ISO-DEP');
     if (technology !== NfcTech.IsoDep) throw new CastFailure('unsupported');
-    this.contact = { first: this.contact?.first ?? Date.now(), last: Date.now() };
+    this.contact = { first: this.contact?.first ?? performance.now(), last: performance.now() };
     this.silence = null;
   }
 
@@ -116,7 +116,7 @@ export class IosSession {
   private async explain(error: unknown): Promise<Silence> {
     const lost = whatWasLost(error);
     if (!lost) throw failureOf(error);
-    const at = Date.now();
+    const at = performance.now();
     if (!this.silence) this.note('call failed', nameOf(error));
     if (error instanceof NfcError.UserCancel) throw failureOf(error);
     await waitUpTo(REASON_WAIT_MS[lost], this.ended, this.signal);

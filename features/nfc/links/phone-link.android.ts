@@ -10,6 +10,8 @@ const RETRY_MS = 500;
  * afresh. That can raise the system's tag screen, so it is done only after each of these waits.
  */
 const CYCLE_WAITS_MS = [150, 3000];
+/** The system also holds on to a tag that has brushed past, and looks for no other meanwhile. */
+const WAITS_AFTER_TAG_MS = [1000, 3000];
 
 export function createPhoneLink(): RadioLink {
   const reader = new AndroidReader();
@@ -19,17 +21,16 @@ export function createPhoneLink(): RadioLink {
     searchHint: 'Case already on? Lock and unlock the phone, or lift it from the case and put it back.',
     availability: () => reader.availability(),
     openSettings: () => reader.openSettings(),
-    open: (_prompt, note) => openChannel(reader, note),
+    open: (signal, note) => openChannel(reader, signal, note),
     rest: () => reader.turnOff(),
   };
 }
 
-function openChannel(reader: AndroidReader, note: Note): RadioChannel {
-  const closing = new AbortController();
-  const { signal } = closing;
+function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): RadioChannel {
   let cycleWaits = [...CYCLE_WAITS_MS];
   let cycleAt: number | null = null;
   let hasConnected = false;
+  let wasAnnounced = false;
   /** Since the last try at connecting. */
   let announced: 'iso-dep' | 'other' | null = null;
   let wake = () => {};
@@ -38,14 +39,15 @@ function openChannel(reader: AndroidReader, note: Note): RadioChannel {
   reader.onTag = (isIsoDep) => {
     announced = isIsoDep ? 'iso-dep' : 'other';
     note(isIsoDep ? 'tag announced' : 'tag announced, without ISO-DEP');
+    [wasAnnounced, cycleWaits, cycleAt] = [true, [...WAITS_AFTER_TAG_MS], null];
     wake();
   };
 
   async function awaitAnnouncement(): Promise<void> {
-    cycleAt ??= Date.now() + (cycleWaits.shift() ?? Infinity);
-    const waitMs = Math.max(0, Math.min(RETRY_MS, cycleAt - Date.now()));
+    cycleAt ??= performance.now() + (cycleWaits.shift() ?? Infinity);
+    const waitMs = Math.max(0, Math.min(RETRY_MS, cycleAt - performance.now()));
     if (!announced) await waitUpTo(waitMs, new Promise<void>((resolve) => (wake = resolve)), signal);
-    if (announced || Date.now() < cycleAt) return;
+    if (announced || performance.now() < cycleAt) return;
     cycleAt = null;
     await reader.cycle(signal);
     await awaitAnnouncement();
@@ -60,15 +62,16 @@ function openChannel(reader: AndroidReader, note: Note): RadioChannel {
     async find() {
       if (hasConnected) {
         release();
-        // The tag was within reach, and may be drawing: cycling at once would cut its power.
-        cycleWaits = cycleWaits.slice(-1);
+        // A tag that was reached unannounced may be drawing: cycling at once would cut its power.
+        if (!wasAnnounced) cycleWaits = cycleWaits.slice(-1);
         await awaitAnnouncement();
       }
       for (; ; await awaitAnnouncement()) {
         const isFresh = await reader.turnOn(signal);
         if (announced === 'other') throw new CastFailure('unsupported');
         // An old handle may reach a tag that the system found, and checks for so often that a redraw is at risk.
-        if (isFresh && !announced) continue;
+        // After the last cycle, no old handle will reach anything.
+        if (!announced && (isFresh || cycleAt === Infinity)) continue;
         announced = null;
         if (await reader.connect(signal)) break;
       }
@@ -84,7 +87,6 @@ function openChannel(reader: AndroidReader, note: Note): RadioChannel {
     },
 
     close() {
-      closing.abort();
       reader.onTag = reader.note = null;
       reader.release();
     },

@@ -14,25 +14,27 @@ const RECONNECT_MS = 2000;
 interface SharedRadio {
   session: IosSession | null;
   released: Promise<unknown>;
+  /** Whether the last cast failed because the system stayed busy. */
+  wasBusy: boolean;
 }
 
 export function createPhoneLink(): RadioLink {
-  const radio: SharedRadio = { session: null, released: Promise.resolve() };
+  const radio: SharedRadio = { session: null, released: Promise.resolve(), wasBusy: false };
   NfcManager.setEventListener(NfcEvents.SessionClosed, (reason) => void radio.session?.onClosedEvent(reason));
   return {
     isDemo: false,
     commandMs: 35,
     availability: async () =>
       (await within(CALL_LIMIT_MS, NfcManager.isSupported(NfcTech.IsoDep))) ? 'ready' : 'missing',
-    open: (prompt, note) => openChannel(radio, prompt, note),
+    open: (signal, note, prompt) => openChannel(radio, signal, note, prompt),
     // Each cast closes its own session.
     rest() {},
   };
 }
 
-function openChannel(radio: SharedRadio, prompt: string, note: Note): RadioChannel {
-  const closing = new AbortController();
-  const { signal } = closing;
+function openChannel(radio: SharedRadio, signal: AbortSignal, note: Note, prompt: string): RadioChannel {
+  const { wasBusy } = radio;
+  radio.wasBusy = false;
   let isFreshlyConnected = false;
 
   function current(): IosSession {
@@ -64,7 +66,9 @@ function openChannel(radio: SharedRadio, prompt: string, note: Note): RadioChann
         radio.session = null;
         note('no session', nameOf(error));
         const mayPass = isLastStillOpen(error) || error instanceof NfcError.SystemBusy;
-        if (!mayPass || attempt === BUSY_BACKOFF_MS.length) throw failureOf(error);
+        if (!mayPass) throw failureOf(error);
+        radio.wasBusy = attempt === BUSY_BACKOFF_MS.length;
+        if (radio.wasBusy) throw wasBusy ? new CastFailure('nfc-stuck') : failureOf(error);
         await pause(BUSY_BACKOFF_MS[attempt], signal);
       }
     }
@@ -102,9 +106,6 @@ function openChannel(radio: SharedRadio, prompt: string, note: Note): RadioChann
       show: (text) => radio.session?.show(text),
     },
 
-    close(ending) {
-      closing.abort();
-      release(ending);
-    },
+    close: release,
   };
 }

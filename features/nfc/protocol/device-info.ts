@@ -5,12 +5,15 @@ import type { Reply } from './replies';
 const PANEL_RECORD = 0xa0;
 const LINES_RECORD = 0xa1;
 const SERIAL_RECORD = 0xc0;
+const UID_RECORD = 0xc1;
 const FEATURES_RECORD = 0xd1;
 const INKS_RECORD = 0xe0;
 /** The ink table's numbers for black, white, yellow, red, blue and green, which is the palettes' order. */
 const INK_NUMBERS = [0, 1, 3, 2, 7, 5];
 /** Set in the code of an ink that is one packed pixel's value. */
 const PACKED = 0x80;
+/** By ISO 14443-3, such a UID is drawn afresh at each touch. */
+const RANDOM_UID = /^08.{6}$/;
 /** The records that describe the product and not the unit, each with the most bytes that it has been seen to hold. */
 const PRODUCT_RECORDS: Partial<Record<number, number>> = {
   0xa0: 7,
@@ -29,6 +32,8 @@ interface DeviceInfo {
   panelCode: string;
   /** In hex, without the serial or the UID. */
   productRecords: string[];
+  /** The serial and the UID, since either may be missing or shared. */
+  unitId: string;
   compression: boolean;
   /** Whether the published unlock code is meant for this tag. A wrong one may count towards a lock-out. */
   takesUnlock: boolean;
@@ -44,6 +49,7 @@ export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
   const x = (panel[3] << 8) | panel[4];
   const y = (panel[5] << 8) | panel[6];
   const hasLinesAlongY = records.get(LINES_RECORD)?.[0] === 1;
+  const serial = records.get(SERIAL_RECORD) ?? [];
   const inks = records.get(INKS_RECORD);
   const inkTable = inks ? parseInkTable(inks) : null;
   return {
@@ -52,8 +58,9 @@ export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
     productRecords: [...records]
       .filter(([tag, value]) => value.length <= (PRODUCT_RECORDS[tag] ?? -1))
       .map(([tag, value]) => hex([tag, value.length, ...value])),
+    unitId: hex(serial) + hex(records.get(UID_RECORD) ?? []).replace(RANDOM_UID, ''),
     compression: records.get(FEATURES_RECORD)?.[0] === 1,
-    takesUnlock: /^SEA[ -~]{7}$/.test(String.fromCharCode(...(records.get(SERIAL_RECORD) ?? []))),
+    takesUnlock: /^SEA[ -~]{7}$/.test(String.fromCharCode(...serial)),
   };
 }
 

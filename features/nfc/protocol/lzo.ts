@@ -12,7 +12,7 @@ const HASH_PRIME = 8191;
 export function compressBlock(block: Uint8Array): Uint8Array {
   const size = block.length;
   const earlier = linkRepeats(block);
-  const out = new Uint8Array(size + (size >> 3) + 16);
+  const out = roomFor(block);
   let written = 0;
   let literalStart = 0;
   // A match is held for one step, in case a longer one starts at the next byte.
@@ -46,9 +46,22 @@ export function compressBlock(block: Uint8Array): Uint8Array {
       heldLength = 0;
     }
   }
-  written = writeLiterals(out, written, block, literalStart, size);
-  out[written] = 0x11;
-  return out.subarray(0, written + 3);
+  return endStream(out, writeLiterals(out, written, block, literalStart, size));
+}
+
+/** The plainest LZO1X stream of a block, which any decoder should take. */
+export function literalBlock(block: Uint8Array): Uint8Array {
+  const out = roomFor(block);
+  return endStream(out, writeLiterals(out, 0, block, 0, block.length));
+}
+
+function roomFor({ length }: Uint8Array): Uint8Array {
+  return new Uint8Array(length + (length >> 3) + 16);
+}
+
+function endStream(out: Uint8Array, at: number): Uint8Array {
+  out[at] = 0x11;
+  return out.subarray(0, at + 3);
 }
 
 /** For each place, 1 + the last place before it whose three bytes hash alike, or 0. */

@@ -1,7 +1,7 @@
 /** No reply. It is `maybe-cut` when the system's limit on contact is the likely reason. */
 export type Silence = 'silent' | 'maybe-cut';
 
-export type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'no-redraw' | 'refused' | Silence;
+export type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'refused' | Silence;
 
 export interface Reply {
   status: Status;
@@ -17,11 +17,6 @@ const STATUS_WORDS: Partial<Record<number, Status>> = {
   0x6502: 'low-power',
   0x6995: 'out-of-step',
   0x6992: 'out-of-step',
-  0x68cb: 'no-redraw',
-  0x6454: 'no-redraw',
-  0x6455: 'no-redraw',
-  0x68c6: 'no-redraw',
-  0x6986: 'no-redraw',
 };
 
 export function parseReply(bytes: Uint8Array | Silence): Reply {

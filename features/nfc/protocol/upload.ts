@@ -1,16 +1,17 @@
 import type { Pace } from '@/utils/pace';
 import { CHUNK_BYTES } from '../../devices/models';
 import { compressedPacket, rawPacket } from './commands';
-import { BLOCK_BYTES, compressBlock } from './lzo';
+import { BLOCK_BYTES, compressBlock, literalBlock } from './lzo';
 
 /** The number of a raw packet is one byte, and so is that of a compressed block. */
 const NUMBERS = 256;
 export const MAX_RAW_BYTES = NUMBERS * CHUNK_BYTES;
 
-export interface Packet {
-  command: Uint8Array;
-  /** The frame's bytes are counted evenly over its packets, so that they go at one pace however they compress. */
-  frameBytesSent: number;
+export type UploadForm = 'compressed' | 'raw' | 'literal';
+
+export interface Upload {
+  form: UploadForm;
+  commands(): Uint8Array[];
 }
 
 interface UploadOptions {
@@ -26,42 +27,48 @@ export function canUpload(frameBytes: number, options: UploadOptions): boolean {
   return frameBytes % slots === 0 && frameBytes / slots <= NUMBERS * (compression ? BLOCK_BYTES : chunkBytes);
 }
 
-export async function planUpload(frame: Uint8Array, options: UploadOptions, pace?: Pace): Promise<Packet[]> {
-  const commands = await uploadCommands(frame, options, pace);
-  return commands.map((command, index) => ({
-    command,
-    frameBytesSent: Math.round((frame.length * (index + 1)) / commands.length),
-  }));
-}
-
-/** The upload in the fewest commands: all raw or all compressed. */
-export async function uploadCommands(frame: Uint8Array, options: UploadOptions, pace?: Pace): Promise<Uint8Array[]> {
+/** Each form that the frame can go in, the best first. */
+export async function planUpload(frame: Uint8Array, options: UploadOptions, pace?: Pace): Promise<Upload[]> {
   const { compression, slots = 1, chunkBytes = CHUNK_BYTES } = options;
   if (!canUpload(frame.length, options)) {
     throw new RangeError(`${frame.length} bytes do not fit ${slots} ${compression ? 'compressed' : 'raw'} slots`);
   }
   const parts = cut(frame, frame.length / slots);
-  if (compression) {
-    const commands = await compressedCommands(parts, chunkBytes, pace);
-    // Slots have only been seen compressed.
-    const mayGoRaw = slots === 1 && canUpload(frame.length, { chunkBytes, compression: false });
-    if (!mayGoRaw || commands.length < Math.ceil(frame.length / chunkBytes)) return commands;
+  const raw: Upload = {
+    form: 'raw',
+    commands: () => parts.flatMap((part, slot) => cut(part, chunkBytes).map((data, at) => rawPacket(slot, at, data))),
+  };
+  if (!compression) return [raw];
+
+  const blocks = parts.flatMap((part, slot) => cut(part, BLOCK_BYTES).map((bytes, block) => ({ slot, block, bytes })));
+  const packets: Uint8Array[] = [];
+  for (const { bytes, ...place } of blocks) {
+    packets.push(...blockPackets(place, compressBlock(bytes), chunkBytes));
+    await pace?.();
   }
-  return parts.flatMap((part, slot) => cut(part, chunkBytes).map((data, sequence) => rawPacket(slot, sequence, data)));
+  const compressed: Upload = { form: 'compressed', commands: () => packets };
+  const literal: Upload = {
+    form: 'literal',
+    commands: () => blocks.flatMap(({ bytes, ...place }) => blockPackets(place, literalBlock(bytes), chunkBytes)),
+  };
+  if (!canUpload(frame.length, { ...options, compression: false })) return [compressed, literal];
+  // Slots have only been seen compressed.
+  if (slots > 1) return [compressed, literal, raw];
+  return packets.length < Math.ceil(frame.length / chunkBytes)
+    ? [compressed, raw, literal]
+    : [raw, compressed, literal];
 }
 
-async function compressedCommands(parts: Uint8Array[], chunkBytes: number, pace?: Pace): Promise<Uint8Array[]> {
-  const commands: Uint8Array[] = [];
-  for (const [slot, part] of parts.entries()) {
-    for (const [block, bytes] of cut(part, BLOCK_BYTES).entries()) {
-      const fragments = cut(compressBlock(bytes), chunkBytes);
-      fragments.forEach((data, fragment) =>
-        commands.push(compressedPacket({ slot, block, fragment, endsBlock: fragment === fragments.length - 1 }, data)),
-      );
-      await pace?.();
-    }
-  }
-  return commands;
+/** The upload in the fewest commands: all raw or all compressed. */
+export async function uploadCommands(frame: Uint8Array, options: UploadOptions): Promise<Uint8Array[]> {
+  const [best] = await planUpload(frame, options);
+  return best.commands();
+}
+
+function blockPackets(place: { slot: number; block: number }, stream: Uint8Array, chunkBytes: number): Uint8Array[] {
+  return cut(stream, chunkBytes).map((data, fragment, { length }) =>
+    compressedPacket({ ...place, fragment, endsBlock: fragment === length - 1 }, data),
+  );
 }
 
 function cut(bytes: Uint8Array, size: number): Uint8Array[] {

@@ -29,10 +29,10 @@ export function usePictureCast({ afterCast, onSetUp }: Ways): PictureCast {
     start: ({ frameFor, onDone }) =>
       caster.start({
         previewedModel: targetModel,
-        models: ownersModels,
+        models: () => ownersModels(),
         frameFor,
-        onIdentified: noteConnected,
-        onDone(sent, isVouched) {
+        onIdentified: ({ model }) => noteConnected(model),
+        onDone({ frame: sent, isVouched }) {
           // An owner who has just said "It looks right" has answered.
           setAsksOfLayout(takeLayoutQuestion(sent.model) && !isVouched);
           onDone(sent);

@@ -24,7 +24,7 @@ test('casting again waits it out, in its own words and with a true count', async
   expect(await rig.ending()).toBe('done');
 
   const counts = rig.updates.filter(({ session }) => session.hold);
-  const errors = counts.map(({ at, session }) => Math.abs(session.hold.secondsLeft - (Date.now() - at) / 1000));
+  const errors = counts.map(({ at, session }) => Math.abs(session.hold.secondsLeft - (performance.now() - at) / 1000));
   expect(counts[0].session.hold.secondsLeft).toBeGreaterThan(50);
   expect(Math.max(...errors)).toBeLessThanOrEqual(2);
   const transfer = rig.updates.filter(({ session }) => session.state === 'transferring');
@@ -44,8 +44,8 @@ test.each([
   [MARKER, LOW_POWER],
 ])('a second in which instruction %i gets %j does not end the wait', async (instruction, reply) => {
   const rig = await cancelledInRedraw();
-  const until = Date.now() + 1000;
-  rig.phone.onCommand = (command) => (command[1] === instruction && Date.now() < until ? reply : undefined);
+  const until = performance.now() + 1000;
+  rig.phone.onCommand = (command) => (command[1] === instruction && performance.now() < until ? reply : undefined);
   expect(await rig.cast(2)).toBe('done');
 });
 

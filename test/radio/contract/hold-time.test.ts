@@ -10,7 +10,7 @@ async function watchHold(rig: Rig, picture) {
   return {
     shownAfterMs: shown[0].at - transferAt,
     rise: Math.max(...left.map((seconds, at) => seconds - Math.min(...left.slice(0, at + 1)))),
-    error: Math.max(...shown.map(({ at }, index) => Math.abs(left[index] - (Date.now() - at) / 1000))),
+    error: Math.max(...shown.map(({ at }, index) => Math.abs(left[index] - (performance.now() - at) / 1000))),
   };
 }
 

@@ -1,5 +1,5 @@
 // The iPhone's refresh answers when the redraw has ended, or so it should.
-import { ASK_BUSY, CASE, REFRESH, Rig, shows, SIGN, SMALL } from '../rig';
+import { ASK_BUSY, CASE, REFRESH, REFUSAL, Rig, shows, SIGN, SMALL } from '../rig';
 
 const forms = (rig: Rig) => rig.sent(REFRESH).map((command) => (command[3] === 0 ? 'held' : 'polled'));
 
@@ -60,16 +60,16 @@ describe.each([true, false])('where a pending refresh outlasting 20 s is %s', (p
     expect([await rig.cast(2), rig.records.length]).toEqual(['done', 2]);
   });
 
-  test('but a word for a picture that was there already makes no false Done of the next', async () => {
+  test('but a mere acceptance teaches nothing, whatever the owner says', async () => {
     const rig = rigFor(SIGN, 25_000, { isEarly: true, draws: false });
     await rig.cast(1);
     rig.caster.vouch();
-    expect([await rig.cast(2), rig.redrawMs.get(SIGN)]).toEqual(['cut-short', 25_000]);
+    expect([await rig.cast(2), rig.redrawMs.size]).toEqual(['unconfirmed', 0]);
   });
 
   test('a 25 s redraw is Done only if it does', async () => {
     const rig = rigFor(SIGN, 25_000);
-    const expected = pendingRefreshSurvives ? ['done', true, 1] : ['cut-short', false, 0];
+    const expected = pendingRefreshSurvives ? ['done', true, 1] : ['unconfirmed', false, 0];
     expect([await rig.cast('noise'), shows(rig.tag, 'noise'), rig.records.length]).toEqual(expected);
     expect(forms(rig)).toEqual(['held']);
   });
@@ -77,7 +77,7 @@ describe.each([true, false])('where a pending refresh outlasting 20 s is %s', (p
 
 test.each([100, 103, 202])('a redraw cut with error %i is unconfirmed, which its owner can settle', async (cutCode) => {
   const rig = new Rig(SIGN, { pendingRefreshSurvives: false, cutCode });
-  expect(await rig.cast('noise')).toBe('cut-short');
+  expect(await rig.cast('noise')).toBe('unconfirmed');
   expect(rig.words).toMatch(/^Sent but not confirmed. The picture may be half drawn. iPhone's time limit/);
   rig.caster.vouch();
   expect([rig.outcome, rig.records.length, rig.redrawMs.size]).toEqual(['done', 1, 0]);
@@ -86,7 +86,7 @@ test.each([100, 103, 202])('a redraw cut with error %i is unconfirmed, which its
 test('a redraw that overruns the 60 s is unconfirmed', async () => {
   const rig = new Rig(SIGN);
   rig.tag.refreshMs = 61_000;
-  expect([await rig.cast(), rig.records]).toEqual(['cut-short', []]);
+  expect([await rig.cast(), rig.records]).toEqual(['unconfirmed', []]);
 });
 
 test('one unanswered poll near the cut does not end a redraw that goes on', async () => {
@@ -101,4 +101,42 @@ test.each([17_500, 24_000])('a tag taken away after %i ms has moved away, though
   const rig = new Rig(SIGN);
   setTimeout(() => rig.phone.place(null), ms);
   expect(await rig.cast()).toBe('moved-away');
+});
+
+test('a time that was learned too short has one redraw polled into the cut, and no more', async () => {
+  const rig = new Rig(SIGN);
+  rig.redrawMs.set(SIGN, 4000);
+  expect([await rig.cast(1), await rig.cast(2), ...forms(rig)]).toEqual(['unconfirmed', 'done', 'polled', 'held']);
+});
+
+describe('a refused one', () => {
+  function refusedOnce(expectedMs: number, refreshMs = expectedMs) {
+    const rig = new Rig(SMALL);
+    rig.redrawMs.set(SMALL, expectedMs);
+    rig.tag.refreshMs = refreshMs;
+    rig.phone.onCommand = (command) => (command[1] === REFRESH && forms(rig).length === 1 ? REFUSAL : undefined);
+    return rig;
+  }
+
+  test.each([
+    [10_000, 1],
+    [18_000, 2],
+  ])('is followed by a polled redraw of %i ms in session %i, with a true count', async (ms, sessions) => {
+    const rig = refusedOnce(ms);
+    expect([await rig.cast(), rig.phone.sheets.length, ...forms(rig)]).toEqual(['done', sessions, 'held', 'polled']);
+    const counts = rig.updates.filter(({ at, session }) => session.hold && at > performance.now() - ms);
+    const errors = counts.map(({ at, session }) => session.hold.secondsLeft - (performance.now() - at) / 1000);
+    expect(Math.max(...errors.map(Math.abs))).toBeLessThanOrEqual(1);
+  });
+
+  test('is tried again at the next cast if the polls were cut off', async () => {
+    const rig = refusedOnce(15_000, 22_000);
+    expect([await rig.cast(), await rig.retry(), ...forms(rig)]).toEqual([
+      'unconfirmed',
+      'done',
+      'held',
+      'polled',
+      'held',
+    ]);
+  });
 });

@@ -38,11 +38,15 @@ describe('the one session', () => {
     expect(third.at - second.at).toBeGreaterThan(second.at - first.at);
   });
 
-  test('a system that stays busy is reported, and Retry works afterwards', async () => {
+  test('a system that stays busy is reported, and on a Retry a restart is advised', async () => {
     const rig = new Rig(SMALL, { busyUntil: Infinity });
     expect(await rig.cast()).toBe('nfc-busy');
+    expect(rig.words).not.toMatch(/restart/i);
+    expect([await rig.retry(), rig.words]).toEqual(['nfc-stuck', expect.stringContaining('Restart the phone')]);
     rig.phone.busyUntil = 0;
     expect(await rig.retry()).toBe('done');
+    rig.phone.busyUntil = Infinity;
+    expect(await rig.retry()).toBe('nfc-busy');
   });
 
   test('a build without the entitlement is told so at once', async () => {

@@ -48,8 +48,8 @@ describe.each([true, false])('where polling again restarting the 20 s of contact
   test('a tag that only brushes past leaves the owner their 30 s', async () => {
     const rig = new Rig(SMALL, { pollingResetsContact });
     rig.phone.onCommand = () => rig.phone.place(null);
-    const startedAt = Date.now();
-    expect([await rig.cast(), Date.now() - startedAt]).toEqual(['no-device', 30_000]);
+    const startedAt = performance.now();
+    expect([await rig.cast(), performance.now() - startedAt]).toEqual(['no-device', 30_000]);
   });
 });
 

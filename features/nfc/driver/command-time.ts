@@ -4,7 +4,7 @@ const ENOUGH = 6;
 const STALL_MS = 1000;
 
 /** How long an upload command takes on this phone: as published, until it has been measured. */
-export class CommandPace {
+export class CommandTime {
   private totalMs = 0;
   private count = 0;
 
@@ -31,7 +31,7 @@ export class CommandPace {
   }
 
   add(ms: number): void {
-    if (ms < 0 || ms >= STALL_MS) return;
+    if (ms >= STALL_MS) return;
     this.totalMs += ms;
     this.count++;
   }

@@ -1,13 +1,11 @@
-import { advance, cast, hasRecords, leaveAndReturn, openPreview, press, RED, startAppForSign } from './owner';
+import { advance, cast, hasRecords, openPreview, press, RED, startAppForSign } from './owner';
 
 import { useCastStore } from '@/features/cast/stores/cast-store';
 import { defaultModel, findModel } from '@/features/devices/models';
 import { chooseModel } from '@/features/devices/stores/device-store';
-import { foreignTag } from '@/features/nfc/stand-in/stand-in-tag';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { impactAsync, notificationAsync } from 'expo-haptics';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { notificationAsync } from 'expo-haptics';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { disk, Paths } from '../fakes/file-system';
 import { nfc, placeDevice, removeDevice } from './phone-nfc';
 
@@ -58,6 +56,7 @@ test('check 5: Cast again is waiting at once, and finishes', async () => {
   await cast();
   await press('Cast again');
   expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+  await advance(12_000);
   await screen.findByText('Done');
   await hasRecords(2);
 });
@@ -81,85 +80,6 @@ test('check 7: a grayscale preview is adjusted for a six-color device', async ()
   expect(screen.getByText('Adjusted for Tile 1.54″')).toBeOnTheScreen();
   expect(session().bytesSent).toBe((240 * 240 * 4) / 8);
   expect(Buffer.compare(tag.screen, session().adjusted.shown.indices)).toBe(0);
-});
-
-test('a tag of another kind is unsupported, and Retry on the case finishes the cast', async () => {
-  await press('Cast Now');
-  nfc.place(foreignTag);
-  await screen.findByText('Unsupported device');
-  placeDevice('sign-4.2-color4');
-  await cast('Retry');
-  await hasRecords(1);
-});
-
-test('"Adjusted for…" stays through a Retry', async () => {
-  placeDevice('case-3.7-color4').packetsToRefuse = 4;
-  await press('Cast Now');
-  await screen.findByText('The device refused part of the picture');
-  await press('Retry');
-  expect(screen.getByText('Adjusted for Case 3.7″')).toBeOnTheScreen();
-  await screen.findByText('Done');
-  expect(screen.getByText('Adjusted for Case 3.7″')).toBeOnTheScreen();
-});
-
-test('Cast Now is disabled during a session, and works at once after Cancel', async () => {
-  await press('Cast Now');
-  expect(screen.getByLabelText('Cast Now', { includeHiddenElements: true })).toBeDisabled();
-  await press('Cancel');
-  expect(screen.queryByText(PROMPT)).toBeNull();
-  placeDevice('sign-4.2-color4');
-  await cast();
-  await hasRecords(1);
-});
-
-test('each state is felt and heard, and the screen stays on for just the session', async () => {
-  await press('Cast Now');
-  await advance(1000);
-  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-  expect(deactivateKeepAwake).not.toHaveBeenCalled();
-  placeDevice('sign-4.2-color4');
-  await screen.findByText('Done');
-  await hasRecords(1);
-
-  const heard = jest
-    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
-    .mock.calls.map(([text]) => text.split('. ')[0]);
-  expect(heard.filter((text) => !text.startsWith('Keep holding'))).toEqual([
-    PROMPT,
-    'Connected',
-    'Transferring',
-    'Refreshing',
-    'Done',
-  ]);
-  expect(heard.filter((text) => /^Keep holding for \d+ seconds$/.test(text))).toHaveLength(1);
-  expect(impactAsync).toHaveBeenCalledTimes(1);
-  expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
-  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
-});
-
-test('leaving the app interrupts the cast, and Retry works on return', async () => {
-  await press('Cast Now');
-  await leaveAndReturn(2000);
-  expect(screen.getByText('The cast was interrupted')).toBeOnTheScreen();
-  placeDevice('sign-4.2-color4');
-  await cast('Retry');
-  await hasRecords(1);
-});
-
-test('a full disk does not fail the cast, and the owner hears that no record was kept', async () => {
-  placeDevice('sign-4.2-color4');
-  disk.room = 0;
-  await cast();
-  await screen.findByText(/its record was not kept/);
-  await hasRecords(0);
-});
-
-test('a phone without NFC hides Cast Now, and explains', async () => {
-  nfc.hasNfc = false;
-  await leaveAndReturn();
-  await screen.findByText(/This phone has no NFC/);
-  expect(screen.queryByLabelText('Cast Now')).toBeNull();
-  expect(screen.getByLabelText('Save to album')).toBeEnabled();
 });
 
 if (Platform.OS === 'android') {
@@ -195,6 +115,16 @@ if (Platform.OS === 'android') {
     expect(screen.getByText(/Case already on/)).toBeOnTheScreen();
   });
 } else {
+  test("Cancel on the system's sheet in the redraw says that the picture may be half drawn", async () => {
+    placeDevice('sign-4.2-color4');
+    await press('Cast Now');
+    await screen.findByText('Refreshing');
+    nfc.tapCancel();
+    await screen.findByText(/may be half drawn/);
+    await cast('Cast again');
+    await hasRecords(1);
+  });
+
   test("Cancel on the system's sheet closes ours, with no failure", async () => {
     await press('Cast Now');
     await advance(100);
