@@ -45,7 +45,7 @@ module.exports = defineConfig([
     files: [
       'features/cast/caster.ts',
       'features/devices/{geometry,inks,models,recognise,unlisted}.ts',
-      'features/imaging/{crop,dither,frame,frame-from-pixels,refit}.ts',
+      'features/imaging/{crop,dither,frame,frame-from-pixels,framing}.ts',
       'features/imaging/{looks,png}/**',
       'features/nfc/{protocol,stand-in}/**',
       'features/nfc/driver/**',

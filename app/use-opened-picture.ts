@@ -1,19 +1,21 @@
 import { openArtwork } from '@/features/artwork/utils/open-artwork';
 import { deviceModels } from '@/features/devices/models';
-import { ownersModels, targetModel } from '@/features/devices/stores/device-store';
-import type { Recipe } from '@/features/imaging/recipe';
-import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
+import { ownersModels } from '@/features/devices/stores/device-store';
+import { framingOfRecord, type Framing } from '@/features/imaging/framing';
+import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
+import { asMadeForPanel, chooseOpening } from '@/features/imaging/survey/opening';
 import type { Picture } from '@/features/imaging/types';
 import { openRecord, recordsSettled } from '@/features/recents/stores/recents-store';
 import type { CastSource } from '@/features/recents/types';
 import { useResult, type Result } from '@/hooks/use-result';
 import { deleteTemporary } from '@/services/files';
+import { createPace } from '@/utils/pace';
 import { useCallback } from 'react';
 import type { Previewed } from './routes';
 
 export interface OpenedPicture {
   picture: Picture;
-  recipe: Recipe;
+  framing: Framing;
   source: CastSource;
 }
 
@@ -23,14 +25,15 @@ async function obtain(previewed: Previewed, signal: AbortSignal): Promise<Pictur
 }
 
 async function survey(previewed: Previewed, picture: Picture, signal: AbortSignal): Promise<OpenedPicture> {
-  if ('record' in previewed) return { picture, recipe: previewed.record.cropJson, source: previewed.record };
+  if ('record' in previewed)
+    return { picture, framing: framingOfRecord(previewed.record.cropJson), source: previewed.record };
   const isArtwork = 'artwork' in previewed;
   // A dither may have been saved before a correction swapped its model's sides.
-  const otherModels = [...ownersModels(), ...deviceModels];
-  const opening = { model: targetModel(), otherModels, look: isArtwork ? ('as-is' as const) : undefined };
+  const models = [...ownersModels(), ...deviceModels];
+  const opening = await chooseOpening(pixelSourceOf(picture), models, createPace(signal));
   return {
     picture,
-    recipe: await openingRecipe(picture, opening, signal),
+    framing: isArtwork ? asMadeForPanel(opening) : opening,
     source: isArtwork
       ? { sourceType: 'artwork', sourceRef: previewed.artwork.id }
       : { sourceType: previewed.sourceType, sourceRef: null },

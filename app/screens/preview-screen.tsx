@@ -45,7 +45,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
   return (
     <PicturePreview
       picture={picture}
-      initialRecipe={opened.recipe}
+      initialFraming={opened.framing}
       isGivingWay={another.isOpening}
       afterCast={[
         { label: 'Choose another', onPress: chooseAnother },

@@ -5,6 +5,10 @@ import type { Rect, Size } from './types';
 
 /** The zoom that shows all of a picture, whatever the viewport's shape and the turn. */
 export const WHOLE = 0;
+/** Likewise, with margin on all four sides, for a code whose file has none. */
+export const BORDERED = -1;
+/** This leaves a QR code of 29 modules the four that it needs on each side. */
+const INSIDE_BORDER = 29 / 37;
 export const FILLING_CROP: Crop = { x: 0.5, y: 0.5, scale: 1, rotation: 0 };
 
 function clamp(value: number, least: number, most: number): number {
@@ -43,7 +47,7 @@ function spanStart(centre: number, length: number, limit: number): number {
 export function visibleRect(crop: Crop, picture: Size, viewport: Size): Rect {
   'worklet';
   const shape = beforeTurning(viewport, crop.rotation);
-  const scale = boundedScale(crop, picture, viewport);
+  const scale = boundedScale(crop, picture, viewport) * (crop.scale === BORDERED ? INSIDE_BORDER : 1);
   const fit = fits(picture, viewport, crop.rotation).filling / scale;
   const width = Math.min(picture.width / Math.min(1, scale), shape.width * fit);
   const height = Math.min(picture.height / Math.min(1, scale), shape.height * fit);
@@ -67,7 +71,7 @@ export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
 }
 
 /** The crop with the centre and zoom that are really on show. */
-function settled<C extends Crop>(crop: C, picture: Size, viewport: Size): C {
+function settled(crop: Crop, picture: Size, viewport: Size): Crop {
   'worklet';
   const { left, top, width, height } = visibleRect(crop, picture, viewport);
   const scale = boundedScale(crop, picture, viewport);
@@ -75,7 +79,7 @@ function settled<C extends Crop>(crop: C, picture: Size, viewport: Size): C {
     ...crop,
     x: (left + width / 2) / picture.width,
     y: (top + height / 2) / picture.height,
-    scale: crop.scale < scale ? WHOLE : scale,
+    scale: crop.scale < scale ? Math.min(WHOLE, crop.scale) : scale,
   };
 }
 
@@ -86,7 +90,7 @@ export function magnification(crop: Crop, picture: Size, viewport: Size): number
 }
 
 /** Moves the picture by a distance in the viewport. The result may reach past an edge. */
-function shifted<C extends Crop>(crop: C, dx: number, dy: number, picture: Size, viewport: Size): C {
+function shifted(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
   const points = magnification(crop, picture, viewport);
   const along = [dx, dy, -dx, -dy];
@@ -97,20 +101,21 @@ function shifted<C extends Crop>(crop: C, dx: number, dy: number, picture: Size,
   };
 }
 
-export function dragged<C extends Crop>(crop: C, dx: number, dy: number, picture: Size, viewport: Size): C {
+export function dragged(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
   return settled(shifted(settled(crop, picture, viewport), dx, dy, picture, viewport), picture, viewport);
 }
 
 /** Zooms about a point of the viewport, which stays under the fingers. */
-export function zoomed<C extends Crop>(
-  crop: C,
+export function zoomed(
+  crop: Crop,
   factor: number,
   focus: { x: number; y: number },
   picture: Size,
   viewport: Size,
-): C {
+): Crop {
   'worklet';
+  if (crop.scale <= WHOLE && factor <= 1) return crop;
   const dx = focus.x - viewport.width / 2;
   const dy = focus.y - viewport.height / 2;
   const centred = shifted(settled(crop, picture, viewport), -dx, -dy, picture, viewport);
@@ -118,7 +123,7 @@ export function zoomed<C extends Crop>(
   return settled(shifted({ ...centred, scale }, dx, dy, picture, viewport), picture, viewport);
 }
 
-export function turned<C extends Crop>(crop: C): C {
+export function turned(crop: Crop): Crop {
   return { ...crop, rotation: (crop.rotation + 1) % 4 };
 }
 

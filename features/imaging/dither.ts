@@ -35,7 +35,7 @@ function diffuseRow(
   indices: Uint8Array,
   width: number,
   row: number,
-  { count, isGrey, inkY, inkU, inkV, scores, snapR, snapG, snapB, inkOfBit }: InkTables,
+  { count, isGrey, leastU, mostU, inkY, inkU, inkV, scores, snapR, snapG, snapB, inkOfBit }: InkTables,
   { errorY, errorU, errorV }: ErrorRows,
 ): void {
   const linear = linearOfByte;
@@ -107,7 +107,8 @@ function diffuseRow(
       u -= inkU[ink];
       v -= inkV[ink];
       // A colour that the panel cannot make would pile up error without limit.
-      if (u * u > 2.25) u = u > 0 ? 1.5 : -1.5;
+      if (u > mostU) u = mostU;
+      else if (u < leastU) u = leastU;
       if (v * v > 2.25) v = v > 0 ? 1.5 : -1.5;
     }
     indices[rowStart + x] = ink;

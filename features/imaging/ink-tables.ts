@@ -1,8 +1,14 @@
-import type { DeviceModel, Rgb } from '@/features/devices/types';
+import type { InkSet } from '@/features/devices/inks';
+import type { Rgb } from '@/features/devices/types';
 import { linearOfByte } from './srgb';
 
 const MAX_INKS = 6;
 const PURE_TOLERANCE = 7;
+/**
+ * Where the error's red − green rests on four inks. Red is the ink nearest to a dark grey, so from 0 the first dots after
+ * black, and at every border, would be red.
+ */
+const RESTING_U = -0.35;
 const BLACK: Rgb = [0, 0, 0];
 const WHITE: Rgb = [255, 255, 255];
 /** In the order of the colour palettes. */
@@ -11,6 +17,9 @@ const PURE_COLORS: readonly Rgb[] = [BLACK, WHITE, [255, 255, 0], [255, 0, 0], [
 export interface InkTables {
   count: number;
   isGrey: boolean;
+  /** The bounds on the error's u, measured from its rest. */
+  leastU: number;
+  mostU: number;
   inkY: number[];
   inkU: number[];
   inkV: number[];
@@ -29,20 +38,24 @@ export interface InkTables {
   inkOfBit: number[];
 }
 
-export function buildInkTables({ palette, colorMode }: DeviceModel): InkTables {
+export function buildInkTables({ palette, colorMode }: InkSet): InkTables {
   const isGrey = colorMode === 'bw_gray';
+  const rest = colorMode === 'color4' ? RESTING_U : 0;
   const inks = Array.from({ length: MAX_INKS }, (_, ink) =>
     (palette[ink] ?? BLACK).map((level) => linearOfByte[level]),
   );
   return {
     count: palette.length,
     isGrey,
+    // Any lower on four inks, and greens turn patchy grey.
+    leastU: rest ? -1 : -1.5,
+    mostU: 1.5 - rest,
     inkY: inks.map(([r, g, b]) => g + 0.2126 * (r - g) + 0.0722 * (b - g)),
     inkU: inks.map(([r, g]) => r - g),
     inkV: inks.map(([, g, b]) => b - g),
     scores: inks.slice(1).flatMap(([r, g, b]) => {
       const sum = r + g + b;
-      return [sum, r - 0.2126 * sum, b - 0.0722 * sum, (r * r + g * g + b * b) / 2];
+      return [sum, r - 0.2126 * sum, b - 0.0722 * sum, (r * r + g * g + b * b) / 2 - rest * (r - 0.2126 * sum)];
     }),
     snapR: snapMasks(palette, isGrey, 0),
     snapG: snapMasks(palette, isGrey, 1),

@@ -1,18 +1,17 @@
 import { inBands, type Pace } from '@/utils/pace';
 import { filledWords, flattened, pixelsOf, wordOf, wordsOf } from './pixels';
-import type { Recipe } from './recipe';
+import type { Margin } from './recipe';
 import type { Pixels, Size } from './types';
 
-type Margin = Recipe['margin'];
-
-const LEVELS = { white: 255, black: 0 };
+/** The grey is an ink of the four-grey panels. */
+export const MARGIN_LEVELS: Record<Margin, number> = { white: 255, black: 0, grey: 170 };
 
 /** Lays `pixels` over the margin's ink, in place. True if any of it showed through. */
 export async function flattenOnto({ width, height, data }: Pixels, margin: Margin, pace?: Pace): Promise<boolean> {
   const words = wordsOf(data);
   let changed = 0;
   await inBands(height, width, pace, (firstRow, endRow) => {
-    changed += flattenSpan(words, firstRow * width, endRow * width, LEVELS[margin]);
+    changed += flattenSpan(words, firstRow * width, endRow * width, MARGIN_LEVELS[margin]);
   });
   return changed > 0;
 }
@@ -36,7 +35,7 @@ function flattenSpan(words: Int32Array, start: number, end: number, behind: numb
 export function withMargin(pixels: Pixels, size: Size, margin: Margin): Pixels {
   const { width, height } = pixels;
   if (width === size.width && height === size.height) return pixels;
-  const level = LEVELS[margin];
+  const level = MARGIN_LEVELS[margin];
   const inner = wordsOf(pixels.data);
   const outer = filledWords(size.width * size.height, wordOf([level, level, level]));
   const corner = ((size.height - height) >> 1) * size.width + ((size.width - width) >> 1);

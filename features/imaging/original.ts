@@ -6,6 +6,7 @@ import { flattenOnto, withMargin } from './margin';
 import type { Recipe } from './recipe';
 import { applyEdits } from './source/apply-edits';
 import { planCrop } from './source/edit-plan';
+import { pixelSourceOf } from './source/pixel-source';
 import { readCrop } from './source/read-crop';
 import { writePixels } from './source/write-pixels';
 import type { Size } from './types';
@@ -32,7 +33,7 @@ export async function writeOriginal(frames: FrameSource, recipe: Recipe, model: 
 
   const size = scaled(panel, Math.min(sharpest, Math.sqrt(MOST_COMPOSED_PIXELS / panel.width / panel.height)));
   const pace = createPace();
-  const pixels = await readCrop(picture, recipe, size, pace);
+  const pixels = await readCrop(pixelSourceOf(picture), recipe, size, pace);
   await flattenOnto(pixels, recipe.margin, pace);
   return writePixels(withMargin(pixels, size, recipe.margin), pace);
 }

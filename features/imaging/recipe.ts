@@ -19,12 +19,13 @@ export const recipeSchema = v.object({
   /** Width over height of the panel that the crop was made for. */
   shape: v.pipe(v.number(), v.gtValue(0)),
   look: v.picklist(looks),
-  /** The ink beside the picture, and behind its transparent parts. */
-  margin: v.picklist(['white', 'black']),
+  /** What lies beside the picture, and behind its transparent parts. */
+  margin: v.picklist(['white', 'black', 'grey']),
 });
 
 export type Crop = v.InferOutput<typeof cropSchema>;
 export type Recipe = v.InferOutput<typeof recipeSchema>;
+export type Margin = Recipe['margin'];
 
 const CROP_FIELDS = Object.keys(cropSchema.entries);
 const RECIPE_FIELDS = Object.keys(recipeSchema.entries);

@@ -1,4 +1,5 @@
 import type { DeviceModel, Rgb } from '@/features/devices/types';
+import type { Pace } from '@/utils/pace';
 
 export interface Size {
   width: number;
@@ -36,4 +37,12 @@ export interface ImageFile extends Size {
 /** An upright working copy of bounded size. Every crop is cut from it. */
 export interface Picture extends ImageFile {
   format: 'png' | 'jpeg';
+}
+
+/** One step for the image manipulator, in whole pixels and inside the image, which it does not check itself. */
+export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
+
+/** A picture whose pixels can be read, after some edits. */
+export interface PixelSource extends Size {
+  read(edits: Edit[], pace?: Pace): Promise<Pixels>;
 }

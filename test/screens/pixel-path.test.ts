@@ -1,10 +1,14 @@
 import { deviceModels, findModel } from '@/features/devices/models';
+import { ownersModels, restoreDeviceSettings } from '@/features/devices/stores/device-store';
 import { FILLING_CROP, panelSize, turned, WHOLE } from '@/features/imaging/crop';
 import { makeFrame } from '@/features/imaging/frame';
 import { FrameSource } from '@/features/imaging/frame-source';
-import { refitted } from '@/features/imaging/refit';
+import { framingOfRecord, recipeFor } from '@/features/imaging/framing';
+import { lumaOf, wordsOf } from '@/features/imaging/pixels';
 import { describePictureError, importPhoto, importPicture } from '@/features/imaging/source/import-picture';
-import { openingRecipe } from '@/features/imaging/survey/opening-recipe';
+import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
+import { chooseOpening } from '@/features/imaging/survey/opening';
+import { writeThumbnail } from '@/features/imaging/thumbnail';
 import { saveToAlbum } from '@/features/preview/utils/save-to-album';
 import {
   clearRecords,
@@ -16,7 +20,6 @@ import {
 } from '@/features/recents/stores/recents-store';
 import { clearTemporary, deleteTemporary } from '@/services/files';
 import { pickPhoto } from '@/services/pick-photo';
-import { createHash } from 'node:crypto';
 import { encode } from 'jpeg-js';
 import { decodeFile, held } from '../fakes/bitmap';
 import { disk, Paths, putInCache } from '../fakes/file-system';
@@ -26,16 +29,15 @@ import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
 import { forgetMemory } from '../fakes/zustand';
 import { restoreFixture } from '../support/stored-fixture';
-import { colorAt, fromPng, paint, readPicture, toPng } from '../support/raster';
+import { colorAt, coverFit, fromPng, paint, readPicture, toPng } from '../support/raster';
 
 jest.useFakeTimers({ advanceTimers: true });
-jest.mock('@/services/notify', () => ({ notify: { success: jest.fn(), problem: jest.fn() } }));
 
 const [BLACK, WHITE, YELLOW, RED] = [0, 1, 2, 3];
 const sign = findModel('sign-4.2-color4');
 const FROM_ALBUM = { sourceType: 'album', sourceRef: null };
 const FILLING = { ...FILLING_CROP, shape: 4 / 3, look: 'as-is', margin: 'white' };
-const renderFrame = (picture, recipe, model) => new FrameSource(picture).require(recipe, model);
+const renderFrame = (picture, recipe, model) => new FrameSource(picture).frame(recipe, model);
 const coffee = readPicture(`${__dirname}/../fixtures/photos/coffee.png`);
 
 const quarters = (width, height) =>
@@ -126,26 +128,41 @@ describe('from a photo to a frame', () => {
   test('every field of a recipe gives another frame, and another look decodes nothing again', async () => {
     const frames = new FrameSource(await openPng(coffee));
     let recipe = { ...FILLING, scale: 2 };
-    const seen = new Set([hex((await frames.preview(recipe, sign)).bytes)]);
+    const seen = new Set([hex((await frames.frame(recipe, sign)).bytes)]);
     const decodes = jest.spyOn(ImageManipulator, 'manipulate');
     const changes = [{ x: 0.4 }, { y: 0.4 }, { rotation: 1 }, { scale: WHOLE }, { margin: 'black' }, { look: 'text' }];
     for (const change of changes) {
       decodes.mockClear();
       recipe = { ...recipe, ...change };
-      seen.add(hex((await frames.preview(recipe, sign)).bytes));
+      seen.add(hex((await frames.frame(recipe, sign)).bytes));
       expect(decodes).toHaveBeenCalledTimes(change.look ? 0 : 1);
     }
     expect(seen.size).toBe(changes.length + 1);
   });
 
-  test('a newer recipe stops a preview, but never a frame that a cast is waiting for', async () => {
+  test.each([
+    ['stops once it is unwanted', () => {}, 'rejected'],
+    ['goes on for a cast that is waiting for it', (frames) => frames.frame(FILLING, sign), 'fulfilled'],
+  ])('a frame %s', async (_, meanwhile, status) => {
+    const [frames, preview] = [new FrameSource(await openPng(coffee)), new AbortController()];
+    const frame = frames.frame(FILLING, sign, preview.signal);
+    meanwhile(frames);
+    preview.abort();
+    expect(await Promise.allSettled([frame])).toMatchObject([{ status }]);
+    expect((await frames.frame(FILLING, sign)).bytes).toHaveLength(30_000);
+  });
+
+  test('a look tapped while the crop is being read does not read it again, and a finished frame is kept', async () => {
     const frames = new FrameSource(await openPng(coffee));
-    const outcomes = await Promise.allSettled([
-      frames.preview({ ...FILLING, scale: 2 }, sign),
-      frames.require(FILLING, sign),
-      frames.preview({ ...FILLING, scale: 3 }, sign),
-    ]);
-    expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled']);
+    const [first, second] = [new AbortController(), new AbortController()];
+    const decodes = jest.spyOn(ImageManipulator, 'manipulate').mockClear();
+    const stopped = frames.frame({ ...FILLING, look: 'photo' }, sign, first.signal).catch(() => 'stopped');
+    first.abort();
+    const frame = await frames.frame(FILLING, sign, second.signal);
+    second.abort();
+    expect(await stopped).toBe('stopped');
+    expect((await frames.frame(FILLING, sign)) === frame).toBe(true);
+    expect(decodes).toHaveBeenCalledTimes(1);
   });
 
   test('leaves nothing but the working copy, and releases every bitmap', async () => {
@@ -203,8 +220,9 @@ describe('saving to the album', () => {
     expect(await saveToAlbum(preview)).toBe('saved');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
     const saved = await open(fromPng(album.saved[0]), album.saved[0]);
-    const again = await renderFrame(saved, await openingRecipe(saved, { model, otherModels: [] }), model);
-    expect(hex(again.bytes)).toBe(hex((await preview.frames.require(preview.recipe, model)).bytes));
+    const opening = await chooseOpening(pixelSourceOf(saved), [model]);
+    const again = await renderFrame(saved, recipeFor(opening, saved, panelSize(model)), model);
+    expect(hex(again.bytes)).toBe(hex((await preview.frames.frame(preview.recipe, model)).bytes));
   });
 
   test('saves the original as the crop, at full sharpness', async () => {
@@ -237,7 +255,7 @@ describe('saving to the album', () => {
 
   test('leaves no half-written file on a full disk', async () => {
     const preview = await shown('effect', sign);
-    await preview.frames.require(preview.recipe, sign);
+    await preview.frames.frame(preview.recipe, sign);
     disk.room = 0;
     await expect(saveToAlbum(preview)).rejects.toThrow('ENOSPC');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
@@ -273,17 +291,42 @@ describe('recent casts', () => {
     expect(colorAt(thumbnail, 5, 75)).toEqual([0, 0, 0, 255]);
   });
 
-  test('each record of format 1 gives the very dots that version 1.0 cast', async () => {
-    restoreFixture('format-1');
+  async function reopenedFrom(format) {
+    restoreFixture(format);
     await restart();
-    const hashes = [];
+    await restoreDeviceSettings();
+    const reopened = [];
     for (const record of records()) {
-      const model = findModel(record.modelId);
+      const model = ownersModels().find(({ modelId }) => modelId === record.modelId);
       const picture = await openRecord(record);
-      const { shown } = await renderFrame(picture, refitted(record.cropJson, picture, panelSize(model)), model);
-      hashes.push(createHash('sha256').update(shown.indices).digest('hex').slice(0, 16));
+      const recipe = recipeFor(framingOfRecord(record.cropJson), picture, panelSize(model));
+      reopened.push({ record, recipe, render: () => renderFrame(picture, recipe, model) });
     }
-    expect(hashes).toEqual(['21f73707c53372be', '26e766983af8b2e9', '53f823197bc57c55', '222974596ede5439']);
+    return reopened;
+  }
+
+  test('each record of format 1 opens with its own framing, As is', async () => {
+    const filling = { x: 0.5, y: 0.5, scale: 1, rotation: 0, look: 'as-is', margin: 'white' };
+    expect((await reopenedFrom('format-1')).map(({ recipe }) => recipe)).toMatchObject([
+      filling,
+      { ...filling, x: 0.4, y: 0.6, scale: 2.5, rotation: 3 },
+      { ...filling, rotation: 1 },
+      filling,
+    ]);
+  });
+
+  test('each record of format 2 looks like the thumbnail that version 1.1 made of it', async () => {
+    const reopened = await reopenedFrom('format-2');
+    expect(reopened).toHaveLength(3);
+    const coarse = (pixels) =>
+      [...wordsOf(coverFit(pixels, { width: pixels.width >> 4, height: pixels.height >> 4 }).data)].map(lumaOf);
+    for (const { record, recipe, render } of reopened) {
+      expect(recipe).toEqual(record.cropJson);
+      const [then, now] = [Paths.document.uri + record.thumbPath, await writeThumbnail(await render())]
+        .map(decodeFile)
+        .map(coarse);
+      expect(now.reduce((sum, level, at) => sum + Math.abs(level - then[at]), 0) / now.length).toBeLessThan(16);
+    }
   });
 
   test('a picture is kept once, and as small from the artwork feed as from the album', async () => {

@@ -1,24 +1,29 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { FILLING_CROP, panelSize } from '@/features/imaging/crop';
+import { panelSize } from '@/features/imaging/crop';
 import { frameFromPixels } from '@/features/imaging/frame-from-pixels';
+import { recipeFor } from '@/features/imaging/framing';
 import { flattenOnto } from '@/features/imaging/margin';
-import type { Crop, Look, Recipe } from '@/features/imaging/recipe';
-import { planCrop } from '@/features/imaging/source/edit-plan';
-import { surveySize } from '@/features/imaging/survey/choose-look';
-import { recipeFromSurvey } from '@/features/imaging/survey/recipe-from-survey';
-import type { Frame, Pixels, Size } from '@/features/imaging/types';
+import type { Look, Recipe } from '@/features/imaging/recipe';
+import { readCrop } from '@/features/imaging/source/read-crop';
+import { chooseOpening } from '@/features/imaging/survey/opening';
+import type { Frame, Pixels, PixelSource } from '@/features/imaging/types';
 import { followPlan } from './raster';
 
-/** A picture as the app first shows it, or in another look, with our own scaler in place of the phone's. */
+/** With our own scaler in place of the phone's. */
+export function sourceOf({ width, height, data }: Pixels): PixelSource {
+  return { width, height, read: async (edits) => followPlan({ width, height, data: data.slice() }, edits) };
+}
+
+/** A picture as the app first shows it, or in another look. */
 export async function opened(
   picture: Pixels,
   model: DeviceModel,
   look?: Look,
 ): Promise<{ recipe: Recipe; crop: Pixels; frame: Frame }> {
-  const cut = (crop: Crop, size: Size): Pixels =>
-    followPlan({ ...picture, data: picture.data.slice() }, planCrop(picture, crop, size));
-  const recipe = await recipeFromSurvey(cut(FILLING_CROP, surveySize(picture)), panelSize(model), look);
-  const crop = cut(recipe, panelSize(model));
+  const source = sourceOf(picture);
+  const opening = await chooseOpening(source, [model]);
+  const recipe = recipeFor({ ...opening, look: look ?? opening.look }, source, panelSize(model));
+  const crop = await readCrop(source, recipe, panelSize(model));
   await flattenOnto(crop, recipe.margin);
   return { recipe, crop, frame: await frameFromPixels(crop, recipe, model) };
 }

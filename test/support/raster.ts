@@ -1,6 +1,7 @@
 import { FILLING_CROP } from '@/features/imaging/crop';
-import { planCrop, type Edit } from '@/features/imaging/source/edit-plan';
-import type { InkPicture, Pixels, Rect, Size } from '@/features/imaging/types';
+import { rgbOf, wordsOf } from '@/features/imaging/pixels';
+import { planCrop } from '@/features/imaging/source/edit-plan';
+import type { Edit, InkPicture, Pixels, Rect, Size } from '@/features/imaging/types';
 import { decode } from 'jpeg-js';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
@@ -28,6 +29,11 @@ export function colorAt({ width, data }: Pixels, x: number, y: number): number[]
 export function cornersOf(pixels: Pixels): number[][] {
   const { width, height } = pixels;
   return [20, height - 20].flatMap((y) => [20, width - 20].map((x) => colorAt(pixels, x, y).slice(0, 3)));
+}
+
+/** Each as "red,green,blue", sorted. */
+export function colorsIn({ data }: Pixels): string[] {
+  return [...new Set(wordsOf(data))].map((word) => String(rgbOf(word))).sort();
 }
 
 export function inked({ width, height, indices, palette }: InkPicture): Pixels {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { ImageFile, Picture } from '../types';
-import { JPEG_QUALITY, type Edit } from './edit-plan';
+import type { Edit, ImageFile, Picture } from '../types';
+import { JPEG_QUALITY } from './edit-plan';
 
 /** Gives a temporary file. */
 export async function applyEdits(

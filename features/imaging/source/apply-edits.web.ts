@@ -1,7 +1,7 @@
 // On the browser's own bitmaps, since the manipulator would resize in JavaScript and hold up the page.
 import { beforeTurning } from '../crop';
-import type { ImageFile, Picture, Size } from '../types';
-import { JPEG_QUALITY, type Edit } from './edit-plan';
+import type { Edit, ImageFile, Picture, Size } from '../types';
+import { JPEG_QUALITY } from './edit-plan';
 
 export async function decode(uri: string): Promise<ImageBitmap> {
   return createImageBitmap(await (await fetch(uri)).blob());

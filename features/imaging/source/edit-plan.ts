@@ -1,9 +1,6 @@
 import { beforeTurning, magnification, shownRect } from '../crop';
 import type { Crop } from '../recipe';
-import type { Rect, Size } from '../types';
-
-/** One step for the image manipulator, in whole pixels and inside the image, which it does not check itself. */
-export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
+import type { Edit, Rect, Size } from '../types';
 
 export const JPEG_QUALITY = 0.95;
 /** 8 MP, so that the usual 12 MP photo is halved once and a panorama keeps its height. */
@@ -62,6 +59,14 @@ function enlarge(rect: Rect, factor: number, target: Size): { edits: Edit[]; siz
   return { edits: [{ crop: { left, top, width, height } }, { resize: large }, { crop: exact }], size: target };
 }
 
+/** The size of what `viewport` shows of a picture, before any turn. */
+export function cutSize(picture: Size, crop: Crop, viewport: Size): Size {
+  const rect = shownRect(crop, picture, viewport);
+  const factor = magnification(crop, picture, viewport);
+  const [width, height] = [rect.width, rect.height].map((side) => Math.max(1, Math.round(side * factor)));
+  return { width, height };
+}
+
 /**
  * From a picture to the part of it that `viewport` shows, which is smaller than `viewport` by any margin. A picture
  * that already has that size needs no step.
@@ -69,12 +74,12 @@ function enlarge(rect: Rect, factor: number, target: Size): { edits: Edit[]; siz
 export function planCrop(picture: Size, crop: Crop, viewport: Size): Edit[] {
   const rect = shownRect(crop, picture, viewport);
   const factor = magnification(crop, picture, viewport);
-  const [width, height] = [rect.width, rect.height].map((side) => Math.max(1, Math.round(side * factor)));
-  const target = beforeTurning({ width, height }, crop.rotation);
+  const cut = cutSize(picture, crop, viewport);
+  const target = beforeTurning(cut, crop.rotation);
   const shrink = 1 / factor;
   const { edits, size } =
     shrink < 1 - 1e-9
-      ? enlarge(rect, factor, { width, height })
+      ? enlarge(rect, factor, cut)
       : cutAndHalve(rect, 2 ** Math.floor(Math.log2(shrink + 1e-9)), picture);
   // iOS rounds a turned size down, so a turn is always followed by the exact size.
   if (crop.rotation !== 0) return [...edits, { rotate: crop.rotation * 90 }, { resize: target }];

@@ -1,5 +1,6 @@
 import { InkImage } from '@/features/imaging/components/ink-image';
 import { dragged, magnification, visibleRect, zoomed } from '@/features/imaging/crop';
+import { MARGIN_LEVELS } from '@/features/imaging/margin';
 import { cropKey } from '@/features/imaging/recipe';
 import type { Frame, Picture, Size } from '@/features/imaging/types';
 import { Image } from 'expo-image';
@@ -8,7 +9,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { RecipeEditor } from '../hooks/use-recipe';
+import type { FramingEditor } from '../hooks/use-framing';
+import { useOriginal } from '../hooks/use-original';
 import { useWheelZoom } from '../hooks/use-wheel-zoom';
 
 /** Phones give a pinch's focus within the view, and browsers within the window. */
@@ -26,14 +28,16 @@ const STEP_ACTIONS = {
 interface CropViewportProps {
   picture: Picture;
   size: Size;
-  editor: RecipeEditor;
+  editor: FramingEditor;
   /** The dither of the editor's recipe, to show over the original. */
   effect: Frame | undefined;
   onEffectError(): void;
 }
 
 export function CropViewport({ picture, size, editor, effect, onEffectError }: CropViewportProps): ReactElement {
-  const { recipe, live: liveCrop, settle } = editor;
+  const { recipe, live: liveCrop, reframe } = editor;
+  const original = useOriginal(picture);
+  const ground = MARGIN_LEVELS[recipe.margin];
   const viewportRef = useRef<View>(null);
   const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const source = { width: picture.width, height: picture.height };
@@ -49,7 +53,7 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
   };
   const end = () => {
     'worklet';
-    scheduleOnRN(settle, liveCrop.get());
+    scheduleOnRN(reframe, liveCrop.get());
   };
   const gesture = Gesture.Simultaneous(
     Gesture.Pan()
@@ -75,7 +79,7 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
   function step(name: string): void {
     const { factor, dx, dy } = STEP_ACTIONS[name as keyof typeof STEP_ACTIONS];
     const centre = { x: size.width / 2, y: size.height / 2 };
-    editor.reframe((framing) => dragged(zoomed(framing, factor, centre, source, size), dx, dy, source, size));
+    reframe(dragged(zoomed(liveCrop.get(), factor, centre, source, size), dx, dy, source, size));
   }
 
   // Laid out at about the viewport's size and centred in it, so that the transforms turn about the viewport's centre.
@@ -108,7 +112,7 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
         aria-label={`${effect ? 'Preview effect' : 'Original'}. Drag to move the picture, and pinch to zoom.`}
         accessibilityActions={Object.entries(STEP_ACTIONS).map(([name, { label }]) => ({ name, label }))}
         onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
-        style={[styles.viewport, size, { backgroundColor: recipe.margin }]}
+        style={[styles.viewport, size, { backgroundColor: `rgb(${ground}, ${ground}, ${ground})` }]}
       >
         <Animated.View
           style={[
@@ -119,7 +123,7 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
           ]}
         >
           <Image
-            source={{ uri: picture.uri }}
+            source={{ uri: original }}
             style={layout}
             contentFit="fill"
             cachePolicy="none"

@@ -8,14 +8,15 @@ import { targetModel, useDeviceStore } from '@/features/devices/stores/device-st
 import type { PanelReport } from '@/features/devices/types';
 import { panelSize } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
+import type { Framing } from '@/features/imaging/framing';
 import type { Look, Recipe } from '@/features/imaging/recipe';
 import type { Frame, Picture } from '@/features/imaging/types';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFraming } from '../hooks/use-framing';
 import { usePictureCast } from '../hooks/use-picture-cast';
 import { usePreviewedFrame } from '../hooks/use-previewed-frame';
-import { useRecipe } from '../hooks/use-recipe';
 import type { PreviewView } from '../utils/save-to-album';
 import { DeviceChip } from './device-chip';
 import { LookSwitch } from './look-switch';
@@ -31,7 +32,7 @@ const VIEWS = [
 
 interface PicturePreviewProps {
   picture: Picture;
-  initialRecipe: Recipe;
+  initialFraming: Framing;
   /** True while another picture opens, whose arrival would cut a cast of this one. */
   isGivingWay: boolean;
   /** The ways on from a cast that is done. */
@@ -43,20 +44,20 @@ interface PicturePreviewProps {
 }
 
 export function PicturePreview(props: PicturePreviewProps): ReactElement {
-  const { picture, initialRecipe, isGivingWay, afterCast, onCast, onSetUp, onBack } = props;
+  const { picture, initialFraming, isGivingWay, afterCast, onCast, onSetUp, onBack } = props;
   const model = useDeviceStore(targetModel);
   const frames = useMemo(() => new FrameSource(picture), [picture]);
-  const editor = useRecipe(picture, initialRecipe, model);
+  const cast = usePictureCast({ afterCast, onSetUp });
+  const editor = useFraming(picture, initialFraming, model, cast.sheet !== null);
   const previewed = usePreviewedFrame(frames, editor.recipe, model);
   const [view, setView] = useState<PreviewView>('effect');
   const [openSheet, setOpenSheet] = useState<'models' | 'album-denied' | null>(null);
-  const cast = usePictureCast({ afterCast, onSetUp });
   const canCast = useCanCast();
 
   function castNow(): void {
     const recipeFor = editor.capture();
     cast.start({
-      frameFor: (device) => frames.require(recipeFor(device), device),
+      frameFor: (device) => frames.frame(recipeFor(device), device),
       onDone: (sent) => onCast(recipeFor(sent.model), sent),
     });
   }

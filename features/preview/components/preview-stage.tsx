@@ -1,13 +1,13 @@
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { onWholePixels } from '@/features/imaging/components/ink-image';
-import { fitInside, turned, WHOLE } from '@/features/imaging/crop';
+import { fitInside, turned } from '@/features/imaging/crop';
 import type { Frame, Picture, Size } from '@/features/imaging/types';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { RecipeEditor } from '../hooks/use-recipe';
+import type { FramingEditor } from '../hooks/use-framing';
 import { CropViewport } from './crop-viewport';
 
 const BEZEL = 6;
@@ -17,7 +17,7 @@ const TOOL_ROOM = 50;
 interface PreviewStageProps {
   picture: Picture;
   panel: Size;
-  editor: RecipeEditor;
+  editor: FramingEditor;
   /** The dither to show over the original. */
   effect: Frame | undefined;
   isPreparing: boolean;
@@ -75,7 +75,7 @@ export function PreviewStage(props: PreviewStageProps): ReactElement {
             icon={hasMargin ? 'maximize-2' : 'minimize-2'}
             iconOnly
             label={hasMargin ? 'Fill the screen' : 'Show the whole picture'}
-            onPress={() => editor.reframe((framing) => ({ ...framing, scale: hasMargin ? 1 : WHOLE }))}
+            onPress={editor.toggleWhole}
           />
           {placed?.isAboveTools && (
             <Text kind="caption" tone="muted" maxFontSizeMultiplier={1.3} className="shrink px-2 text-center">
@@ -87,7 +87,7 @@ export function PreviewStage(props: PreviewStageProps): ReactElement {
             iconOnly
             repeats
             label="Rotate a quarter turn"
-            onPress={() => editor.reframe(turned)}
+            onPress={() => editor.reframe(turned(editor.live.get()))}
           />
         </View>
       </View>

@@ -27,6 +27,6 @@ export async function saveToAlbum(shown: Shown): Promise<'saved' | 'denied'> {
 
 async function writeShown({ view, frames, recipe, model }: Shown): Promise<string> {
   if (view === 'original') return writeOriginal(frames, recipe, model);
-  const { shown } = await frames.require(recipe, model);
+  const { shown } = await frames.frame(recipe, model);
   return writeTemporary(await encodeInkPng(shown, shown, createPace()));
 }

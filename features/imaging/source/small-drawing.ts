@@ -1,0 +1,43 @@
+// Pixel art, icons and tiny codes. Phones only enlarge smoothly, which would blur them.
+import { inBands, type Pace } from '@/utils/pace';
+import { beforeTurning, shownRect } from '../crop';
+import { pixelsOf, wordsOf } from '../pixels';
+import type { Crop } from '../recipe';
+import type { Pixels, PixelSource, Size } from '../types';
+import { cutSize } from './edit-plan';
+
+const MOST_PIXELS = 320 * 240;
+/** The share of a drawing's pixels that repeat the one to their left or above. Few of a photo's do. */
+const LEAST_REPEATED = 0.6;
+
+/** All of a picture, if it is such a drawing. */
+export async function readSmallDrawing(source: PixelSource, pace?: Pace): Promise<Pixels | undefined> {
+  const { width, height } = source;
+  const count = width * height;
+  if (count > MOST_PIXELS) return undefined;
+  const pixels = await source.read([], pace);
+  const words = wordsOf(pixels.data);
+  let repeated = 0;
+  for (let at = 0; at < count; at++) if (words[at] === words[at - 1] || words[at] === words[at - width]) repeated += 1;
+  return repeated >= count * LEAST_REPEATED ? pixels : undefined;
+}
+
+/** What `viewport` shows of a drawing, each pixel taking its nearest. */
+export async function enlargeSharply(drawing: Pixels, crop: Crop, viewport: Size, pace?: Pace): Promise<Pixels> {
+  const rect = shownRect(crop, drawing, viewport);
+  const cut = cutSize(drawing, crop, viewport);
+  const offsets = (length: number, start: number, span: number, step: number): number[] =>
+    Array.from({ length }, (_, at) => Math.floor(start + ((at + 0.5) * span) / length) * step);
+  let across = offsets(cut.width, rect.left, rect.width, 1);
+  let down = offsets(cut.height, rect.top, rect.height, drawing.width);
+  for (let turn = 0; turn < crop.rotation; turn++) [across, down] = [down.reverse(), across];
+
+  const size = beforeTurning(cut, crop.rotation);
+  const words = wordsOf(drawing.data);
+  const out = new Int32Array(size.width * size.height);
+  await inBands(size.height, size.width, pace, (firstRow, endRow) => {
+    for (let y = firstRow, width = size.width; y < endRow; y++)
+      for (let x = 0, from = down[y]; x < width; x++) out[y * width + x] = words[from + across[x]];
+  });
+  return pixelsOf(size, out);
+}

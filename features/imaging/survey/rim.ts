@@ -1,0 +1,58 @@
+// Where a picture meets its margin: its four sides, or the outline of what is opaque.
+import { isWithin, lumaOf, rgbOf, wordsOf } from '../pixels';
+import type { Margin } from '../recipe';
+import type { Pixels } from '../types';
+
+/** Less than this share of a picture is a stray row or corner. */
+const LEAST_TRANSPARENT = 0.01;
+/** Less than this share of an outline may be lost in the margin unnoticed. */
+const LEAST_OUTLINE = 0.15;
+const [DARK, PALE] = [60, 200];
+/** The most that JPEG or a scanner varies a plain ground by. */
+const NOISE = 16;
+
+const shareOf = (words: number[], test: (word: number) => boolean): number => words.filter(test).length / words.length;
+
+function sidesOf({ width, height, data }: Pixels): number[][] {
+  const words = wordsOf(data);
+  const line = (length: number, first: number, step: number) =>
+    Array.from({ length }, (_, at) => words[first + at * step]);
+  return [
+    line(width, 0, 1),
+    line(width, words.length - width, 1),
+    line(height, 0, width),
+    line(height, width - 1, width),
+  ];
+}
+
+export function darkShareOfRim(pixels: Pixels): number {
+  return shareOf(sidesOf(pixels).flat(), (word) => lumaOf(word) < 110);
+}
+
+/** Three sides are enough, since a figure may stand on the fourth. */
+export function hasPlainGround(pixels: Pixels): boolean {
+  const isPlain = (side: number[]) => shareOf(side, (word) => isWithin(word, side[side.length >> 1], NOISE)) >= 0.98;
+  return sidesOf(pixels).filter(isPlain).length >= 3;
+}
+
+/**
+ * The ground on which a transparent picture shows, or nothing for an opaque one. It goes by the outline: a white shirt
+ * inside a drawn figure needs no ground.
+ */
+export function groundFor({ data }: Pixels): Margin | undefined {
+  const words = wordsOf(data);
+  let [clear, outline, pale, dark] = [0, 0, 0, 0];
+  for (let at = 1, end = words.length - 1; at < end; at++) {
+    if ((words[at - 1] & words[at] & words[at + 1]) >> 24 === -1) continue;
+    const alpha = words[at] >>> 24;
+    if (alpha < 250) clear += 1;
+    if (alpha === 0) continue;
+    const [r, g, b] = rgbOf(words[at]);
+    outline += alpha;
+    if (Math.min(r, g, b) >= PALE) pale += alpha;
+    else if (Math.max(r, g, b) <= DARK) dark += alpha;
+  }
+  if (clear < words.length * LEAST_TRANSPARENT) return undefined;
+  if (pale <= outline * LEAST_OUTLINE) return 'white';
+  return dark <= outline * LEAST_OUTLINE ? 'black' : 'grey';
+}

@@ -1,0 +1,29 @@
+import { FILLING_CROP, fitInside } from '@/features/imaging/crop';
+import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
+import { enlargeSharply, readSmallDrawing } from '@/features/imaging/source/small-drawing';
+import { encodeColorPng } from '@/features/imaging/png/encode';
+import type { Picture } from '@/features/imaging/types';
+import { useResult } from '@/hooks/use-result';
+import { deleteTemporary, writeTemporary } from '@/services/files';
+import { createPace } from '@/utils/pace';
+import { useCallback } from 'react';
+
+/** From this size, a screen's own smoothing hardly shows. */
+const SHARP_SIZE = { width: 512, height: 512 };
+
+async function writeSharpCopy(picture: Picture, signal: AbortSignal): Promise<string | undefined> {
+  const pace = createPace(signal);
+  const drawing = await readSmallDrawing(pixelSourceOf(picture), pace);
+  if (!drawing) return undefined;
+  const large = await enlargeSharply(drawing, FILLING_CROP, fitInside(picture, SHARP_SIZE), pace);
+  return writeTemporary(await encodeColorPng(large, pace));
+}
+
+/** The address to show as the original: the picture's own, or an enlarged copy's if it is a small drawing. */
+export function useOriginal(picture: Picture): string {
+  const copy = useResult(
+    useCallback((signal) => writeSharpCopy(picture, signal), [picture]),
+    (uri) => uri && deleteTemporary(uri),
+  );
+  return copy.value ?? picture.uri;
+}
