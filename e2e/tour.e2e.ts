@@ -1,75 +1,16 @@
-// Visits every screen and state at each size and theme. Set SCREENSHOTS to a folder to look at them.
-import axe from 'axe-core';
+// Visits every screen and state. Set SCREENSHOTS to a folder to look at them.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { launch, type Owner } from './support/app';
-import { enlargeType, findLostText } from './support/large-type';
+import { launch } from './support/app';
+import { SETUPS, tourAt } from './support/tour';
 
 let app: Awaited<ReturnType<typeof launch>>;
 before(async () => void (app = await launch()));
 after(() => app.close());
 
-async function problemsOnScreen({ page }: Owner): Promise<string[]> {
-  await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await (window as unknown as { axe: typeof axe }).axe.run();
-    // A message that began to fade during the check has lost its contrast on purpose.
-    const hasLeft = ({ target: [selector] }: axe.NodeResult) =>
-      document.querySelector(String(selector))?.closest('[role=alert][aria-hidden=true]');
-    const serious = violations.filter(
-      ({ impact, nodes }) => (impact === 'serious' || impact === 'critical') && !nodes.every(hasLeft),
-    );
-    const controls = [...document.querySelectorAll<HTMLElement>('[role=button],[role=tab],[role=radio],[role=switch]')];
-    const small = controls.filter(
-      (control) => control.offsetParent && Math.min(control.offsetWidth, control.offsetHeight) < 44,
-    );
-    return [
-      ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-      ...small.map((control) => `under 44 pt: ${control.ariaLabel}`),
-      ...(document.documentElement.scrollWidth > innerWidth ? ['wider than the window'] : []),
-    ];
-  });
-}
-
-const SETUPS = [
-  [320, 568, 'light'],
-  [320, 568, 'dark'],
-  [390, 844, 'light'],
-  [390, 844, 'dark'],
-  [820, 1180, 'light'],
-  [820, 1180, 'dark'],
-  [320, 568, 'light', 'large-type'],
-] as const;
-
-type Setup = (typeof SETUPS)[number];
-
-/** `look` checks what is on the screen, and `open` starts the app afresh. */
-function tourAt(setup: Setup, part: string) {
-  const [width, height, colorScheme, largeType] = setup;
-  const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };
-  const problems: string[] = [];
-  let owner: Owner;
-  let count = 0;
-  return {
-    problems,
-    async open(...[path, more, prepare]: Parameters<typeof app.open>) {
-      return (owner = await app.open(path, { ...options, ...more }, prepare));
-    },
-    async look(name: string, text?: string | RegExp) {
-      if (text) await owner.sees(text);
-      if (largeType) await enlargeType(owner.page);
-      await owner.settled();
-      const path = `${process.env.SCREENSHOTS}/${[...setup, part, String(++count).padStart(2, '0'), name].join('-')}.png`;
-      if (process.env.SCREENSHOTS) await owner.page.screenshot({ path });
-      const found = [...(await problemsOnScreen(owner)), ...(await owner.page.evaluate(findLostText))];
-      problems.push(...found.map((problem) => `${name}: ${problem}`));
-    },
-  };
-}
-
 for (const setup of SETUPS) {
   test(`every screen is accessible, with a clean console, at ${setup.join('-')}`, async () => {
-    const { open, look, problems } = tourAt(setup, 'main');
+    const { open, look, problems } = tourAt(app, setup, 'main');
     let owner = await open('/?case=sign-2.9-color4');
     await look('home', 'Koi Pond');
     await owner.tap('See all');
@@ -156,39 +97,5 @@ for (const setup of SETUPS) {
     await owner.button('Take photo').click({ trial: true });
     await look('camera');
     assert.deepEqual(problems, []);
-  });
-}
-
-for (const setup of [SETUPS[0], SETUPS[3], SETUPS[6]]) {
-  test(`setting up a panel is accessible, with a clean console, at ${setup.join('-')}`, async () => {
-    const { open, look, problems } = tourAt(setup, 'set-up');
-    const owner = await open('/?case=unlisted-bw');
-    const castCard = async () => {
-      await owner.cast('Cast test card');
-      await owner.tap('Choose what it shows');
-    };
-    await owner.preview('test/fixtures/screenshots/cream.png');
-    await owner.tap('Cast Now');
-    await look('unlisted', 'Set it up');
-    await owner.tap('Set it up');
-    await look('inks', 'Which inks does it have?');
-    await owner.tap('Black and white');
-    await castCard();
-    await look('sightings', 'Stripes or noise');
-    await owner.tap('Stripes or noise');
-    await castCard();
-    await owner.tap('Upright');
-    await look('set-up', 'Saved for Panel');
-    await owner.tap(/ · /);
-    await look('own-panel', 'Set up by you');
-    await owner.tap('Forget');
-    await look('forget', 'Forget Panel');
-    await owner.tap('Cancel');
-    await owner.tap('Close');
-    await owner.demo('radio', 'Keyring 1.54″');
-    await owner.tap('Hide demo controls');
-    await owner.cast();
-    await look('layout-question', 'Does it look right?');
-    assert.deepEqual([...problems, ...owner.consoleProblems], []);
   });
 }

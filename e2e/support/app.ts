@@ -106,15 +106,13 @@ export class Owner {
     return this.touch(this.page.getByRole('radio', { name, exact: true }));
   }
 
-  /** Resolves once every image in view has loaded, and nothing has moved or faded for some frames. */
+  /** Resolves once every image has loaded, and nothing has moved or faded for some frames. */
   settled() {
     const hasRested = (seen: { pose: string; frames: number }) => {
       const styles = [...document.querySelectorAll<HTMLElement>('[style]')].map(({ style }) => style);
       const pose = styles.map(({ transform, opacity }) => transform + opacity).join();
-      const isLoading = [...document.images].some((image) => {
-        const { top, width } = image.getBoundingClientRect();
-        return !image.complete && width > 0 && top < innerHeight;
-      });
+      for (const image of document.images) image.loading = 'eager';
+      const isLoading = [...document.images].some((image) => !image.complete);
       Object.assign(seen, { pose, frames: pose === seen.pose && !isLoading ? seen.frames + 1 : 0 });
       return seen.frames >= 6;
     };

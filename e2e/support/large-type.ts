@@ -29,7 +29,7 @@ export function findLostText(): string[] {
   while (walker.nextNode()) {
     const text = walker.currentNode as Text;
     const element = text.parentElement!;
-    if (!element.offsetParent || element.closest('[aria-hidden=true]')) continue;
+    if (element.closest('[aria-hidden=true]')) continue;
     const range = new Range();
     for (const { 0: word, index } of text.data.matchAll(/\p{L}+/gu)) {
       range.setStart(text, index);
