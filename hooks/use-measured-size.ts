@@ -11,7 +11,7 @@ export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => v
   return [
     size,
     ({ nativeEvent: { layout } }) => {
-      // A screen that another covers measures nothing in a browser.
+      // A view that is not laid out measures nothing, which is no size to draw at.
       if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
     },
   ];
