@@ -1,5 +1,5 @@
 import type { ArtworkItem } from '@/features/artwork/types';
-import type { PanelReport } from '@/features/devices/types';
+import type { WantedDevice } from '@/features/devices/types';
 import type { Picture } from '@/features/imaging/types';
 import type { CastRecord } from '@/features/recents/types';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -12,8 +12,8 @@ export type Routes = {
   Tabs: undefined;
   Camera: undefined;
   Preview: Previewed;
-  /** With a report it sets up that panel, and without one it checks a device that is known. */
-  SetUp: { report?: PanelReport };
+  /** With no device, it is for whichever answers. */
+  SetUp: { device?: WantedDevice };
   Recents: undefined;
   Product: { id: string };
 };

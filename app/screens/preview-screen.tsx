@@ -52,7 +52,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
         { label: 'Back to Home', onPress: () => navigation.popToTop() },
       ]}
       onCast={keepRecord}
-      onSetUp={(report) => navigation.navigate('SetUp', { report })}
+      onSetUp={(device) => navigation.navigate('SetUp', { device })}
       onBack={navigation.goBack}
     />
   );

@@ -3,5 +3,5 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../routes';
 
 export function SetUpScreen({ navigation, route }: ScreenProps<'SetUp'>): ReactElement {
-  return <SetUpSteps report={route.params.report} onLeave={navigation.goBack} />;
+  return <SetUpSteps device={route.params.device} onBack={navigation.goBack} />;
 }

@@ -10,7 +10,7 @@ export function geometryOf({ widthPx, heightPx, layout }: DeviceModel): Geometry
 
 export function withGeometry(model: DeviceModel, { isTall, ...layout }: Geometry): DeviceModel {
   const [short, long] = [model.widthPx, model.heightPx].sort((a, b) => a - b);
-  return { ...model, widthPx: isTall ? short : long, heightPx: isTall ? long : short, layout };
+  return { ...model, widthPx: isTall ? short : long, heightPx: isTall ? long : short, layout, isLayoutUnsure: false };
 }
 
 /** The model that draws upright on a unit which shows this model's pictures as `seen`. */
@@ -24,13 +24,18 @@ export function righted(model: DeviceModel, seen: Layout): DeviceModel {
   });
 }
 
-/** Whether each line of the stream is a whole number of bytes. Nobody has published how a tag would pad one. */
-export function hasWholeLines({ widthPx, heightPx, layout, palette }: DeviceModel): boolean {
-  return ((layout.transpose ? heightPx : widthPx) * bitsPerPixel(palette.length)) % 8 === 0;
+/** The pixels in one line of the stream. */
+export function lineLength({ widthPx, heightPx, layout }: DeviceModel): number {
+  return layout.transpose ? heightPx : widthPx;
 }
 
-/** The model with its lines along the other side, if that is another way to draw on it. */
+/** Whether each line of the stream is a whole number of bytes. Nobody has published how a tag would pad one. */
+export function hasWholeLines(model: DeviceModel): boolean {
+  return (lineLength(model) * bitsPerPixel(model.palette.length)) % 8 === 0;
+}
+
+/** The model in plain lines along its other side, if that is another way to draw on it. */
 export function withOtherLines(model: DeviceModel): DeviceModel | undefined {
-  const other = { ...model, layout: { ...model.layout, transpose: !model.layout.transpose } };
+  const other = withGeometry(model, { ...geometryOf(model), ...(model.layout.transpose ? ROWS : COLUMNS) });
   return model.widthPx !== model.heightPx && hasWholeLines(other) ? other : undefined;
 }

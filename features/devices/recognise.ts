@@ -1,3 +1,4 @@
+import { lineLength, withOtherLines } from './geometry';
 import { bitsPerPixel, type InkSet } from './inks';
 import type { DeviceModel, PanelRecord, PanelReport } from './types';
 
@@ -10,7 +11,7 @@ export function suitsInks({ hasMarker, inkTable }: PanelReport, { colorMode, pal
   return !inkTable || (inkTable.inkCodes.length === palette.length && Math.max(...inkTable.inkCodes) < codeLimit);
 }
 
-export function hasRecordOf(record: PanelRecord, { reports }: DeviceModel): boolean {
+export function hasRecordOf(record: PanelRecord, { reports }: Pick<DeviceModel, 'reports'>): boolean {
   return RECORD_FIELDS.every((field) => reports[field] === record[field]);
 }
 
@@ -20,8 +21,14 @@ export function isModelOf(report: PanelReport, model: DeviceModel): boolean {
   return hasRecordOf(report, model) && suitsInks(report, model);
 }
 
-/** The first of `models` that the tag can be, with the slots and ink codes that the tag itself gives. */
+/** Where the table is unsure of a layout, the tag's own word on its lines outranks it. */
+function withReportedLines(model: DeviceModel, { y, hasLinesAlongY }: PanelReport): DeviceModel {
+  const isContradicted = hasLinesAlongY === (lineLength(model) !== y);
+  return (model.isLayoutUnsure && isContradicted && withOtherLines(model)) || model;
+}
+
+/** The first of `models` that the tag can be, with the lines, slots and ink codes that the tag itself gives. */
 export function recognise(report: PanelReport, models: readonly DeviceModel[]): DeviceModel | undefined {
   const model = models.find((candidate) => isModelOf(report, candidate));
-  return model && { ...model, ...report.inkTable };
+  return model && { ...withReportedLines(model, report), ...report.inkTable };
 }

@@ -25,8 +25,8 @@ export interface PanelRecord {
 
 /** All that a tag says of its panel. */
 export interface PanelReport extends PanelRecord {
-  /** Whether a line of the stream is said to run along Y's side, and not X's. */
-  hasLinesAlongY: boolean;
+  /** Whether a line of the stream is said to run along Y's side, and not X's. Null if it does not say. */
+  hasLinesAlongY: boolean | null;
   hasMarker: boolean;
   /** Null from a tag that gives no ink table. */
   inkTable: { slots: number; inkCodes: number[] } | null;
@@ -50,7 +50,7 @@ export interface DeviceModel {
   reports: PanelRecord;
   /** It stays on the phone, and so answers before any other device. */
   isCase?: boolean;
-  /** Products that report this record may be laid out otherwise. */
+  /** The layout is the table's, and products that report this record may be laid out otherwise. */
   isLayoutUnsure?: boolean;
   /** For a panel that its owner sets up: what the model was made from. */
   unlisted?: PanelReport;
@@ -61,4 +61,10 @@ export interface Device {
   model: DeviceModel;
   /** From its device info. It never leaves the phone. */
   unitId: string;
+}
+
+/** The device that a set-up is for. Its inks are open to question only if `unlisted` is given. */
+export interface WantedDevice extends Pick<DeviceModel, 'reports' | 'unlisted'> {
+  /** With none, any unit with that record will do. */
+  unitId?: string;
 }

@@ -1,4 +1,4 @@
-import type { PanelReport } from '@/features/devices/types';
+import type { WantedDevice } from '@/features/devices/types';
 
 export type FailureCode =
   | 'no-device'
@@ -32,9 +32,8 @@ export type FailureCode =
 export interface RefusedPanel {
   panelCode: string;
   reason: 'unlisted' | 'locked' | 'undrawable';
-  /** Of an unlisted one, from which its owner can set it up. */
-  report?: PanelReport;
-  unitId: string;
+  /** Of an unlisted one, which its owner can set up. */
+  device?: WantedDevice;
 }
 
 export class CastFailure extends Error {

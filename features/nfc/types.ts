@@ -1,4 +1,4 @@
-import type { Device, DeviceModel } from '@/features/devices/types';
+import type { Device, DeviceModel, WantedDevice } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import type { Silence } from './protocol/replies';
 
@@ -89,8 +89,8 @@ export interface Doubts {
 export interface Search {
   /** The models that this unit may be taken for. The first that suits it wins. */
   models(unitId: string): readonly DeviceModel[];
-  /** Any other device is sent nothing. With no `unitId`, any unit of the model will do. */
-  wanted?(): { model: DeviceModel; unitId?: string } | undefined;
+  /** Any other device is sent nothing. */
+  wanted?(): WantedDevice | undefined;
 }
 
 /** All that a session sees of the tags. */

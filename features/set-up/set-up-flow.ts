@@ -1,76 +1,88 @@
 import type { CastJob } from '@/features/cast/types';
-import { righted, withOtherLines } from '@/features/devices/geometry';
-import { keepModel, noteConnected, ownersModels, targetModel } from '@/features/devices/stores/device-store';
-import type { DeviceModel, Layout, PanelReport } from '@/features/devices/types';
+import { lineLength, righted, withOtherLines } from '@/features/devices/geometry';
+import { keepSetUp, noteConnected, ownersModels, targetModel } from '@/features/devices/stores/device-store';
+import type { Device, DeviceModel, Layout, WantedDevice } from '@/features/devices/types';
 import { possibleModels } from '@/features/devices/unlisted';
 import { testCardFrame } from '@/features/imaging/test-card';
 
 export interface CardStep {
   name: 'card';
-  /** The one to try. Any other device gets the card just as it gets a picture. */
+  /** With none, any device that is known may take the card. */
+  wanted: WantedDevice | undefined;
+  /** The way to draw it. With none, it is drawn as a picture would be. */
   model?: DeviceModel;
-  isSecondTry?: boolean;
+  /** The ways that have shown no card. */
+  failed: DeviceModel[];
 }
 
-/** Only a cast that is done leads here, with the model of the device that took it. */
+interface InksStep {
+  name: 'inks';
+  wanted: WantedDevice;
+  choices: DeviceModel[];
+  failed: DeviceModel[];
+}
+
+/** Only a cast that is done leads here. */
 export interface AnswerStep {
   name: 'answer';
-  model: DeviceModel;
-  isSecondTry?: boolean;
+  device: Device;
+  failed: DeviceModel[];
 }
 
-export type Step =
-  | { name: 'inks'; choices: DeviceModel[] }
-  | CardStep
-  | AnswerStep
-  | { name: 'no-way'; report: PanelReport | undefined };
+export type Step = InksStep | CardStep | AnswerStep | { name: 'no-way'; wanted: WantedDevice };
 
-function ownersModel({ modelId }: DeviceModel): DeviceModel | undefined {
-  return ownersModels().find((model) => model.modelId === modelId);
+function ownersModel({ modelId }: DeviceModel, unitId?: string): DeviceModel | undefined {
+  return ownersModels(unitId).find((model) => model.modelId === modelId);
 }
 
 /** A panel that was set up before starts from where that ended, so that its card shows the result. */
-function inkChoices(report: PanelReport): DeviceModel[] {
-  return possibleModels(report).map((guess) => ownersModel(guess) ?? guess);
+export function inkChoices({ unlisted, unitId }: WantedDevice): DeviceModel[] {
+  return (unlisted ? possibleModels(unlisted) : []).map((guess) => ownersModel(guess, unitId) ?? guess);
 }
 
-/** For an unlisted panel, or with no report for whichever known device answers. */
-export function firstStep(report: PanelReport | undefined): Step {
-  if (!report) return { name: 'card' };
-  const choices = inkChoices(report);
+export function firstStep(wanted: WantedDevice | undefined): Step {
+  if (!wanted?.unlisted) return { name: 'card', wanted, failed: [] };
+  const choices = inkChoices(wanted);
   // With the marker, the first choice is four inks.
-  const isTold = report.hasMarker || choices.length === 1;
-  return isTold ? { name: 'card', model: choices.find(ownersModel) ?? choices[0] } : { name: 'inks', choices };
+  if (choices.length > 1 && !wanted.unlisted.hasMarker) return { name: 'inks', wanted, choices, failed: [] };
+  return { name: 'card', wanted, model: choices.find((model) => ownersModel(model)) ?? choices[0], failed: [] };
 }
 
-export function cardJob(step: CardStep, onStep: (step: Step) => void): CastJob {
-  const tried = step.model ? [step.model] : [];
+/** `onCard` gets null as a new card starts to replace the last, which can then no longer be answered for. */
+export function cardJob({ wanted, model, failed }: CardStep, onCard: (answer: AnswerStep | null) => void): CastJob {
+  let taker: WantedDevice | undefined;
   return {
-    previewedModel: () => step.model ?? targetModel(),
-    models: () => [...tried, ...ownersModels()],
+    previewedModel: () => model ?? targetModel(),
+    wanted: () => taker ?? wanted,
+    models: (unitId) => (model ? [model] : ownersModels(unitId)),
     frameFor: testCardFrame,
-    onIdentified({ model }) {
-      if (ownersModel(model)) noteConnected(model);
-      // After "Cast again", what the earlier card showed no longer counts.
-      onStep(step);
+    onIdentified(device) {
+      if (ownersModel(device.model)) noteConnected(device);
+      onCard(null);
     },
-    onDone: ({ device: { model } }) =>
-      onStep({ name: 'answer', model, isSecondTry: step.isSecondTry && step.model?.modelId === model.modelId }),
+    onDone({ device }) {
+      taker = { ...device.model, unitId: device.unitId };
+      onCard({ name: 'answer', device, failed });
+    },
   };
 }
 
-export function afterStripes({ model, isSecondTry }: AnswerStep): Step {
-  const other = isSecondTry ? undefined : withOtherLines(model);
-  return other ? { name: 'card', model: other, isSecondTry: true } : { name: 'no-way', report: model.unlisted };
-}
+/** No way is tried twice, and it gives up only when none is left. */
+export function afterMiss({ device: { model, unitId }, ...step }: AnswerStep, miss: 'stripes' | 'inks'): Step {
+  const [wanted, failed] = [{ ...model, unitId }, [...step.failed, model]];
+  const hasFailed = (way: DeviceModel): boolean =>
+    failed.some((other) => other.modelId === way.modelId && lineLength(other) === lineLength(way));
+  const untried = (inks: DeviceModel): DeviceModel | undefined =>
+    [inks, withOtherLines(inks)].find((way) => way && !hasFailed(way));
 
-/** Undefined for a device whose inks are beyond doubt. */
-export function afterWrongInks({ model }: AnswerStep): Step | undefined {
-  const choices = model.unlisted ? inkChoices(model.unlisted) : [];
-  return choices.length > 1 ? { name: 'inks', choices } : undefined;
+  const sameInks = untried(model);
+  const choices = inkChoices(wanted).flatMap((inks) => (inks.modelId !== model.modelId && untried(inks)) || []);
+  if (sameInks && (miss === 'stripes' || choices.length === 0))
+    return { name: 'card', wanted, model: sameInks, failed };
+  return choices.length > 0 ? { name: 'inks', wanted, choices, failed } : { name: 'no-way', wanted };
 }
 
 /** The only step that keeps a set-up. It resolves to whether that was stored. */
-export function keepSighting({ model }: AnswerStep, seen: Layout): Promise<boolean> {
-  return keepModel(righted(model, seen));
+export function keepSighting({ device }: AnswerStep, seen: Layout): Promise<boolean> {
+  return keepSetUp({ ...device, model: righted(device.model, seen) });
 }

@@ -1,10 +1,12 @@
+import { withGeometry } from '@/features/devices/geometry';
 import { findModel } from '@/features/devices/models';
 import { recognise } from '@/features/devices/recognise';
 import { possibleModels } from '@/features/devices/unlisted';
-import * as mockFileSystem from '../fakes/file-system';
+import { disk, File, Paths } from '../fakes/file-system';
 import { restoreFixture } from '../support/stored-fixture';
 
-const { disk, File, Paths } = mockFileSystem;
+// Held here, so that the disk outlives the modules of each launch.
+const mockFileSystem = jest.requireActual('../fakes/file-system');
 const mockToast = { show: jest.fn() };
 jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('react-native-toast-message', () => mockToast);
@@ -12,9 +14,11 @@ jest.mock('react-native', () => ({ AccessibilityInfo: { announceForAccessibility
 jest.mock('uuid', () => ({}));
 
 const CASE = findModel('case-3.7-color4');
+const unitOf = (model, unitId = '01020304') => ({ model, unitId });
 const settled = () => new Promise(setImmediate);
 
 beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   disk.reset();
   mockToast.show.mockClear();
 });
@@ -42,7 +46,7 @@ async function storedFiles() {
 
 const newestStored = async () => JSON.parse(Buffer.from(disk.files.get((await storedFiles()).at(-1))).toString());
 
-test('format 1 is rewritten as format 2 by its first change, loses nothing, and opens again', async () => {
+test('format 1 is rewritten as format 3 by its first change, loses nothing, and opens again', async () => {
   restoreFixture('format-1');
   (await launch()).learnRedrawTime(CASE, 17_300);
   const data = {
@@ -50,10 +54,11 @@ test('format 1 is rewritten as format 2 by its first change, loses nothing, and 
     chosenModelId: 'sign-2.9-bw',
     corrections: { [CASE.modelId]: { isTall: true, transpose: false, flipX: true, flipY: false } },
     panels: [],
-    askedModelIds: [],
+    lastUnitIds: {},
+    units: [],
     redrawMs: { [CASE.modelId]: 17_300 },
   };
-  expect(await newestStored()).toEqual({ format: 2, data });
+  expect(await newestStored()).toEqual({ format: 3, data });
   const { measuredRedrawMs } = await launch();
   expect([measuredRedrawMs(CASE), measuredRedrawMs(findModel('sign-2.9-bw'))]).toEqual([17_300, undefined]);
   expect(mockToast.show).not.toHaveBeenCalled();
@@ -83,9 +88,8 @@ test.each([
   const data = { lastModelId: null, chosenModelId: null, corrections };
   const store = await launchWith(1, data);
   for (const [modelId, [widthPx, heightPx, transpose, isMirrored]] of Object.entries(OLD_TABLE)) {
-    const model = store.ownersModels().find((other) => other.modelId === modelId);
+    const model = store.ownersModels('any unit').find((other) => other.modelId === modelId);
     expect(model).toMatchObject({ widthPx, heightPx, layout: { transpose, flipX: isMirrored !== flipX, flipY } });
-    expect(store.takeLayoutQuestion(model)).toBe(false);
   }
 });
 
@@ -93,7 +97,40 @@ test('with no correction, format 1 takes the new layout of Case 3.7″, and is a
   const data = { lastModelId: CASE.modelId, chosenModelId: null, corrections: {} };
   const store = await launchWith(1, data);
   expect(store.targetModel().layout).toEqual({ transpose: false, flipX: true, flipY: true });
-  expect(store.takeLayoutQuestion(CASE)).toBe(true);
+  expect(store.isInDoubt(store.useDeviceStore.getState(), unitOf(CASE))).toBe(true);
+});
+
+test("a migration gives the same, whatever today's table of models holds", () => {
+  function migrated(editTable) {
+    jest.resetModules();
+    editTable(jest.requireActual('@/features/devices/models').deviceModels);
+    const { settingsMigrations } = jest.requireActual('@/features/devices/migrations');
+    const { recentsMigrations } = jest.requireActual('@/features/recents/migrations');
+    return Object.entries({ settings: settingsMigrations, recents: recentsMigrations }).map(([folder, migrations]) => {
+      const { data } = jest.requireActual(`../fixtures/format-1/${folder}/1.json`);
+      return migrations.reduce((older, migrate) => migrate(older), data);
+    });
+  }
+  const change = { widthPx: 70, heightPx: 30, layout: { transpose: true, flipX: true, flipY: true } };
+  expect(migrated((models) => models.forEach((model) => Object.assign(model, change)))).toEqual(migrated(() => {}));
+});
+
+test('what format 2 corrected or set up serves every unit but one that is mended since', async () => {
+  restoreFixture('format-2');
+  const store = await launch();
+  const before = store.ownersModels('first');
+  const geometry = { isTall: true, transpose: true, flipX: true, flipY: true };
+  const mended = before.map((model) => withGeometry(model, geometry));
+  for (const model of mended) await store.keepSetUp(unitOf(model, 'second'));
+  const { ownersModels } = await launch();
+  expect([ownersModels('first'), ownersModels('second'), ownersModels()]).toEqual([before, mended, mended]);
+});
+
+test("an older correction outranks the tag's word on its lines", async () => {
+  restoreFixture('format-1');
+  const report = { ...CASE.reports, hasLinesAlongY: true, hasMarker: false, inkTable: null };
+  const { layout } = recognise(report, (await launch()).ownersModels('any unit'));
+  expect(layout).toEqual({ transpose: false, flipX: true, flipY: false });
 });
 
 describe('panels that report the same record', () => {
@@ -103,29 +140,31 @@ describe('panels that report the same record', () => {
 
   test('are told apart by the marker', async () => {
     const store = await launch();
-    await store.keepModel(possibleModels(marked)[0]);
+    await store.keepSetUp(unitOf(possibleModels(marked)[0]));
     expect([modeOf(store, plain), modeOf(store, marked)]).toEqual([undefined, 'color4']);
-    await store.keepModel(possibleModels(plain)[0]);
+    await store.keepSetUp(unitOf(possibleModels(plain)[0]));
     expect([modeOf(store, plain), modeOf(store, marked)]).toEqual(['bw_gray', 'color4']);
   });
 
   test('are one panel otherwise, whose last set-up holds, and forgetting it leaves nothing behind', async () => {
     const store = await launch();
     const [mono, color] = possibleModels(plain);
-    await store.keepModel(mono);
-    await store.keepModel(color);
-    expect(store.ownersModels().filter(({ unlisted }) => unlisted)).toEqual([color]);
+    await store.keepSetUp(unitOf(mono));
+    await store.keepSetUp(unitOf(color));
+    expect(store.ownersModels().filter(({ unlisted }) => unlisted)).toMatchObject([color]);
     store.learnRedrawTime(color, 9000);
     store.chooseModel(color);
     store.forgetPanel(color);
-    expect(JSON.stringify(await newestStored())).not.toMatch(/panel-|report/);
+    expect(JSON.stringify(await newestStored())).not.toMatch(/panel-|report|01020304/);
   });
 });
 
-test('a time that has hardly changed writes nothing', async () => {
-  const { learnRedrawTime } = await launch();
+test('an ordinary cast writes nothing: the same unit, in much the same time', async () => {
+  const { learnRedrawTime, noteConnected } = await launch();
+  noteConnected(unitOf(CASE));
   learnRedrawTime(CASE, 17_300);
   const files = await storedFiles();
+  noteConnected(unitOf(CASE));
   learnRedrawTime(CASE, 17_400);
   expect(await storedFiles()).toEqual(files);
 });

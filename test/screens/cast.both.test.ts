@@ -37,6 +37,7 @@ test('check 3: a cast goes through its states, sends 30,000 bytes and keeps one 
   expect(session().bytesSent).toBe(30_000);
   expect([...new Set(tag.screen)]).toEqual([defaultModel.palette.indexOf(RED)]);
   await hasRecords(1);
+  expect(screen.queryByText('Does it look right?')).toBeNull();
 
   await press('Back to Home');
   await waitFor(() => expect(disk.urisIn(Paths.cache.uri).filter((uri) => !uri.includes('/bundle/'))).toEqual([]));

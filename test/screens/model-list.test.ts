@@ -12,9 +12,18 @@ beforeEach(async () => {
   await press('Sign 4.2″ · 4-color');
 });
 
-test('cases head the models', () => {
-  const names = screen.getAllByRole('radio').map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
-  expect(names.slice(0, 3).map((name) => name.split(',')[0])).toEqual(['Any device', 'Case 3.7″', 'Case 4.0″']);
+test('the model in use comes first, with the way to mend it, and cases head the others', () => {
+  const labels = screen
+    .getAllByLabelText(/, |^Mirrored/)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+  expect(labels.slice(0, 5).map((label) => label.split(',')[0])).toEqual([
+    'Sign 4.2″',
+    'Mirrored or upside down?',
+    'Any device',
+    'Case 3.7″',
+    'Case 4.0″',
+  ]);
+  expect(screen.getAllByRole('radio')).toHaveLength(11);
 });
 
 test('"Any device" previews for the last connected model, and holds until a device connects', async () => {

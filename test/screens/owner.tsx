@@ -10,6 +10,7 @@ import { contentOf } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
 import { forgetMemory } from '../fakes/zustand';
 import { colorAt, fromPng, paint, toPng } from '../support/raster';
+import { STAND_IN_ID } from './phone-nfc';
 
 configure({ asyncUtilTimeout: 40_000 });
 
@@ -33,7 +34,7 @@ export async function startApp() {
 /** As the owner of a 400×300 sign, who has cast to it before. */
 export async function startAppForSign() {
   await startApp();
-  await act(async () => noteConnected(findModel('sign-4.2-color4')));
+  await act(async () => noteConnected({ model: findModel('sign-4.2-color4'), unitId: STAND_IN_ID }));
 }
 
 export async function restartApp() {

@@ -5,6 +5,9 @@ import { installPhone } from '../radio/install-phone';
 /** One phone serves a whole file, as the app has one radio. */
 export const nfc = installPhone();
 
+/** Its serial and its UID. */
+export const STAND_IN_ID = '534541423030303030315A3CC3A5';
+
 /** A panel about as quick as is believed of its model, from which it differs as `unit` says. */
 export function placeDevice(modelId, unit = {}) {
   const tag = new StandInTag({ ...(panels[modelId] ?? unlistedPanels[modelId]), ...unit });

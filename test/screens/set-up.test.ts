@@ -15,15 +15,17 @@ import {
 } from './owner';
 
 import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { disk } from '../fakes/file-system';
 import { album } from '../fakes/media-library';
 import { matchOn } from '../radio/looking';
 import { fromPng, inked } from '../support/raster';
-import { placeDevice, removeDevice } from './phone-nfc';
+import { nfc, placeDevice, removeDevice } from './phone-nfc';
 
 const [SIGN, KEYRING] = ['sign-2.9-color4', 'keyring-1.54-color4'];
 const PANEL = 'Panel 296×152';
+const STRIPES = 'Stripes or noise';
 const QUESTION = 'Does it look right?';
 
 async function castCard() {
@@ -54,10 +56,11 @@ async function setUpPanel(unit = {}) {
   await press('4-color');
   await castCard();
   await answerFrom(tag);
-  await screen.findByText(`Saved for ${PANEL}`);
+  await screen.findByText(`Saved for ${PANEL}. Now cast your picture again.`);
   return tag;
 }
 
+/** After a set-up, which the owner is then asked about. */
 async function expectPreviewCast(tag) {
   const previewed = await previewedPixels();
   const count = records().length;
@@ -66,6 +69,7 @@ async function expectPreviewCast(tag) {
   expect([drawn.width, Buffer.compare(drawn.data, previewed.data)]).toEqual([previewed.width, 0]);
   expect(screen.queryByText(/Adjusted for/)).toBeNull();
   await hasRecords(count + 1);
+  await press('Yes');
   await press('Close');
 }
 
@@ -78,7 +82,12 @@ describe('an unlisted panel', () => {
   test('is set up from "Unsupported device", and is then detected, listed and recorded', async () => {
     const tag = await setUpPanel();
     expect([screen.getByLabelText(`${PANEL} · 4-color`), records()]).toEqual([expect.anything(), []]);
+    await advance(5000);
+    expect(
+      screen.getByText(`Your ${PANEL} still shows the test card. Tap Cast Now to send this picture.`),
+    ).toBeOnTheScreen();
     await expectPreviewCast(tag);
+    expect(screen.queryByText(/test card/)).toBeNull();
 
     await restartApp();
     await press(/^Cast to Panel 296×152,/);
@@ -95,26 +104,66 @@ describe('an unlisted panel', () => {
     placeDevice('unlisted-color4', { marker: true });
     await startSetUp();
     await castCard();
-    await press('Back');
+    await press('Leave');
     expect(screen.getByLabelText('Any device – detect on cast')).toBeOnTheScreen();
     expect(useDeviceStore.getState()).toMatchObject({ panels: [], lastModelId: null });
   });
 
-  test('gets past wrong inks and stripes, and is told when there is no other way', async () => {
-    const tag = placeDevice('unlisted-color4', { says: 'along Y' });
+  test('is offered every untried way before it is told that there is no other', async () => {
+    const inksOffered = () => ['Black and white', '4-color', '6-color'].filter((inks) => screen.queryByLabelText(inks));
+    async function miss(...answers) {
+      for (const answer of answers) {
+        await castCard();
+        await press(answer);
+      }
+    }
+    placeDevice('unlisted-color4', { width: 32, height: 16, record: 'EE072000400010' });
+    await startSetUp();
+    await press('Black and white');
+    await miss(STRIPES, STRIPES);
+    expect([screen.getByText('Try other inks'), inksOffered()]).toEqual([expect.anything(), ['4-color', '6-color']]);
+    await press('4-color');
+    await miss('Wrong colors');
+    expect(inksOffered()).toEqual(['6-color']);
+    // With six inks it is square, and so has one way.
+    await press('6-color');
+    await miss(STRIPES);
+    await press('4-color');
+    await miss(STRIPES);
+    expect(screen.getByText('The app has no other way to draw on it')).toBeOnTheScreen();
+    await press('Start again');
+    expect(inksOffered()).toHaveLength(3);
+  });
+
+  test('goes back a step at a time, but never to answer for a card that has been replaced', async () => {
+    const heading = () =>
+      screen.getByText(/^Which inks|^Cast this card|^Cast it once|^What does|^Cast Now/).props.children;
+    placeDevice('unlisted-bw');
     await startSetUp();
     await press('Black and white');
     await castCard();
-    await press('Wrong colors');
-    await press('4-color');
-    for (const looksRight of [false, true]) {
-      await castCard();
-      expect(matchOn(tag, targetModel().palette) !== undefined).toBe(looksRight);
-      await press('Stripes or noise');
+    await press(STRIPES);
+    await press('Back');
+    await press(STRIPES);
+    await castCard();
+    const headings = [];
+    while (headings.length < 4) {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      headings.push(heading());
     }
-    expect(screen.getByText('The app has no other way to draw on it')).toBeOnTheScreen();
-    await press('Start again');
-    expect(screen.getByText('Which inks does it have?')).toBeOnTheScreen();
+    expect(headings).toEqual(['Cast it once more', 'Cast this card', 'Which inks does it have?', 'Cast Now']);
+  });
+
+  test('is not given up for a fitted case that answers in its place', async () => {
+    const tag = placeDevice('unlisted-color4', { marker: true });
+    await startSetUp();
+    const fitted = placeDevice('case-3.7-color4');
+    await press('Cast test card');
+    await screen.findByText('That is another device');
+    nfc.place(tag);
+    await cast('Retry');
+    await press('Choose what it shows');
+    expect([screen.getByText(`What does your ${PANEL} show?`), fitted.screen]).toEqual([expect.anything(), null]);
   });
 
   test('can be set up again and forgotten, and its recent casts keep their name and open', async () => {
@@ -176,7 +225,7 @@ describe('the test card', () => {
       expect(await answerFrom(tag)).toBe(sighting);
       await expectPreviewCast(tag);
     }
-    expect(Object.keys(useDeviceStore.getState().corrections)).toEqual([SIGN]);
+    expect(useDeviceStore.getState().units).toMatchObject([{ modelId: SIGN }]);
   });
 
   test('takes no answer until a card is drawn, nor after a later one was cut short', async () => {
@@ -200,6 +249,15 @@ describe('the test card', () => {
     expect(screen.queryByLabelText('Wrong colors')).toBeNull();
   });
 
+  test('is for the model in use alone', async () => {
+    await press(/^Any device/);
+    await press(/^Sign 2.9″,/);
+    placeDevice(KEYRING);
+    await openTestCard();
+    await press('Cast test card');
+    await screen.findByText('That is another device');
+  });
+
   test('leads into a set-up when an unlisted panel answers it', async () => {
     placeDevice('unlisted-bw');
     await openTestCard();
@@ -210,29 +268,24 @@ describe('the test card', () => {
 });
 
 describe('a model of unsure layout', () => {
-  test('is asked about once, and "Cast again" does not wait for the answer', async () => {
-    placeDevice(KEYRING);
+  test('is asked about until the owner answers, and each unit on its own', async () => {
+    const isAsked = () => screen.queryByText(QUESTION) !== null;
+    const tag = placeDevice(KEYRING);
     await cast();
-    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-    await cast('Cast again');
-    expect(screen.queryByText(QUESTION)).toBeNull();
+    await press('No');
+    await press('Back');
+    await cast();
+    await press('Yes');
+    expect([isAsked(), screen.getByText('Done')]).toEqual([false, expect.anything()]);
     await hasRecords(2);
     await restartApp();
     await openPreview();
     await cast();
-    expect(screen.queryByText(QUESTION)).toBeNull();
-    await hasRecords(3);
-  });
-
-  test('is asked about on its own: not after a sure model, and "Yes" just closes the question', async () => {
-    placeDevice(SIGN);
-    await cast();
-    expect(screen.queryByText(QUESTION)).toBeNull();
-    placeDevice(KEYRING);
+    expect(isAsked()).toBe(false);
+    tag.uid = '01020304';
     await cast('Cast again');
-    await press('Yes');
-    expect([screen.queryByText(QUESTION), screen.getByText('Done')]).toEqual([null, expect.anything()]);
-    await hasRecords(2);
+    expect(isAsked()).toBe(true);
+    await hasRecords(4);
   });
 
   test('is not asked about again by an owner who has just said that it looks right', async () => {
@@ -243,11 +296,16 @@ describe('a model of unsure layout', () => {
     await hasRecords(1);
   });
 
-  test('leads from "No" through the card, and back to the picture', async () => {
+  test('leads from "No" through the card for that unit, and back to the picture', async () => {
     const tag = placeDevice('case-3.7-color4', { fromRight: false, fromBottom: false });
     await cast();
     await hasRecords(1);
     await press('No');
+    placeDevice('case-3.7-color4').uid = '01020304';
+    await press('Cast test card');
+    await screen.findByText('That is another device');
+    await press('Close');
+    nfc.place(tag);
     await castCard();
     expect(await answerFrom(tag)).toBe('Upside down');
     await waitFor(() => expect(screen.getByLabelText('Cast Now')).toBeEnabled());

@@ -2,7 +2,7 @@
 import { findModel } from '@/features/devices/models';
 import {
   forgetPanel,
-  keepModel,
+  keepSetUp,
   noteConnected,
   ownersModels,
   restoreDeviceSettings,
@@ -23,6 +23,7 @@ import { restoreFixture } from '../support/stored-fixture';
 
 const records = () => useRecentsStore.getState().records;
 const ownPanel = () => ownersModels().find((model) => model.unlisted);
+const unitOf = (model) => ({ model, unitId: '01020304' });
 const keptUris = (folder) => disk.urisIn(`${Paths.document.uri}${folder}/`);
 const listsNewestFirst = (folder) =>
   keptUris(folder)
@@ -65,7 +66,7 @@ const CHANGES = {
   async 'a set-up'(panel = ownPanel()) {
     forgetPanel(panel);
     await jest.advanceTimersByTimeAsync(0);
-    return async () => expect(await keepModel(panel)).toBe(true);
+    return async () => expect(await keepSetUp(unitOf(panel))).toBe(true);
   },
 };
 
@@ -159,7 +160,7 @@ describe.each([
 
   test('and its copy too, as a power cut leaves them, the owner is one change behind', async () => {
     const before = holdings();
-    noteConnected(findModel('sign-4.2-bw'));
+    noteConnected(unitOf(findModel('sign-4.2-bw')));
     await seedRecords(1);
     damage(2);
     expect(await restart()).toEqual(before);
@@ -171,8 +172,8 @@ test('a panel set up and a model met on a full disk are stored once there is roo
   forgetPanel(panel);
   await jest.advanceTimersByTimeAsync(0);
   disk.room = 0;
-  expect(await keepModel(panel)).toBe(false);
-  noteConnected(findModel('sign-4.2-bw'));
+  expect(await keepSetUp(unitOf(panel))).toBe(false);
+  noteConnected(unitOf(findModel('sign-4.2-bw')));
   await jest.advanceTimersByTimeAsync(5000);
   const inUse = holdings();
   disk.room = Infinity;
@@ -185,7 +186,7 @@ test('a setting changed before the stored ones could be read joins them', async 
   const { panels } = holdings().settings;
   forgetMemory();
   disk.failingReads = { settings: 1 };
-  noteConnected(findModel('sign-4.2-bw'));
+  noteConnected(unitOf(findModel('sign-4.2-bw')));
   await restoreDeviceSettings();
   expect(holdings().settings).toMatchObject({ panels, lastModelId: 'sign-4.2-bw' });
   await jest.advanceTimersByTimeAsync(2000);

@@ -1,9 +1,9 @@
 // Phones hold data like these fixtures. If a change breaks these tests, write a migration and leave the fixtures alone.
 import {
+  isInDoubt,
   measuredRedrawMs,
   ownersModels,
   restoreDeviceSettings,
-  takeLayoutQuestion,
   targetModel,
   useDeviceStore,
 } from '@/features/devices/stores/device-store';
@@ -96,7 +96,8 @@ describe('format 2', () => {
     ]);
     expect(await Promise.all(records.map(openRecord))).toHaveLength(3);
 
-    expect(useDeviceStore.getState()).toMatchObject(dataIn('settings/8.json'));
+    const { askedModelIds, ...settings } = dataIn('settings/8.json');
+    expect(useDeviceStore.getState()).toMatchObject(settings);
     const models = records.map((record) => ownersModels().find(({ modelId }) => modelId === record.modelId));
     expect(models).toMatchObject([
       { name: 'Panel 296×152', widthPx: 296, heightPx: 152, layout: { transpose: true, flipX: false, flipY: true } },
@@ -105,7 +106,9 @@ describe('format 2', () => {
     ]);
     expect(targetModel()).toBe(models[0]);
     expect(models.map(measuredRedrawMs)).toEqual([18_300, 3700, 1800]);
-    expect(takeLayoutQuestion(models[2])).toBe(false);
+    // That version did not note whether its question was answered.
+    expect(askedModelIds).toEqual([models[2].modelId]);
+    expect(isInDoubt(useDeviceStore.getState(), { model: models[2], unitId: '01020304' })).toBe(true);
     expect([told, changed]).toEqual([[], []]);
   });
 
@@ -117,4 +120,23 @@ describe('format 2', () => {
     expect((await launch()).records).toMatchObject(rest);
     expect(pathsIn('recents').join()).not.toContain(deleted.id);
   });
+});
+
+test('format 3 opens whole, with each of its units, and no file changes', async () => {
+  restoreFixture('format-3');
+  const { records, told, changed } = await launch();
+  expect(records).toMatchObject(dataIn('recents/4.json'));
+  expect(await Promise.all(records.map(openRecord))).toHaveLength(2);
+
+  const settings = useDeviceStore.getState();
+  expect(settings).toMatchObject(dataIn('settings/19.json'));
+  const units = ['01020304', '05060708'].map((unitId) => {
+    const model = ownersModels(unitId).find(({ name }) => name === 'Keyring 1.54″');
+    return { isMirrored: model.layout.flipX, isAsked: isInDoubt(settings, { model, unitId }) };
+  });
+  expect(units).toEqual([
+    { isMirrored: true, isAsked: true },
+    { isMirrored: false, isAsked: false },
+  ]);
+  expect([told, changed]).toEqual([[], []]);
 });

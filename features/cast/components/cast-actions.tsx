@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import type { PanelReport } from '@/features/devices/types';
+import type { WantedDevice } from '@/features/devices/types';
 import { radio } from '@/features/nfc/radio';
 import { openNfcSettings } from '@/features/nfc/stores/nfc-status-store';
 import { announce } from '@/services/announce';
@@ -24,7 +24,7 @@ export interface CastWays {
   next?: WayOn[];
   /** How the owner says that an unconfirmed cast was drawn. */
   vouchLabel?: string;
-  onSetUp(report: PanelReport): void;
+  onSetUp(device: WantedDevice): void;
 }
 
 /** The buttons of a session that has ended. */
@@ -39,17 +39,17 @@ export function CastActions({ failure, ...ways }: CastWays & { failure: Failure 
     announce('Details copied');
   }
 
-  function setUp(report: PanelReport): void {
+  function setUp(device: WantedDevice): void {
     caster.dismiss();
-    onSetUp(report);
+    onSetUp(device);
   }
 
-  const report = failure?.refused?.report;
+  const unlisted = failure?.refused?.device;
   const isRetry = failure && failure.code !== 'cancelled';
   const repeat = { label: isRetry ? 'Retry' : 'Cast again', onPress: () => caster.repeat() };
   const offered = failure
     ? [
-        report && { label: 'Set it up', onPress: () => setUp(report) },
+        unlisted && { label: 'Set it up', onPress: () => setUp(unlisted) },
         repeat,
         failure.doubts && { label: vouchLabel, onPress: () => caster.vouch() },
         failure.code === 'nfc-off' && radio.openSettings && { label: 'Open NFC settings', onPress: openNfcSettings },

@@ -1,8 +1,8 @@
-import { geometryOf } from '../geometry';
-import { defaultModel } from '../models';
-import { isModelOf } from '../recognise';
-import { modelsOf, panelModel, type DeviceSettings } from '../settings';
-import type { DeviceModel, PanelReport } from '../types';
+import { create } from 'zustand';
+import { defaultModel, findModel } from '../models';
+import { findUnit, modelIn, modelsOf, type DeviceSettings } from '../settings';
+import { withLast, withoutPanel, withUnit } from '../settings-edits';
+import type { Device, DeviceModel } from '../types';
 import { change, useDeviceStore } from './kept-settings';
 
 export { restoreDeviceSettings, useDeviceStore } from './kept-settings';
@@ -15,9 +15,14 @@ const REDRAW_STEP_MS = 250;
 /** For what the next cast finds out again. */
 const letGo = (): void => {};
 
-export function noteConnected({ modelId }: DeviceModel): void {
-  const { lastModelId, chosenModelId } = useDeviceStore.getState();
-  if (lastModelId !== modelId || chosenModelId) void change(() => ({ lastModelId: modelId, chosenModelId: null }));
+/** The model that has just been set up and so shows the test card, until the next device connects. */
+export const useCardedModelId = create<string | null>(() => null);
+
+export function noteConnected(device: Device): void {
+  const { lastModelId, chosenModelId, lastUnitIds } = useDeviceStore.getState();
+  const isLast = lastModelId === device.model.modelId && lastUnitIds[lastModelId] === device.unitId;
+  if (!isLast || chosenModelId) void change((settings) => withLast(settings, device));
+  useCardedModelId.setState(null);
 }
 
 export function chooseModel({ modelId }: DeviceModel): void {
@@ -37,51 +42,31 @@ export function learnRedrawTime(model: DeviceModel, ms: number): void {
   void change(({ redrawMs }) => ({ redrawMs: { ...redrawMs, [model.modelId]: ms } }), letGo);
 }
 
-/** True only once for a model of unsure layout, and never after a test card has settled it. */
-export function takeLayoutQuestion({ modelId, isLayoutUnsure }: DeviceModel): boolean {
-  const { askedModelIds, corrections } = useDeviceStore.getState();
-  if (!isLayoutUnsure || askedModelIds.includes(modelId) || corrections[modelId]) return false;
-  void change((settings) => ({ askedModelIds: [...settings.askedModelIds, modelId] }), letGo);
-  return true;
+/** Until its owner says that it looks right: a unit that took a test card, or whose model's layout is not sure. */
+export function isInDoubt(settings: DeviceSettings, { model, unitId }: Device): boolean {
+  const unit = findUnit(settings, model, unitId);
+  if (unit) return !unit.isConfirmed;
+  return Boolean(model.unlisted ?? settings.corrections[model.modelId] ?? findModel(model.modelId)?.isLayoutUnsure);
 }
 
-function otherPanels({ panels }: DeviceSettings, report: PanelReport): DeviceSettings['panels'] {
-  return panels.filter((panel) => {
-    const model = panelModel(panel);
-    return !model || !isModelOf(report, model);
-  });
+/** The owner says that a picture looks right on it. */
+export function confirmDevice(device: Device): void {
+  if (isInDoubt(useDeviceStore.getState(), device)) void change((settings) => withUnit(settings, device, true), letGo);
 }
 
-/** Keeps what a test card has shown: a listed model's correction, or a panel in place of its earlier set-up. */
-export function keepModel(model: DeviceModel): Promise<boolean> {
-  const { modelId, colorMode, unlisted: report } = model;
-  const geometry = geometryOf(model);
-  return change((settings) => ({
-    lastModelId: modelId,
-    chosenModelId: null,
-    ...(report
-      ? { panels: [{ report, colorMode, geometry }, ...otherPanels(settings, report)] }
-      : { corrections: { ...settings.corrections, [modelId]: geometry } }),
-  }));
+/** Keeps what a test card has shown, for the unit that took it. It resolves to whether that was stored. */
+export function keepSetUp(device: Device): Promise<boolean> {
+  useCardedModelId.setState(device.model.modelId);
+  return change((settings) => withUnit(withLast(settings, device), device, false));
 }
 
 export function forgetPanel({ modelId }: DeviceModel): void {
-  const unlessIt = (id: string | null): string | null => (id === modelId ? null : id);
-  void change(({ panels, lastModelId, chosenModelId, redrawMs: { [modelId]: _, ...redrawMs } }) => ({
-    panels: panels.filter((panel) => panelModel(panel)?.modelId !== modelId),
-    lastModelId: unlessIt(lastModelId),
-    chosenModelId: unlessIt(chosenModelId),
-    redrawMs,
-  }));
+  void change((settings) => withoutPanel(settings, modelId));
 }
 
-/** Every model that can be previewed and cast to, as this owner's units need it. */
-export function ownersModels(): DeviceModel[] {
-  return modelsOf(useDeviceStore.getState());
-}
-
-function modelIn(settings: DeviceSettings, id: string | null): DeviceModel | undefined {
-  return modelsOf(settings).find(({ modelId }) => modelId === id);
+/** Every model that can be previewed and cast to: as that unit needs it, or else as its last unit does. */
+export function ownersModels(unitId?: string): DeviceModel[] {
+  return modelsOf(useDeviceStore.getState(), unitId);
 }
 
 export function lastModel(settings: DeviceSettings): DeviceModel | undefined {

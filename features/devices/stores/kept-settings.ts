@@ -4,7 +4,8 @@ import { notify } from '@/services/notify';
 import { createQueue } from '@/utils/queue';
 import { retrier } from '@/utils/timing';
 import { create } from 'zustand';
-import { emptySettings, settingsMigrations, settingsSchema, type DeviceSettings } from '../settings';
+import { settingsMigrations } from '../migrations';
+import { emptySettings, settingsSchema, type DeviceSettings } from '../settings';
 
 const stored = openDocument({
   files: keptFiles,

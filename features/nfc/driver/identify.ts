@@ -30,11 +30,15 @@ export class Identifier {
 
     const { panel, panelCode, unitId, compression } = info;
     const wanted = search.wanted?.();
-    if (wanted && !(panel && hasRecordOf(panel, wanted.model) && unitId === (wanted.unitId ?? unitId))) {
+    if (wanted && !(panel && hasRecordOf(panel, wanted) && unitId === (wanted.unitId ?? unitId))) {
       throw new CastFailure('wrong-device');
     }
     const refuse = (reason: RefusedPanel['reason'], report?: PanelReport): CastFailure =>
-      new CastFailure('unsupported', { panelCode, reason, report, unitId });
+      new CastFailure('unsupported', {
+        panelCode,
+        reason,
+        device: report && { reports: report, unlisted: report, unitId },
+      });
     const isDrawable = (report: PanelReport): boolean =>
       possibleModels(report).some((model) => canUpload(frameLength(model), { ...model, compression }));
     // The marker can only narrow the choice, so a hopeless tag is sent nothing more.

@@ -48,7 +48,8 @@ export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
   const [maker, , colorCode] = panel;
   const x = (panel[3] << 8) | panel[4];
   const y = (panel[5] << 8) | panel[6];
-  const hasLinesAlongY = records.get(LINES_RECORD)?.[0] === 1;
+  const [lines] = records.get(LINES_RECORD) ?? [];
+  const hasLinesAlongY = lines <= 1 ? lines === 1 : null;
   const serial = records.get(SERIAL_RECORD) ?? [];
   const inks = records.get(INKS_RECORD);
   const inkTable = inks ? parseInkTable(inks) : null;

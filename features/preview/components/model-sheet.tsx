@@ -9,7 +9,7 @@ import { describeInks } from '@/features/devices/inks';
 import { isDemoModel } from '@/features/devices/models';
 import { modelsOf } from '@/features/devices/settings';
 import { chooseAnyDevice, chooseModel, forgetPanel, useDeviceStore } from '@/features/devices/stores/device-store';
-import type { DeviceModel, PanelReport } from '@/features/devices/types';
+import type { DeviceModel, WantedDevice } from '@/features/devices/types';
 import { radio } from '@/features/nfc/radio';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import { Fragment, useState, type ReactElement } from 'react';
@@ -17,8 +17,8 @@ import { View } from 'react-native';
 import { useNamedModel } from '../hooks/use-named-model';
 
 interface ModelSheetProps {
-  /** With a report, for that panel. */
-  onSetUp(report?: PanelReport): void;
+  /** With no device, for whichever answers. */
+  onSetUp(device?: WantedDevice): void;
   onClose(): void;
 }
 
@@ -26,11 +26,13 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
   const offered = modelsOf(useDeviceStore()).filter((model) => radio.isDemo || !isDemoModel(model));
   const current = useNamedModel();
   const canCast = useCanCast();
+  // The one in use comes first, so that the way to mend it needs no scrolling.
+  const rows = [...new Set([current, ...(canCast ? [undefined] : []), ...offered])];
   const [unwanted, setUnwanted] = useState<DeviceModel | null>(null);
 
-  function setUp(report?: PanelReport): void {
+  function setUp(device?: WantedDevice): void {
     onClose();
-    onSetUp(report);
+    onSetUp(device);
   }
 
   if (unwanted) {
@@ -52,23 +54,26 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
         <Button kind="plain" label="Close" onPress={onClose} />
       </View>
       <View role="radiogroup" aria-label="Model">
-        {(canCast ? [undefined, ...offered] : offered).map((model) => (
+        {rows.map((model) => (
           <Fragment key={model?.modelId ?? 'any'}>
             <ModelRow model={model} isChosen={model === current} onChosen={onClose} />
+            {canCast && model === current && (
+              <Button
+                icon="repeat"
+                label="Mirrored or upside down?"
+                onPress={() => setUp(model && { reports: model.reports })}
+                className="mb-2 bg-raised"
+              />
+            )}
             {model?.unlisted && (
               <View className="flex-row flex-wrap gap-2 pb-2">
-                {canCast && (
-                  <Button label="Set up again" onPress={() => setUp(model.unlisted)} className="grow bg-raised" />
-                )}
+                {canCast && <Button label="Set up again" onPress={() => setUp(model)} className="grow bg-raised" />}
                 <Button label="Forget" onPress={() => setUnwanted(model)} className="grow bg-raised" />
               </View>
             )}
           </Fragment>
         ))}
       </View>
-      {canCast && (
-        <Button icon="repeat" label="Mirrored or upside down?" onPress={() => setUp()} className="mt-3 bg-raised" />
-      )}
     </Sheet>
   );
 }

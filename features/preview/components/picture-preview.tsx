@@ -5,7 +5,7 @@ import { ViewSwitch } from '@/components/ui/view-switch';
 import type { WayOn } from '@/features/cast/components/cast-actions';
 import { CastButton } from '@/features/cast/components/cast-button';
 import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
-import type { PanelReport } from '@/features/devices/types';
+import type { WantedDevice } from '@/features/devices/types';
 import { panelSize } from '@/features/imaging/crop';
 import { FrameSource } from '@/features/imaging/frame-source';
 import type { Framing } from '@/features/imaging/framing';
@@ -38,8 +38,7 @@ interface PicturePreviewProps {
   /** The ways on from a cast that is done. */
   afterCast: WayOn[];
   onCast(recipe: Recipe, frame: Frame): void;
-  /** With a report, for that unlisted panel. */
-  onSetUp(report?: PanelReport): void;
+  onSetUp(device?: WantedDevice): void;
   onBack(): void;
 }
 

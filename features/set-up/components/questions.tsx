@@ -22,13 +22,19 @@ export function Prompt({ title, detail }: { title: string; detail: string }): Re
 
 interface InksQuestionProps {
   choices: DeviceModel[];
+  /** After other inks have shown no card. */
+  isAskedAgain: boolean;
   onChoose(model: DeviceModel): void;
 }
 
-export function InksQuestion({ choices, onChoose }: InksQuestionProps): ReactElement {
+export function InksQuestion({ choices, isAskedAgain, onChoose }: InksQuestionProps): ReactElement {
   return (
     <>
-      <Prompt title="Which inks does it have?" detail="Its box or its last picture will tell you." />
+      {isAskedAgain ? (
+        <Prompt title="Try other inks" detail="The wrong inks can give stripes and noise, as well as wrong colors." />
+      ) : (
+        <Prompt title="Which inks does it have?" detail="Its box or its last picture will tell you." />
+      )}
       <View className="gap-2">
         {choices.map((model) => (
           <Pressable

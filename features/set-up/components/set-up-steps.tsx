@@ -6,15 +6,16 @@ import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
 import { caster } from '@/features/cast/stores/cast-store';
 import { ROWS } from '@/features/devices/geometry';
 import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
-import type { Layout, PanelReport } from '@/features/devices/types';
+import type { Layout, WantedDevice } from '@/features/devices/types';
 import { notify } from '@/services/notify';
-import { useState, type ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
-  afterStripes,
-  afterWrongInks,
+  afterMiss,
   cardJob,
   firstStep,
+  inkChoices,
   keepSighting,
   type AnswerStep,
   type CardStep,
@@ -24,38 +25,58 @@ import { CardPicture } from './card-picture';
 import { InksQuestion, Prompt, SightingQuestion } from './questions';
 
 const FIRST_CARD = { title: 'Cast this card', detail: 'It replaces the picture on the device. Then say what you see.' };
-const SECOND_CARD = { title: 'Cast it once more', detail: 'This time the app sends it the other way.' };
+const NEXT_CARD = { title: 'Cast it once more', detail: 'This time the app sends it another way.' };
 
 interface SetUpStepsProps {
-  /** Of an unlisted panel. */
-  report: PanelReport | undefined;
-  /** With or without a result. */
-  onLeave(): void;
+  /** With none, it is for whichever answers. */
+  device: WantedDevice | undefined;
+  /** Asks to leave the screen, as the phone's own Back does. */
+  onBack(): void;
 }
 
-export function SetUpSteps({ report, onLeave }: SetUpStepsProps): ReactElement {
-  const [step, setStep] = useState(() => firstStep(report));
+export function SetUpSteps({ device, onBack }: SetUpStepsProps): ReactElement {
+  const [[step, ...earlier], setSteps] = useState<Step[]>(() => [firstStep(device)]);
+  const [isFinished, setIsFinished] = useState(false);
   const isCasting = useCastSheet();
+
+  const finish = (): void => setIsFinished(true);
+  const goTo = (next: Step): void => setSteps([next, step, ...earlier]);
+  // An answer is about the card on the device, so Back must not lead to an earlier card's.
+  const onCard = (answer: AnswerStep | null): void =>
+    setSteps((steps) => (answer ? [answer, ...steps] : steps.filter(({ name }) => name !== 'answer')));
+
+  usePreventRemove(earlier.length > 0 && !isFinished, () => {
+    if (!isCasting) setSteps(earlier);
+  });
+  useEffect(() => {
+    if (isFinished) onBack();
+  }, [isFinished, onBack]);
 
   const sheet = (
     <CastSheet
       onward={{ label: 'Choose what it shows', onPress: () => caster.dismiss() }}
       vouchLabel="It has redrawn"
-      onSetUp={(found) => setStep(firstStep(found))}
+      onSetUp={(found) => goTo(firstStep(found))}
     />
   );
   return (
-    <Screen title={report ? 'Set up' : 'Test card'} hasFooter onBack={onLeave} sheet={isCasting && sheet}>
+    <Screen
+      title={device?.unlisted ? 'Set up' : 'Test card'}
+      hasFooter
+      onBack={onBack}
+      action={earlier.length > 0 && <Button kind="plain" label="Leave" onPress={finish} className="-mr-3" />}
+      sheet={isCasting && sheet}
+    >
       <ScrollView
         key={step.name}
         alwaysBounceVertical={false}
         contentContainerClassName="w-full max-w-column grow gap-4 self-center px-5 pb-4"
       >
-        <StepContent step={step} onStep={setStep} onFinished={onLeave} />
+        <StepContent step={step} onStep={goTo} onFinished={finish} />
       </ScrollView>
       {step.name === 'card' && (
         <View className="w-full max-w-column self-center px-5 py-2.5">
-          <CastButton label="Cast test card" onPress={() => caster.start(cardJob(step, setStep))} />
+          <CastButton label="Cast test card" onPress={() => caster.start(cardJob(step, onCard))} />
         </View>
       )}
     </Screen>
@@ -71,7 +92,13 @@ interface StepProps<Kind extends Step> {
 function StepContent({ step, onStep, onFinished }: StepProps<Step>): ReactElement {
   switch (step.name) {
     case 'inks':
-      return <InksQuestion choices={step.choices} onChoose={(model) => onStep({ name: 'card', model })} />;
+      return (
+        <InksQuestion
+          choices={step.choices}
+          isAskedAgain={step.failed.length > 0}
+          onChoose={(model) => onStep({ ...step, name: 'card', model })}
+        />
+      );
     case 'card':
       return <Card step={step} />;
     case 'answer':
@@ -80,7 +107,7 @@ function StepContent({ step, onStep, onFinished }: StepProps<Step>): ReactElemen
       return (
         <>
           <Prompt title="The app has no other way to draw on it" detail="Your settings are as they were." />
-          <Button kind="primary" label="Start again" onPress={() => onStep(firstStep(step.report))} />
+          <Button kind="primary" label="Start again" onPress={() => onStep(firstStep(step.wanted))} />
         </>
       );
   }
@@ -90,7 +117,7 @@ function Card({ step }: { step: CardStep }): ReactElement {
   const target = useDeviceStore(targetModel);
   return (
     <>
-      <Prompt {...(step.isSecondTry ? SECOND_CARD : FIRST_CARD)} />
+      <Prompt {...(step.failed.length > 0 ? NEXT_CARD : FIRST_CARD)} />
       <View aria-hidden className="grow items-center justify-center">
         <View className="rounded-xl border border-line bg-white p-6">
           <CardPicture palette={(step.model ?? target).palette} seen={ROWS} cell={18} />
@@ -101,19 +128,19 @@ function Card({ step }: { step: CardStep }): ReactElement {
 }
 
 function Answer({ step, onStep, onFinished }: StepProps<AnswerStep>): ReactElement {
-  const otherInks = afterWrongInks(step);
+  const { model } = step.device;
 
-  async function finish(seen: Layout): Promise<void> {
+  async function keep(seen: Layout): Promise<void> {
     onFinished();
-    if (await keepSighting(step, seen)) notify.success(`Saved for ${step.model.name}`);
+    if (await keepSighting(step, seen)) notify.success(`Saved for ${model.name}. Now cast your picture again.`);
   }
 
   return (
     <SightingQuestion
-      model={step.model}
-      onSeen={finish}
-      onStripes={() => onStep(afterStripes(step))}
-      onWrongInks={otherInks && (() => onStep(otherInks))}
+      model={model}
+      onSeen={keep}
+      onStripes={() => onStep(afterMiss(step, 'stripes'))}
+      onWrongInks={inkChoices(model).length > 1 ? () => onStep(afterMiss(step, 'inks')) : undefined}
     />
   );
 }

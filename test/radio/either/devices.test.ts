@@ -4,6 +4,7 @@ import { COMPRESSED, DEVICE_INFO, MARKER, RAW, REFRESH, Rig, shows, SIGN, SMALL,
 import { findModel } from '@/features/devices/models';
 import { makeFrame } from '@/features/imaging/frame';
 import { inflateLzo } from '@/features/nfc/stand-in/lzo-decode';
+import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
 import * as fc from 'fast-check';
 
 const bytesOf = (hex: string) => [...Buffer.from(hex.replaceAll(' ', ''), 'hex')];
@@ -102,6 +103,29 @@ describe('the six-colour frame', () => {
   });
 });
 
+describe("a tag's word on its lines", () => {
+  test.each([
+    ['case-4.0-color4', 'along Y', 'rows'],
+    ['case-3.7-color4', 'along Y', 'columns'],
+    ['badge-3.7-color4', 'along X', 'columns'],
+  ])('outranks the unsure layout of %s', async (modelId, says, order) => {
+    const rig = new Rig(modelId);
+    const tag = new StandInTag({ ...rig.tag.panel, says, order, fromRight: false, fromBottom: false });
+    rig.phone.place(tag);
+    expect([await rig.cast(), shows(tag, 1)]).toEqual(['done', true]);
+  });
+
+  test.each([
+    ['a layout that is sure', SIGN, COLOR_SIGN.replace('A10701', 'A10700')],
+    ['a tag that gives none', 'badge-3.7-color4', 'A007F00720034000F0 9000'],
+    ['one that we cannot read', 'badge-3.7-color4', 'A007F00720034000F0 A101FF 9000'],
+    ['a square panel', 'keyring-1.54-color4', GOOD_DISPLAY.replace('A10700', 'A10701')],
+  ])('changes nothing for %s', async (_, modelId, info) => {
+    const rig = rigSaying(modelId, info);
+    expect([await rig.cast(), shows(rig.tag, 1)]).toEqual(['done', true]);
+  });
+});
+
 describe('the marker', () => {
   test('does not rule out a tile that kept it', async () => {
     const rig = new Rig('tile-1.54-color6');
@@ -121,7 +145,7 @@ describe('"Unsupported device"', () => {
     const rig = rigSaying(SMALL, MONO_SIGN.replace('00800128', '00980128'));
     expect(await rig.cast()).toBe('unsupported');
     expect(rig.words).toMatch(/^Unsupported device. .*not known yet.*set it up.*F0012000980128/);
-    expect(rig.session.failure.refused.report).toMatchObject({ x: 152, y: 296, hasMarker: false });
+    expect(rig.session.failure.refused.device.unlisted).toMatchObject({ x: 152, y: 296, hasMarker: false });
     expect(instructions(rig)).toEqual([DEVICE_INFO, MARKER, UNLOCK]);
   });
 
@@ -133,7 +157,7 @@ describe('"Unsupported device"', () => {
     expect(await rig.cast()).toBe('unsupported');
     expect(rig.words).toContain('It is locked');
     expect(rig.words).not.toContain('not known');
-    expect([rig.session.failure.refused.report, instructions(rig)]).toEqual([undefined, [DEVICE_INFO, MARKER]]);
+    expect([rig.session.failure.refused.device, instructions(rig)]).toEqual([undefined, [DEVICE_INFO, MARKER]]);
   });
 
   test.each([
@@ -161,7 +185,7 @@ describe('"Unsupported device"', () => {
     expect(rig.session.failure.refused).toMatchObject({
       reason: 'undrawable',
       panelCode: info.slice(4, 18),
-      report: undefined,
+      device: undefined,
     });
     expect(rig.phone.commands).toHaveLength(1);
     expect(frameFor.mock.calls).toEqual([[findModel(SMALL)]]);
@@ -178,10 +202,10 @@ describe('"Unsupported device"', () => {
         const record = Buffer.of(0x11, 0, code, x >> 8, x, y >> 8, y).toString('hex');
         const rig = rigSaying('keyring-1.54-color4', withPanel(record));
         expect(await rig.cast()).toBe('unsupported');
-        const { reason, report } = rig.session.failure.refused;
+        const { reason, device } = rig.session.failure.refused;
         reasons.add(reason);
-        if (report) expect((x * y) / (code === 0x60 ? 2 : 8)).toBeLessThanOrEqual(512_000);
-        expect(instructions(rig)).toEqual(report ? [DEVICE_INFO, MARKER] : [DEVICE_INFO]);
+        if (device) expect((x * y) / (code === 0x60 ? 2 : 8)).toBeLessThanOrEqual(512_000);
+        expect(instructions(rig)).toEqual(device ? [DEVICE_INFO, MARKER] : [DEVICE_INFO]);
       }),
       { seed: 12, numRuns: 60 },
     );

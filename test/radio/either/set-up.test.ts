@@ -1,29 +1,13 @@
 // Made-up panels, set up by an owner who sees only their screens. `PROPERTY_RUNS=1500` runs it at length.
-import { advance, ASK_BUSY, COMPRESSED, DEVICE_INFO, MARKER, RAW, REFRESH, Rig, UNLOCK } from '../rig';
+import { castPicture, expectPreviewOnScreen, freshInstall, INKS, restart, rigFor, setUp, unitsOf } from '../setting-up';
 
 import { deviceModels } from '@/features/devices/models';
-import { emptySettings } from '@/features/devices/settings';
-import {
-  ownersModels,
-  restoreDeviceSettings,
-  targetModel,
-  useDeviceStore,
-} from '@/features/devices/stores/device-store';
-import { makeFrame } from '@/features/imaging/frame';
 import { panels } from '@/features/nfc/stand-in/panels';
-import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
-import { afterStripes, afterWrongInks, cardJob, firstStep, keepSighting } from '@/features/set-up/set-up-flow';
+import { afterMiss, cardJob, firstStep } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
-import { disk } from '../../fakes/file-system';
 import { matchOn } from '../looking';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../fakes/file-system'));
-jest.mock('uuid', () => ({}));
-jest.mock('react-native-toast-message', () => ({}));
-
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 40);
-const ALLOWED = [DEVICE_INFO, MARKER, UNLOCK, RAW, COMPRESSED, REFRESH, ASK_BUSY];
-const INKS = { 1: 2, 2: 4, 4: 6 };
 const hex4 = (value: number) => value.toString(16).padStart(4, '0').toUpperCase();
 
 /** A line's length, and how many lines: first those that others have driven, then any. */
@@ -61,70 +45,6 @@ const madeUpPanels = fc
   })
   .filter(({ record }) => !Object.values(panels).some((listed) => listed.record.slice(4) === record.slice(4)));
 
-function rigFor(panel) {
-  const tag = new StandInTag({ ...panel, refreshMs: panel.bits === 1 ? 2000 : 11_000 });
-  const rig = new Rig(null);
-  rig.phone.place(tag);
-  return { rig, tag };
-}
-
-function freshInstall() {
-  disk.reset();
-  useDeviceStore.setState(emptySettings);
-}
-
-async function restart() {
-  useDeviceStore.setState(emptySettings);
-  await restoreDeviceSettings();
-}
-
-/** A picture with no symmetry, and every ink. */
-function frameFor(model) {
-  const { widthPx, heightPx, palette } = model;
-  const indices = new Uint8Array(widthPx * heightPx);
-  for (let y = 0; y < heightPx; y++) {
-    for (let x = 0; x < widthPx; x++) indices[y * widthPx + x] = ((y >> 2) + ((x * x) >> 7)) % palette.length;
-  }
-  return makeFrame(indices, model);
-}
-
-const castPicture = (rig: Rig) => rig.cast(1, { previewedModel: targetModel, models: ownersModels, frameFor });
-
-async function expectPreviewOnScreen(panel) {
-  const { rig, tag } = rigFor(panel);
-  const { shown } = await frameFor(targetModel());
-  expect([await castPicture(rig), rig.session.adjusted]).toEqual(['done', null]);
-  expect([shown.width, shown.height, shown.palette.length]).toEqual([panel.width, panel.height, INKS[panel.bits]]);
-  expect(Buffer.compare(tag.screen, shown.indices)).toBe(0);
-}
-
-/** Goes through the flow, and gives what each card looked like. */
-async function setUp(panel, report?) {
-  const { rig, tag } = rigFor(panel);
-  const sightings = [];
-  const isRightInks = ({ palette }) => palette.length === INKS[panel.bits];
-  let step = firstStep(report);
-  while (sightings.length < 5) {
-    if (step.name === 'inks') step = { name: 'card', model: step.choices.find(isRightInks) };
-    expect(step.name).toBe('card');
-    rig.caster.start(cardJob(step, (next) => (step = next)));
-    expect([await rig.ending(), step.name]).toEqual(['done', 'answer']);
-    rig.caster.dismiss();
-    const match = matchOn(tag, step.model.palette);
-    if (match && isRightInks(step.model)) {
-      expect(new Set(tag.screen).size).toBe(INKS[panel.bits]);
-      expect(await keepSighting(step, match.seen)).toBe(true);
-      sightings.push(match.label);
-      break;
-    }
-    sightings.push(isRightInks(step.model) ? 'Stripes' : 'Wrong colors');
-    step = isRightInks(step.model) ? afterStripes(step) : afterWrongInks(step);
-  }
-  await advance(0);
-  expect(rig.phone.commands.filter(({ bytes }) => !ALLOWED.includes(bytes[1]))).toEqual([]);
-  return sightings;
-}
-
 test('an owner ends with the screen equal to the preview, in at most two cards, and again after a restart', async () => {
   const seen = new Set();
   await fc.assert(
@@ -132,19 +52,46 @@ test('an owner ends with the screen equal to the preview, in at most two cards, 
       freshInstall();
       const { rig, tag } = rigFor(panel);
       expect([await castPicture(rig), tag.screen]).toEqual(['unsupported', null]);
-      const { report } = rig.session.failure.refused;
+      const { device } = rig.session.failure.refused;
 
-      const sightings = await setUp(panel, report);
+      const sightings = await setUp(panel, device);
       for (const sighting of sightings) seen.add(sighting);
       expect(sightings.length).toBeLessThanOrEqual(2);
       await expectPreviewOnScreen(panel);
       await restart();
       await expectPreviewOnScreen(panel);
-      expect(await setUp(panel, report)).toEqual(['Upright']);
+      expect(await setUp(panel, device)).toEqual(['Upright']);
     }),
     { seed: 20_270_112, numRuns: RUNS },
   );
   expect(seen.size).toBe(9);
+});
+
+test('an owner who picks any inks, and calls a miss by either name, never runs out of ways', async () => {
+  const counts = new Set();
+  await fc.assert(
+    fc.asyncProperty(madeUpPanels, fc.infiniteStream(fc.noBias(fc.nat(5))), async (panel, whims) => {
+      freshInstall();
+      const { rig, tag } = rigFor(panel);
+      const any = (choices) => choices[whims.next().value % choices.length];
+      await castPicture(rig);
+      for (
+        let step = firstStep(rig.session.failure.refused.device);
+        ;
+        step = afterMiss(step, any(['stripes', 'inks']))
+      ) {
+        if (step.name === 'inks') step = { ...step, name: 'card', model: any(step.choices) };
+        expect([step.name, step.failed.length < 6]).toEqual(['card', true]);
+        rig.caster.start(cardJob(step, (next) => (step = next)));
+        // Inks that were taken for colour make a mono panel's end too early to believe.
+        if ((await rig.ending()) === 'unconfirmed') rig.caster.vouch();
+        const { palette } = step.device.model;
+        if (palette.length === INKS[panel.bits] && matchOn(tag, palette)) return void counts.add(step.failed.length);
+      }
+    }),
+    { seed: 20_270_112, numRuns: RUNS },
+  );
+  expect(Math.max(...counts)).toBeGreaterThan(2);
 });
 
 test('six inks behind a four-colour marker are mended with "Wrong colors"', async () => {
@@ -152,28 +99,14 @@ test('six inks behind a four-colour marker are mended with "Wrong colors"', asyn
   const panel = { ...panels['tile-1.54-color6'], width: 200, height: 120, record: 'F0072003200078' };
   const { rig } = rigFor(panel);
   await castPicture(rig);
-  expect(await setUp(panel, rig.session.failure.refused.report)).toEqual(['Wrong colors', 'Upright']);
+  expect(await setUp(panel, rig.session.failure.refused.device)).toEqual(['Wrong colors', 'Upright']);
   await expectPreviewOnScreen(panel);
 });
 
 const LISTED = deviceModels.filter(({ modelId }) => !modelId.startsWith('demo')).map(({ modelId }) => panels[modelId]);
 
 test('a listed model is mended however it is mounted, and with its lines along the other side', async () => {
-  const mountings = fc.record({
-    isSideways: fc.boolean(),
-    byColumns: fc.boolean(),
-    fromRight: fc.boolean(),
-    fromBottom: fc.boolean(),
-  });
-  const units = fc
-    .tuple(fc.constantFrom(...LISTED), mountings)
-    .map(([panel, { isSideways, byColumns, ...flips }]) => ({
-      ...panel,
-      ...flips,
-      ...(isSideways && { width: panel.height, height: panel.width }),
-      order: byColumns ? 'columns' : 'rows',
-    }))
-    .filter(({ order, width, height, bits }) => ((order === 'rows' ? width : height) * bits) % 8 === 0);
+  const units = fc.constantFrom(...LISTED).chain(unitsOf);
   const counts = new Set();
   await fc.assert(
     fc.asyncProperty(units, async (panel) => {
