@@ -42,7 +42,7 @@ export class CastRun {
 
   constructor(
     private readonly job: CastJob,
-    driver: CastDriver,
+    private readonly driver: CastDriver,
     private readonly earlier: Adjustment,
     /** Null means that the session was cancelled, with nothing to tell. */
     private readonly onChange: (session: CastSession | null) => void,
@@ -70,6 +70,8 @@ export class CastRun {
   }
 
   async run(): Promise<void> {
+    // Ahead of the touch. If it fails, the request after the touch reports that.
+    this.job.frameFor(this.job.previewedModel(), this.ending.signal).then(this.driver.prepare, () => {});
     while (!this.isOver) {
       try {
         await this.castOnce();
@@ -114,7 +116,7 @@ export class CastRun {
     this.enter({ state: 'connected', deviceModelId: model.modelId, adjusted });
     job.onIdentified(device);
 
-    const frame = await job.frameFor(model).catch((error: unknown) => {
+    const frame = await job.frameFor(model, this.ending.signal).catch((error: unknown) => {
       transport.note('no picture', error);
       throw new CastFailure('picture-failed');
     });

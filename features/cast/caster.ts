@@ -72,8 +72,7 @@ export class Caster {
 
   private begin(job: CastJob, earlier: Adjustment | null): void {
     if (this.current?.isOver === false) return;
-    const previewed = job.previewedModel();
-    const adjustment = earlier ?? { previewed, adjusted: null };
+    const adjustment = earlier ?? { previewed: job.previewedModel(), adjusted: null };
     const run: CastRun = new CastRun(job, this.driver, adjustment, (session) => {
       if (run !== this.current) return;
       if (session) this.onChange(session);
@@ -82,10 +81,5 @@ export class Caster {
     this.job = job;
     this.current = run;
     void run.run();
-    // Ahead of the touch. If it fails, the session's own request reports that.
-    job.frameFor(previewed).then(
-      (frame) => this.prepare(frame),
-      () => {},
-    );
   }
 }

@@ -51,7 +51,8 @@ export interface Failure {
 export interface CastJob extends Search {
   /** The model on show, read when each session starts. */
   previewedModel(): DeviceModel;
-  frameFor(model: DeviceModel): Promise<Frame>;
+  /** `signal` aborts as the session ends. */
+  frameFor(model: DeviceModel, signal: AbortSignal): Promise<Frame>;
   onIdentified(device: Device): void;
   /** Called once for each cast that the tag confirms, or that its owner says looks right. */
   onDone?(cast: { frame: Frame; device: Device; isVouched: boolean }): void;

@@ -15,7 +15,7 @@ export function hasRecordOf(record: PanelRecord, { reports }: Pick<DeviceModel, 
   return RECORD_FIELDS.every((field) => reports[field] === record[field]);
 }
 
-export function isModelOf(report: PanelReport, model: DeviceModel): boolean {
+function isModelOf(report: PanelReport, model: DeviceModel): boolean {
   // A panel that was set up is known exactly, so another product with its record is not taken for it.
   if (model.unlisted && model.unlisted.hasMarker !== report.hasMarker) return false;
   return hasRecordOf(report, model) && suitsInks(report, model);

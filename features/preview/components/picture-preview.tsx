@@ -56,7 +56,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   function castNow(): void {
     const recipeFor = editor.capture();
     cast.start({
-      frameFor: (device) => frames.frame(recipeFor(device), device),
+      frameFor: (device, signal) => frames.frame(recipeFor(device), device, signal),
       onDone: (sent) => onCast(recipeFor(sent.model), sent),
     });
   }

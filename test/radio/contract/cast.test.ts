@@ -160,6 +160,16 @@ describe('each failure is named, and Retry works after it', () => {
     await rig.expectCleanClose();
   });
 
+  test('Cancel stops the pictures that are still being made', async () => {
+    const rig = new Rig();
+    const signals = [];
+    rig.start(1, { frameFor: (_, signal) => new Promise(() => signals.push(signal)) });
+    await rig.reach('connected');
+    expect(signals.map(({ aborted }) => aborted)).toEqual([false, false]);
+    rig.caster.cancel();
+    expect(signals.map(({ aborted }) => aborted)).toEqual([true, true]);
+  });
+
   test('a picture that cannot be made sends nothing', async () => {
     const rig = new Rig();
     expect(await rig.cast(1, { frameFor: () => Promise.reject(new Error('No room')) })).toBe('picture-failed');

@@ -188,7 +188,7 @@ describe('"Unsupported device"', () => {
       device: undefined,
     });
     expect(rig.phone.commands).toHaveLength(1);
-    expect(frameFor.mock.calls).toEqual([[findModel(SMALL)]]);
+    expect(frameFor.mock.calls).toEqual([[findModel(SMALL), expect.anything()]]);
   });
 
   test('for any panel record offers only a panel of a believable size', async () => {
