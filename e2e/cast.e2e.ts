@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { eventually, launch, type Owner } from './support/app';
 import { enlargeType } from './support/large-type';
+import { castQuickly, withClock } from './support/quick-cast';
 
 let app: Awaited<ReturnType<typeof launch>>;
 before(async () => void (app = await launch()));
@@ -35,10 +36,12 @@ test('check 3 and check 5: a cast keeps one record, and Cast again is waiting at
 });
 
 test('check 4: with no device the countdown ends in "no device"', async () => {
-  const owner = await app.open('/?case=none');
+  const owner = await app.open('/?case=none', {}, withClock);
   await owner.preview();
   await owner.tap('Cast Now');
-  await owner.sees('no device', 45_000);
+  await owner.page.getByRole('timer', { name: /^(30|2\d) seconds left$/ }).waitFor();
+  await owner.page.clock.fastForward(30_000);
+  await owner.sees('no device', 5000);
   await owner.page.getByRole('timer', { name: '0 seconds left', exact: true }).waitFor();
 });
 
@@ -57,20 +60,20 @@ test('check 6: removing the tag gives "moved away" and no record, and Retry work
 });
 
 test('check 7: a grayscale preview is adjusted for a six-color device', async () => {
-  const owner = await app.open('/?case=tile-1.54-color6');
+  const owner = await app.open('/?case=tile-1.54-color6', {}, withClock);
   await owner.preview();
   await owner.chooseModel('Demo Gray');
-  await owner.cast();
+  await castQuickly(owner);
   await owner.sees('Adjusted for Tile 1.54″');
   await caseShowsPreview(owner);
 });
 
 test('every model shows its preview, pixel for pixel', async () => {
-  const owner = await app.open('/', { viewport: { width: 1280, height: 900 } });
+  const owner = await app.open('/', { viewport: { width: 1280, height: 900 }, reducedMotion: 'reduce' }, withClock);
   await owner.preview('test/fixtures/photos/flat-art.png');
   for (const { name, widthPx } of deviceModels) {
     await owner.demo('radio', name);
-    await owner.cast();
+    await castQuickly(owner);
     await caseShowsPreview(owner);
     assert.equal((await owner.pixels('case-screen')).width, widthPx);
     await owner.tap('Close');

@@ -5,7 +5,6 @@ import { BLOCK_BYTES, compressBlock, literalBlock } from './lzo';
 
 /** The number of a raw packet is one byte, and so is that of a compressed block. */
 const NUMBERS = 256;
-export const MAX_RAW_BYTES = NUMBERS * CHUNK_BYTES;
 
 export type UploadForm = 'compressed' | 'raw' | 'literal';
 
