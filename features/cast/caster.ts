@@ -73,13 +73,11 @@ export class Caster {
   private begin(job: CastJob, earlier: Adjustment | null): void {
     if (this.current?.isOver === false) return;
     const adjustment = earlier ?? { previewed: job.previewedModel(), adjusted: null };
-    const run: CastRun = new CastRun(job, this.driver, adjustment, (session) => {
-      if (run !== this.current) return;
+    this.job = job;
+    this.current = new CastRun(job, this.driver, adjustment, (session) => {
       if (session) this.onChange(session);
       else this.dismiss();
     });
-    this.job = job;
-    this.current = run;
-    void run.run();
+    void this.current.run();
   }
 }

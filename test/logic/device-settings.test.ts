@@ -126,6 +126,15 @@ test('what format 2 corrected or set up serves every unit but one that is mended
   expect([ownersModels('first'), ownersModels('second'), ownersModels()]).toEqual([before, mended, mended]);
 });
 
+test('a unit is asked about if its layout was made for what may be another unit', async () => {
+  restoreFixture('format-2');
+  const { isInDoubt, ownersModels, useDeviceStore } = await launch();
+  const asked = ownersModels().filter(
+    (model) => !model.isLayoutUnsure && isInDoubt(useDeviceStore.getState(), unitOf(model)),
+  );
+  expect(asked.map(({ name }) => name)).toEqual(['Panel 296×152', 'Sign 2.9″ Mono']);
+});
+
 test("an older correction outranks the tag's word on its lines", async () => {
   restoreFixture('format-1');
   const report = { ...CASE.reports, hasLinesAlongY: true, hasMarker: false, inkTable: null };

@@ -11,9 +11,11 @@ import {
   previewedPixels,
   records,
   restartApp,
+  seesLater,
   startApp,
 } from './owner';
 
+import { SetUpScreen } from '@/app/screens/set-up-screen';
 import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
@@ -154,6 +156,18 @@ describe('an unlisted panel', () => {
     expect(headings).toEqual(['Cast it once more', 'Cast this card', 'Which inks does it have?', 'Cast Now']);
   });
 
+  test('stays at its card when a swipe back cuts the redraw', async () => {
+    placeDevice('unlisted-bw');
+    await startSetUp();
+    await press('Black and white');
+    await press('Cast test card');
+    await screen.findByText('Refreshing');
+    await act(async () => screen.UNSAFE_getByType(SetUpScreen).props.navigation.pop());
+    expect(screen.getByText(/may be half drawn/)).toBeOnTheScreen();
+    await press('Close');
+    expect(screen.getByText('Cast this card')).toBeOnTheScreen();
+  });
+
   test('is not given up for a fitted case that answers in its place', async () => {
     const tag = placeDevice('unlisted-color4', { marker: true });
     await startSetUp();
@@ -198,6 +212,7 @@ describe('an unlisted panel', () => {
     await screen.findByText('Saved to album');
     await press(`${PANEL} · 4-color`);
     await press(/^Tile 1.54″,/);
+    expect(screen.queryByText(/test card/)).toBeNull();
     await press('Back');
     await openPreview({ ...fromPng(album.saved[0]), bytes: album.saved[0] });
     expect(screen.getByLabelText('As is')).toBeChecked();
@@ -243,10 +258,13 @@ describe('the test card', () => {
 
     placeDevice(SIGN).habits.idleAtFirstMs = Infinity;
     await press('Cast test card');
+    await seesLater('Sent but not confirmed');
     await press('It has redrawn');
     await press('Choose what it shows');
     expect(offersAnswers()).toBe(true);
     expect(screen.queryByLabelText('Wrong colors')).toBeNull();
+    await press('Leave');
+    expect(screen.getByLabelText('Sign 2.9″ · 4-color')).toBeOnTheScreen();
   });
 
   test('is for the model in use alone', async () => {
@@ -291,6 +309,7 @@ describe('a model of unsure layout', () => {
   test('is not asked about again by an owner who has just said that it looks right', async () => {
     placeDevice(KEYRING).habits.idleAtFirstMs = Infinity;
     await press('Cast Now');
+    await seesLater('Sent but not confirmed');
     await cast('It looks right');
     expect(screen.queryByText(QUESTION)).toBeNull();
     await hasRecords(1);

@@ -26,6 +26,5 @@ export function useCastSheet(): boolean {
 function leave(): void {
   const { session } = useCastStore.getState();
   caster.dismiss();
-  // A message ends with the screen that shows it, so this one waits for the next screen.
-  if (isActive(session)) setTimeout(() => notify.problem(describeLeaving(isRedrawing(session))));
+  if (isActive(session)) notify.problem(describeLeaving(isRedrawing(session)));
 }

@@ -71,3 +71,17 @@ test('left alone, it is dropped by the presence check that the warning is for', 
   await advance(30_000);
   expect([rig.tag.screen === null, shows(rig.tag, 'noise')]).toEqual([false, false]);
 });
+
+test('a tag that is taken away in that wait may be half drawn too', async () => {
+  const rig = await cancelledInRedraw();
+  setTimeout(() => rig.phone.place(null), 1000);
+  expect([await rig.retry(), rig.words]).toEqual(['moved-away', expect.stringContaining('may be half drawn')]);
+});
+
+test('its power is not cut for one unanswered command', async () => {
+  const rig = await cancelledInRedraw();
+  rig.phone.onCommand = () => (rig.phone.clearFaults(), 'silence');
+  rig.caster.repeat();
+  await rig.reach('transferring');
+  expect(shows(rig.tag, 'noise')).toBe(true);
+});

@@ -70,3 +70,13 @@ test('the sheet says that the screen will flash, and when the redraw is overdue'
   await advance(2000);
   expect(rig.words).toContain('longer than expected. Keep holding');
 });
+
+test('the count follows a phone that has become slower since earlier casts', async () => {
+  const rig = new Rig(SIGN);
+  await rig.cast('noise');
+  await rig.cast('noise');
+  rig.phone.commandMs = 100;
+  rig.start('noise');
+  await advance(60_000, () => rig.session.bytesSent >= 15_000);
+  expect(rig.session.secondsLeft).toBe(6);
+});

@@ -1,5 +1,5 @@
 // What owners report of redraws (docs/radio.md), on a case that takes 15 s, which is within an iPhone's 20 s of contact.
-import { advance, ASK_BUSY, CASE, isAndroid, LOW_POWER, OK, REFRESH, REFUSAL, Rig, shows, SMALL } from '../rig';
+import { advance, ASK_BUSY, CASE, isAndroid, LOW_POWER, OK, REFRESH, REFUSAL, Rig, shows, SIGN, SMALL } from '../rig';
 
 const STILL_DRAWING = { isEarly: true, draws: true, data: [1] };
 
@@ -132,6 +132,17 @@ describe('a redraw', () => {
     await expectFailure(rig, 'moved-away');
     expect(performance.now() - removedAt).toBeGreaterThanOrEqual(3000);
     expect(performance.now() - removedAt).toBeLessThan(3500);
+  });
+
+  test.each(['transferring', 'refreshing'])('a sign that is locked again while %s has moved away', async (state) => {
+    const rig = new Rig(SIGN);
+    rig.tag.habits.heldRefresh = STILL_DRAWING;
+    rig.start('noise');
+    await rig.reach(state);
+    await advance(2000);
+    rig.tag.losePower();
+    await advance(3300);
+    expect(rig.outcome).toBe('moved-away');
   });
 
   describe('the refresh itself', () => {

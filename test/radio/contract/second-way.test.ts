@@ -102,3 +102,9 @@ test("a long upload whose last block will not inflate is still cast, within an i
   rig.phone.onCommand = (command) => (isBadStream(command) ? [0x69, 0x92] : null);
   expect([await rig.cast('noise'), shows(rig.tag, 'noise')]).toEqual(['done', true]);
 });
+
+test('the other form gets restarts of its own', async () => {
+  const { rig, tag } = pickyRig(SMALL, 'raw', [0x69, 0x92]);
+  rig.phone.onCommand = (command) => (command[1] === RAW && rig.sent(RAW).length === 1 ? [0x69, 0x95] : null);
+  expect([await rig.cast(), shows(tag, 1)]).toEqual(['done', true]);
+});

@@ -4,7 +4,7 @@ import { castPicture, expectPreviewOnScreen, freshInstall, restart, rigFor, setU
 import { findModel } from '@/features/devices/models';
 import { ownersModels, targetModel } from '@/features/devices/stores/device-store';
 import { panels, unlistedPanels } from '@/features/nfc/stand-in/panels';
-import { cardJob, firstStep } from '@/features/set-up/set-up-flow';
+import { afterMiss, cardJob, firstStep } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
 import { CASE, DEVICE_INFO, Rig, SMALL, tagOf } from '../rig';
 
@@ -91,8 +91,11 @@ describe('another device that answers a test card is told apart, and asked only 
 
   test.each([{ uid: '01020304' }, { serial: 'SEAB000002' }])('once one has taken the card, by %o', async (id) => {
     const rig = new Rig(SMALL);
-    rig.caster.start(cardJob(firstStep(undefined), () => {}));
+    let answer;
+    rig.caster.start(cardJob(firstStep(undefined), (step) => (answer = step)));
     await rig.ending();
     await expectTurnedAway(rig, Object.assign(tagOf(SMALL), id), () => rig.caster.repeat());
+    const nextCard = cardJob(afterMiss(answer, 'stripes'), () => {});
+    await expectTurnedAway(rig, Object.assign(tagOf(SMALL), id), () => rig.caster.start(nextCard));
   });
 });

@@ -1,5 +1,5 @@
 // What tags say of themselves, and what the app makes of it.
-import { COMPRESSED, DEVICE_INFO, MARKER, RAW, REFRESH, Rig, shows, SIGN, SMALL, UNLOCK } from '../rig';
+import { advance, COMPRESSED, DEVICE_INFO, MARKER, RAW, REFRESH, Rig, shows, SIGN, SMALL, UNLOCK } from '../rig';
 
 import { findModel } from '@/features/devices/models';
 import { makeFrame } from '@/features/imaging/frame';
@@ -136,6 +136,11 @@ describe('the marker', () => {
     const rig = rigSaying(SMALL, MONO_SIGN, FOUR_COLOR);
     expect([await rig.cast(), rig.session.failure.refused.reason]).toEqual(['unsupported', 'unlisted']);
   });
+
+  test('leaves none to set up if the panel could only have been mono', async () => {
+    const rig = rigSaying(SMALL, MONO_SIGN.replace('00800128', '00180011'), FOUR_COLOR);
+    expect([await rig.cast(), rig.session.failure.refused.reason]).toEqual(['unsupported', 'undrawable']);
+  });
 });
 
 describe('"Unsupported device"', () => {
@@ -211,4 +216,15 @@ describe('"Unsupported device"', () => {
     );
     expect([...reasons].sort()).toEqual(['undrawable', 'unlisted']);
   });
+});
+
+test('a frame is compressed ahead of the touch, and only then', async () => {
+  const rig = new Rig(null);
+  const frame = await makeFrame(new Uint8Array(296 * 128), findModel(SMALL));
+  const reads = jest.spyOn(frame.bytes, 'subarray');
+  rig.start(1, { frameFor: async () => frame });
+  await advance(1000);
+  expect(reads).toHaveBeenCalledTimes(1);
+  rig.phone.place(rig.tag);
+  expect([await rig.ending(), reads.mock.calls.length]).toEqual(['done', 1]);
 });

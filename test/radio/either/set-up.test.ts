@@ -2,6 +2,7 @@
 import { castPicture, expectPreviewOnScreen, freshInstall, INKS, restart, rigFor, setUp, unitsOf } from '../setting-up';
 
 import { deviceModels } from '@/features/devices/models';
+import { targetModel } from '@/features/devices/stores/device-store';
 import { panels } from '@/features/nfc/stand-in/panels';
 import { afterMiss, cardJob, firstStep } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
@@ -101,6 +102,7 @@ test('six inks behind a four-colour marker are mended with "Wrong colors"', asyn
   await castPicture(rig);
   expect(await setUp(panel, rig.session.failure.refused.device)).toEqual(['Wrong colors', 'Upright']);
   await expectPreviewOnScreen(panel);
+  expect(await setUp(panel, targetModel())).toEqual(['Upright']);
 });
 
 const LISTED = deviceModels.filter(({ modelId }) => !modelId.startsWith('demo')).map(({ modelId }) => panels[modelId]);

@@ -87,3 +87,16 @@ test('one very slow redraw does not bar the device for good', async () => {
   rig.redrawMs.set(SIGN, 58_000);
   expect([await rig.cast(), rig.phone.sheets.length]).toEqual(['done', 1]);
 });
+
+test('an upload that was slower than expected, and has left no time for the redraw, gets a new session', async () => {
+  const rig = new Rig(SIGN, { commandMs: 100 });
+  rig.phone.place(null);
+  setTimeout(() => rig.phone.place(rig.tag), 26_000);
+  expect([await rig.cast('noise'), rig.phone.sheets.length, rig.sent(REFRESH).length]).toEqual(['done', 2, 1]);
+});
+
+test('a cast that is as late in every session goes ahead in the third', async () => {
+  const rig = new Rig(SMALL);
+  const frameFor = (model) => dithersFor(16_000, 1).frameFor(model);
+  expect([await rig.cast(1, { frameFor }), rig.phone.sheets.length]).toEqual(['done', 3]);
+});
