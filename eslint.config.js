@@ -23,6 +23,8 @@ const zones = [
   ...screenFeatures.map((target) => ({ target, from: screenFeatures.filter((other) => other !== target) })),
 ];
 
+const OURS = /^(@\u002F|\.(?!.*node_modules))/;
+
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
   expo,
@@ -37,6 +39,20 @@ module.exports = defineConfig([
           selector: "CallExpression[callee.object.name='require'] > Literal[value=/\\b(server|scripts)\\b/]",
           message: 'The app bundles nothing from server/ or scripts/.',
         },
+      ],
+    },
+  },
+  {
+    files: ['test/**', 'e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `CallExpression[callee.property.name=/^(mock|doMock|setMock)$/] > Literal[value=${OURS}]`,
+          `CallExpression[callee.property.name='spyOn'] > CallExpression > Literal[value=${OURS}]`,
+          // The only use for one would be to spy on it.
+          `ImportDeclaration[source.value=${OURS}] > ImportNamespaceSpecifier`,
+        ].map((selector) => ({ selector, message: "Fake only other people's native modules, never ours." })),
       ],
     },
   },
