@@ -20,7 +20,7 @@ function findChromium(): string {
 }
 
 /** A copy of dist/, run from another folder. */
-async function startServer(env: Record<string, string> = {}) {
+export async function startServer(env: Record<string, string> = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'e-ink-dist-'));
   cpSync('dist', folder, { recursive: true });
   const child = spawn(process.execPath, [join(folder, 'server.js')], {
