@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { EmptyScreen } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
-import { caster } from '@/features/cast/stores/cast-store';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,10 +14,6 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
   static getDerivedStateFromError(cause: unknown): State {
     return { failure: { cause } };
-  }
-
-  componentDidCatch(): void {
-    caster.dismiss();
   }
 
   render(): ReactNode {

@@ -41,6 +41,7 @@ test('check 9: a swiped cast stays deleted after a restart, and takes its files'
     .boundingBox())!;
   await owner.drag({ x: row.x + row.width - 10, y: row.y + row.height / 2 }, -250, 0);
   await owner.sees('Cast deleted');
+  assert.ok(await owner.button('Clear all').isVisible(), 'the drag also opened the cast');
   await owner.page.reload();
   await owner.button(/^Cast to/).waitFor();
   assert.equal((await owner.records()).length, 1);

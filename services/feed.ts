@@ -79,7 +79,7 @@ export function createFeed<T extends { id: string }>(
     images,
     async restore() {
       const cached = await cache.load();
-      if (cached && !useFeed.getState().items) useFeed.setState({ items: cached.items, tag: cached.tag });
+      if (cached) useFeed.setState({ items: cached.items, tag: cached.tag });
     },
     refresh() {
       if (!underWay) {

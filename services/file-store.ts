@@ -24,7 +24,6 @@ export async function removeAllBut(files: FileStore, folder: string, keep: (name
 export async function putWhole(files: FileStore, path: string, put: (draft: string) => Promise<void>): Promise<void> {
   const draft = `${path}.draft`;
   try {
-    await files.remove(draft);
     await put(draft);
     await files.rename(draft, path);
   } catch (error) {

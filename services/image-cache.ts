@@ -1,7 +1,6 @@
 import { MAX_CACHE_BYTES } from '@/constants/limits';
 import { createPace } from '@/utils/pace';
 import { createQueue } from '@/utils/queue';
-import { AbortedError } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
 import { v5 } from 'uuid';
 import { downloadImage } from './backend';
@@ -21,7 +20,6 @@ export interface ImageCache {
   /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
   distrust(url: string): void;
   forget(urls: string[]): Promise<void>;
-  /** Downloads that are under way are not kept either. */
   clear(): Promise<void>;
 }
 
@@ -30,7 +28,6 @@ export function createImageCache(folder: string): ImageCache {
   const pathOf = (url: string): string => `${folder}/${v5(url, v5.URL)}`;
   const changes = createQueue();
   const distrusted = new Set<string>();
-  let cleared = new AbortController();
   /** The bytes that are known to fit. */
   let room = 0;
 
@@ -58,13 +55,12 @@ export function createImageCache(folder: string): ImageCache {
   }
 
   async function obtain(url: string, purpose: Purpose, signal: AbortSignal): Promise<Uint8Array> {
-    const [path, notWanted] = [pathOf(url), cleared.signal];
+    const path = pathOf(url);
     const saved = await readSaved(path);
     if (saved && !distrusted.has(url)) return saved;
     try {
       const bytes = await inTurn(purpose, (stopped) => downloadImage(url, stopped), signal);
       await changes(async () => {
-        if (notWanted.aborted) throw new AbortedError();
         // Another tile may have saved it meanwhile, and be showing that file.
         if (saved || !(await readSaved(path))) await save(path, bytes);
       });
@@ -85,10 +81,6 @@ export function createImageCache(folder: string): ImageCache {
       const pace = createPace();
       for (const url of urls) await changes(() => cachedFiles.remove(pathOf(url))).then(pace);
     },
-    clear() {
-      cleared.abort();
-      cleared = new AbortController();
-      return changes(() => removeAllBut(cachedFiles, folder, () => false));
-    },
+    clear: () => changes(() => removeAllBut(cachedFiles, folder, () => false)),
   };
 }

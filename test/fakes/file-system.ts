@@ -81,11 +81,13 @@ export class Directory {
     disk.folders.add(this.uri);
   }
 
+  /** Newest first, since a real one promises no order. */
   list(): (File | Directory)[] {
     disk.before(`list ${this.uri}`);
     if (!this.exists) throw new Error(`ENOENT: ${this.uri}`);
     return [...disk.folders, ...disk.files.keys()]
       .filter((uri) => parentOf(uri) === this.uri)
+      .reverse()
       .map((uri) => (uri.endsWith('/') ? new Directory(uri) : new File(uri)));
   }
 

@@ -5,7 +5,7 @@ import { act } from '@testing-library/react-native';
 import { connection } from '../fakes/connection';
 
 const ADDRESS = 'https://backend.test';
-process.env.EXPO_PUBLIC_BACKEND_URL = ADDRESS;
+process.env.EXPO_PUBLIC_BACKEND_URL = `${ADDRESS}/`;
 
 /** A body, or its parts as they arrive. As with Expo's `fetch` on Android, one that is cut off just ends. */
 type Reply = Uint8Array | AsyncGenerator<Uint8Array>;
@@ -55,8 +55,8 @@ async function* partsOf(reply: Reply) {
   else yield reply;
 }
 
-globalThis.fetch = async (url, { method = 'GET', body, signal, headers } = {}) => {
-  backend.requests.push(`${method} ${url}${body ?? ''}`);
+globalThis.fetch = async (url, { method = 'GET', body, signal, headers, credentials } = {}) => {
+  backend.requests.push(`${method} ${url}${body ?? ''}${credentials === 'omit' ? '' : ' with cookies'}`);
   if (!connection.isOn) throw new TypeError('Network request failed');
   const { open } = backend;
   open.push(url);

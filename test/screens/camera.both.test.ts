@@ -38,11 +38,15 @@ test('check 1: a denied camera explains and offers settings, and opens once it i
   expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
 });
 
-test('the permission is asked for only when Camera is tapped', async () => {
+test('the permission is asked for only when Camera is tapped, and holds for that visit even if it is not remembered', async () => {
   expect(camera.prompts).toBe(0);
   await press('Camera');
   await screen.findByTestId('viewfinder');
   expect(camera.prompts).toBe(1);
+
+  camera.status = 'undetermined';
+  await leaveAndReturn();
+  expect([camera.prompts, screen.queryAllByTestId('viewfinder').length]).toEqual([1, 1]);
 });
 
 test('a shot goes to Preview with the camera off, is recorded as a camera cast, and leads back to the viewfinder', async () => {

@@ -7,6 +7,7 @@ import { createImageCache } from '@/services/image-cache';
 import { pause } from '@/utils/timing';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { RefreshControl } from 'react-native';
 import { connection } from '../fakes/connection';
 import { contentOf, disk, Paths } from '../fakes/file-system';
 
@@ -28,6 +29,8 @@ const slowly = (ms, count = 1) =>
     const size = Math.ceil(real.length / count);
     for (let at = 0; at < real.length; at += size) yield pause(ms).then(() => real.subarray(at, at + size));
   };
+
+const editFeed = (edit) => backend.answer(/artwork$/, (real) => Buffer.from(JSON.stringify(edit(JSON.parse(real)))));
 
 async function startAndSettle() {
   await startApp();
@@ -78,13 +81,20 @@ describe('a bad image', () => {
     await shows(/^Sample sign/, 'products/sign.png');
   });
 
-  test('artwork that failed to decode opens on Retry', async () => {
+  test('artwork that failed to decode loads again on Retry, and is then trusted', async () => {
     backend.answer(KOI, garbled);
     await startApp();
     await press('Koi Pond');
     await screen.findByLabelText('Retry');
-    backend.mend();
-    await opensKoi('Retry');
+    backend.answer(KOI, slowly(1000));
+    await press('Retry');
+    expect(screen.getByLabelText('Loading Koi Pond')).toBeOnTheScreen();
+    await layOutPreview();
+    await press('Back');
+    await opensKoi();
+    await press('Back');
+    await advance(1000);
+    expect([requestsFor(KOI).length, disk.urisIn(`${Paths.cache.uri}temporary`)]).toEqual([2, []]);
   });
 });
 
@@ -104,12 +114,36 @@ describe('the order of downloads', () => {
   test('thumbnails that leave the screen are dropped', async () => {
     backend.answer(/images/, slowly(5000));
     await startAndSettle();
-    backend.answer(/artwork$/, (real) => Buffer.from(JSON.stringify(JSON.parse(real).slice(-1))));
+    editFeed((items) => items.slice(-1));
     await leaveAndReturn();
     await advance(100);
     expect(backend.open).toHaveLength(1);
     await advance(20_000);
     expect(requestsFor(/thumbs/)).toHaveLength(4);
+  });
+
+  test('an image that is no longer wanted when its turn is asked for is not fetched', async () => {
+    const unwanted = new AbortController();
+    const loading = artworkFeed.images.localUri('https://backend.test/images/a.png', 'thumbnail', unwanted.signal);
+    unwanted.abort();
+    await expect(loading).rejects.toThrow();
+    expect(backend.requests).toEqual([]);
+  });
+
+  test('a file that two tiles show is not replaced under the first', async () => {
+    const removed = [];
+    disk.before = (operation) => /^delete .*artwork-images/.test(operation) && removed.push(operation);
+    editFeed(([first]) => [first, { ...first, id: 'twin', title: 'Twin' }]);
+    await startAndSettle();
+    await shows('Twin', 'artwork/thumbs/koi-pond.png');
+    expect(removed).toEqual([]);
+  });
+
+  test('word of the same connection restarts nothing', async () => {
+    backend.answer(KOI_THUMB, slowly(5000));
+    await startAndSettle();
+    await setConnected(true);
+    expect(requestsFor(KOI_THUMB)).toHaveLength(1);
   });
 
   test('an image may take a minute if it keeps arriving, but not half a minute of silence', async () => {
@@ -240,6 +274,43 @@ describe('what Home says', () => {
     expect(badges()).toEqual([]);
   });
 
+  test('after a clear that stopped a refresh, Home is loading and not unavailable', async () => {
+    backend.answer(/artwork$/, slowly(3000));
+    await startAndSettle();
+    await press('Settings');
+    await press('Clear artwork cache');
+    await press('Home');
+    expect(screen.getByLabelText('Loading artwork')).toBeOnTheScreen();
+  });
+
+  test('a pull spins until its refresh ends', async () => {
+    const control = () => screen.UNSAFE_getByType(RefreshControl).props;
+    await startAndSettle();
+    backend.answer(/artwork$/, slowly(3000));
+    await act(async () => control().onRefresh());
+    expect(control().refreshing).toBe(true);
+    await advance(3100);
+    expect(control().refreshing).toBe(false);
+  });
+
+  test('a return to the app refreshes only the screen on show', async () => {
+    await startAndSettle();
+    await press('Settings');
+    await leaveAndReturn();
+    expect(requestsFor(/artwork$/)).toHaveLength(1);
+  });
+
+  test("another server's artwork is put in order, and a repeated id shows once", async () => {
+    const listed = [
+      { id: 'b', title: 'Tile two', order: 2 },
+      { id: 'a', title: 'Tile one', order: 1 },
+      { id: 'a', title: 'Tile again', order: 3 },
+    ];
+    editFeed(([first]) => listed.map((item) => ({ ...first, ...item })));
+    await startAndSettle();
+    expect(screen.getAllByText(/^Tile/).map(({ props }) => props.children)).toEqual(['Tile one', 'Tile two']);
+  });
+
   test('Retry shows that it is trying, even when it fails at once', async () => {
     await startAndSettle();
     await setConnected(false);
@@ -281,7 +352,7 @@ describe.each([true, false])('a feed whose backend gives a tag: %s', (givesTags)
   });
 
   test('changed, it drops the images that it no longer names', async () => {
-    backend.answer(/artwork$/, (real) => Buffer.from(JSON.stringify(JSON.parse(real).slice(0, 1))));
+    editFeed((items) => items.slice(0, 1));
     await leaveAndReturn();
     await advance(100);
     expect(cachedImages()).toHaveLength(1);

@@ -1,5 +1,9 @@
 import { advance, cast, layOutPreview, openPreview, photoOf, press, redPhoto, startApp, YELLOW } from './owner';
 
+import { ROWS, withGeometry } from '@/features/devices/geometry';
+import { findModel } from '@/features/devices/models';
+import { keepSetUp } from '@/features/devices/stores/device-store';
+import { dither } from '@/features/imaging/dither';
 import { act, screen } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { disk, Paths } from '../fakes/file-system';
@@ -61,6 +65,17 @@ test('a photo that arrives after the owner has opened another picture leaves its
   await press('Back to Home');
   await advance(1000);
   expect(disk.urisIn(Paths.cache.uri)).toEqual([]);
+});
+
+test('a saved dither opens As is, though its sign has been hung upright since', async () => {
+  const model = findModel('sign-2.9-color4');
+  await act(() => keepSetUp({ model: withGeometry(model, { ...ROWS, isTall: true }), unitId: '01' }));
+  const dots = await dither(
+    paint(296, 128, (x, y) => [x * 0.8, y * 2, 40]),
+    model,
+  );
+  await openPreview(photoOf(296, 128, (x, y) => model.palette[dots[y * 296 + x]]));
+  expect(screen.getByLabelText('As is')).toBeChecked();
 });
 
 const jpeg = encode(paint(80, 60, (x, y) => [x * 3, y * 4, 0])).data;

@@ -9,14 +9,16 @@ import {
   records,
   redPhoto,
   restartApp,
+  seesLater,
   startApp,
   startAppForSign,
 } from './owner';
 
 import { useCastStore } from '@/features/cast/stores/cast-store';
+import { pause } from '@/utils/timing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { disk, Paths } from '../fakes/file-system';
+import { disk, File, Paths, putInCache } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
 import { seedRecords } from '../support/seed-records';
@@ -93,9 +95,10 @@ describe('a double tap', () => {
     expect(Linking.openURL).toHaveBeenCalledTimes(1);
   });
 
-  test('on Rotate turns twice', async () => {
+  test('on Rotate turns twice, but not one that only ends there', async () => {
     placeDevice('case-3.7-color4');
     await openPreview();
+    await doubleTap('Original', 'Rotate a quarter turn');
     await doubleTap('Rotate a quarter turn');
     await cast();
     await hasRecords(1);
@@ -107,6 +110,12 @@ describe('at start-up', () => {
   beforeEach(async () => {
     await seedRecords(1);
     await startAppForSign();
+  });
+
+  test('the pictures that a crash left in the cache are removed', async () => {
+    const left = ['temporary/a.png', 'ImagePicker/b.jpg'].map((path) => putInCache(path, redPhoto.bytes));
+    await restartApp();
+    expect(left.filter((uri) => disk.files.has(uri))).toEqual([]);
   });
 
   test('one failed read loses nothing', async () => {
@@ -141,6 +150,34 @@ describe('at start-up', () => {
     await advance(1000);
     expect(screen.queryByTestId('crop-stage')).toBeNull();
   });
+});
+
+test('a touch beside the Cast sheet closes it only once the cast is over', async () => {
+  const touchBackdrop = () => act(async () => fireEvent.press(screen.UNSAFE_getAllByProps({ tabIndex: -1 })[0]));
+  await startApp();
+  placeDevice('sign-2.9-bw');
+  await openPreview();
+  await press('Cast Now');
+  await touchBackdrop();
+  await seesLater('Done');
+  await touchBackdrop();
+  expect(screen.queryByText('Done')).toBeNull();
+});
+
+test('a cast is recorded though the owner leaves before a slow disk has copied its picture', async () => {
+  await seedRecords(1);
+  await startApp();
+  placeDevice('sign-2.9-bw');
+  await openPreview();
+  const { bytes } = File.prototype;
+  const slowDisk = jest.spyOn(File.prototype, 'bytes').mockImplementation(function () {
+    return pause(this.uri.includes('recents') ? 3000 : 0).then(() => bytes.call(this));
+  });
+  await cast();
+  await press('Back to Home');
+  slowDisk.mockRestore();
+  await advance(4000);
+  expect(records()).toHaveLength(2);
 });
 
 test('a screen that throws says so, ends the cast, and leads back to Home with nothing lost', async () => {

@@ -122,6 +122,23 @@ describe.each(Object.keys(CHANGES))('%s', (name) => {
   });
 });
 
+test('a deleted cast stays deleted if the app is killed while its files go', async () => {
+  await deleteRecord(records()[0]);
+  const [after, disks] = [holdings().pictures, []];
+  disk.before = () => disks.push(new Map(disk.files));
+  await jest.advanceTimersByTimeAsync(7000);
+  disk.before = () => {};
+  expect(disks.length).toBeGreaterThan(3);
+  for (disk.files of disks) expect((await restart()).pictures).toEqual(after);
+});
+
+test('Undo brings back what was counted when it was tapped, and a cast deleted twice comes back once', async () => {
+  const [first, second, third] = records();
+  await Promise.all([deleteRecord(first), deleteRecord(first)]);
+  await Promise.all([deleteRecord(second), undoDeletions()]);
+  expect(records()).toEqual([first, third]);
+});
+
 test('a Clear all that is killed leaves every cast or none', async () => {
   await seedRecords(1);
   const [before, disks] = [holdings().pictures, []];

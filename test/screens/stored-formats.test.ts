@@ -12,6 +12,7 @@ import { hostMessages } from '@/services/notify';
 import { AccessibilityInfo } from 'react-native';
 import { contentOf, disk, Paths } from '../fakes/file-system';
 import { forgetMemory } from '../fakes/zustand';
+import { recordOf } from '../support/seed-records';
 import { restoreFixture } from '../support/stored-fixture';
 
 const ROOT = Paths.document.uri;
@@ -50,6 +51,14 @@ describe('format 1', () => {
     const pictures = await Promise.all(records.map(openRecord));
     expect(pictures.map(({ format }) => format)).toEqual(['png', 'jpeg', 'png', 'png']);
     expect([told, changed]).toEqual([[], []]);
+  });
+
+  test('a picture that is cast again is not kept twice', async () => {
+    const [old] = (await launch()).records;
+    await recordOf(await openRecord(old));
+    expect((await launch()).records.slice(0, 2).map(({ imagePath }) => imagePath)).toEqual(
+      Array(2).fill(old.imagePath),
+    );
   });
 
   test('a shared picture goes with the last record that names it', async () => {
