@@ -52,6 +52,15 @@ test('four greys mix 128 from its two neighbours alone', async () => {
   expect(Math.abs(light * 100 - 40.2)).toBeLessThanOrEqual(1);
 });
 
+test('on four inks, no picture of greys takes a coloured dot', async () => {
+  const levels = fc.array(fc.oneof(fc.constantFrom(0, 255), fc.nat(255)), { minLength: 1, maxLength: 12 });
+  const hasNoColor = async (greys, patch) => {
+    const pixels = paint(80, 80, (x, y) => grey(greys[(((x / patch) | 0) + ((y / patch) | 0) * 5) % greys.length]));
+    return (await dither(pixels, models[2])).every((ink) => ink < 2);
+  };
+  await fc.assert(fc.asyncProperty(levels, fc.integer({ min: 1, max: 40 }), hasNoColor), { seed: 1, numRuns: 200 });
+});
+
 test('transparency is flattened onto white', async () => {
   const half = await ditherPainted(twoInks, () => [0, 0, 0, 128]);
   expect(differences(half, await ditherPainted(twoInks, () => grey(127)))).toBe(0);

@@ -40,6 +40,16 @@ export function inked({ width, height, indices, palette }: InkPicture): Pixels {
   return paint(width, height, (x, y) => palette[indices[y * width + x]]);
 }
 
+/** The share of each ink in a box, which is all of the picture by default. */
+export function shares(
+  { width, height, indices }: InkPicture,
+  [left, top, right, bottom] = [0, 0, width, height],
+): number[] {
+  const counts = new Array<number>(6).fill(0);
+  for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) counts[indices[y * width + x]]++;
+  return counts.map((count) => count / (right - left) / (bottom - top));
+}
+
 export function cut(source: Pixels, { left, top, width, height }: Rect): Pixels {
   return paint(width, height, (x, y) => colorAt(source, left + x, top + y));
 }

@@ -1,20 +1,22 @@
-import { lumaOf, wordsOf } from '../pixels';
+import { wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 
-/**
- * Each look raises a picture's mean level by a gain, which may clip a share of the pixels, and then by a gamma. Each
- * goes only as far as its aim.
- */
+/** Each look raises a picture's mean level by a gain and then by a gamma. Each goes only as far as its aim. */
 const LIFTS = {
-  photo: { gainAim: 0.44, mostGain: 3, clipped: 0.005, gammaAim: 0.28, leastGamma: 0.6, mostGamma: 1 },
-  brighter: { gainAim: 0.52, mostGain: 5, clipped: 0.01, gammaAim: 0.48, leastGamma: 0.5, mostGamma: 0.78 },
+  photo: { gainAim: 0.46, mostGain: 2.5, gammaAim: 0.32, leastGamma: 0.62, mostGamma: 1 },
+  brighter: { gainAim: 0.52, mostGain: 5, gammaAim: 0.5, leastGamma: 0.5, mostGamma: 0.7 },
 };
-const SAMPLES = 2500;
+/** The share of a picture that the gain may take to full brightness. */
+const CLIPPED = 0.01;
+const SAMPLES = 1500;
 /** The most colour that a grey photo shows, from compression or a scanner's tint. */
 const GREY_CHROMA = 10;
 
+export type PhotoLook = keyof typeof LIFTS;
+
 export interface Tone {
-  /** For each luma, its new level and the factor for its chroma. */
+  gain: number;
+  /** By a colour's highest channel, so that none is clipped and every hue holds: its new level, and the factor for its chroma. */
   levels: number[];
   chromas: number[];
   isGrey: boolean;
@@ -22,7 +24,7 @@ export interface Tone {
 
 /** The level above which `share` of a histogram lies. */
 function topOf(counts: number[], share: number): number {
-  let below = counts.reduce((sum, count) => sum + count) * (1 - share);
+  let below = SAMPLES * (1 - share);
   return counts.findIndex((count) => (below -= count) < 0);
 }
 
@@ -32,12 +34,12 @@ function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: num
   let sum = 0;
   // Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns.
   for (let taken = 0, count = words.length; taken < SAMPLES; taken++) {
-    const word = words[(((taken * 0.6180339887) % 1) * count) | 0];
+    const word = words[((taken * 0.6180339887 * count) | 0) % count];
     const r = word & 255;
     const g = (word >> 8) & 255;
     const b = (word >> 16) & 255;
     const peak = r > g ? (r > b ? r : b) : g > b ? g : b;
-    sum += lumaOf(word);
+    sum += 0.2126 * r + 0.7152 * g + 0.0722 * b;
     peaks[peak]++;
     chromas[peak - (r < g ? (r < b ? r : b) : g < b ? g : b)]++;
   }
@@ -45,16 +47,17 @@ function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: num
 }
 
 /** A dim photo leaves too few dots to draw its shapes. A well-lit one is left as it is, since dark inks print light. */
-export function measureTone(pixels: Pixels, look: keyof typeof LIFTS): Tone {
-  const { gainAim, mostGain, clipped, gammaAim, leastGamma, mostGamma } = LIFTS[look];
+export function measureTone(pixels: Pixels, look: PhotoLook): Tone {
+  const { gainAim, mostGain, gammaAim, leastGamma, mostGamma } = LIFTS[look];
   const { mean, peaks, chromas } = sample(pixels);
-  const gain = Math.max(1, Math.min(mostGain, gainAim / mean, 255 / topOf(peaks, clipped)));
+  const gain = Math.max(1, Math.min(mostGain, gainAim / mean, 255 / topOf(peaks, CLIPPED)));
   const gamma = Math.max(leastGamma, Math.min(mostGamma, Math.log(gammaAim) / Math.log(Math.min(0.99, mean * gain))));
-  const gained = Array.from({ length: 256 }, (_, luma) => Math.min(1, (luma * gain) / 255));
+  const gained = peaks.map((_, peak) => Math.min(1, (peak * gain) / 255));
   return {
-    levels: gained.map((value) => Math.round(255 * value ** gamma)),
+    gain,
+    levels: gained.map((value) => 255 * value ** gamma),
     // Chroma follows the gain in full and the gamma by half, so that skin turns neither pale nor orange.
-    chromas: gained.map((value) => (value > 0 ? gain * value ** ((gamma - 1) / 2) : 0)),
+    chromas: gained.map((value, peak) => peak && (255 * value ** ((gamma + 1) / 2)) / peak),
     isGrey: topOf(chromas, 0.002) * gain <= GREY_CHROMA,
   };
 }

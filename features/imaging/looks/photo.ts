@@ -1,157 +1,99 @@
-import type { DeviceModel, Rgb } from '@/features/devices/types';
+import type { InkSet } from '@/features/devices/inks';
 import { inBands, type Pace } from '@/utils/pace';
-import { filledWords, OPAQUE, wordsOf } from '../pixels';
-import { fromLinear, linearOfByte } from '../srgb';
+import { buildInkTables, type InkTables } from '../ink-tables';
+import { pixelsOf, wordsOf } from '../pixels';
 import type { Pixels } from '../types';
+import { colorTableFor, type ColorTable } from './photo-colors';
 import type { Tone } from './photo-tone';
-import { meanSurroundings } from './surroundings';
 
-/**
- * With no dark ink but black, a shadow is a few white dots: it needs more contrast to show a shape, and below `toe`
- * the dots would read as specks.
- */
-const COARSE = { contrast: 1.05, shadowContrast: 2, toe: 52 };
-const FINE = { contrast: 0.6, shadowContrast: 1, toe: 0 };
-/** Differences much larger than this are edges already, and raising them would draw halos. */
-const EDGE = 50;
-/**
- * Blue that can only be grey is lightened, or a noon sky would be night. On a grey panel it gets less, since only its
- * tone parts it from a wall.
- */
-const BLUE_LIFTS = { bw_gray: 0.4, color4: 0.7, color6: 0 };
+/** How much of a pixel's difference from its surroundings is added. */
+const CONTRAST = 1.4;
+/** How many levels past all its neighbours a pixel may go. Any further draws a halo or an outline. */
+const SLACK = 8;
 
-/**
- * The dither drops its error at true black, and the first dot after that is red, the darkest colour. So the dark
- * strands of grey hair stop just short of black, which is kept for shadows that are deep all around.
- */
-const ALMOST_BLACK_GREEN = 8;
-const DEEP_SHADOW = 52;
-/** For the same reason a dark grey gives up some red in the rows below true black, which would wear a red fringe. */
-const FRINGE = { rows: 12, level: 90, greyRed: 6, cut: 0.5 };
-
-/** The boost for each difference from the surroundings, from −255. */
-const DETAIL = Array.from({ length: 511 }, (_, at) => (at - 255) / (1 + ((at - 255) / EDGE) ** 2));
-
-interface Plan extends Pick<Tone, 'levels' | 'chromas'> {
-  /** By luma. */
-  contrasts: number[];
-  blueLifts: number[];
-  /** By level. */
-  mostReds: number[];
-  toe: number;
-  lacksBlue: boolean;
-  isWarmOnly: boolean;
-}
-
-interface Row {
-  index: number;
-  words: Int32Array;
-  around: Uint8Array;
-  /** Starts black. */
-  out: Uint8ClampedArray;
-  /** By column, carried from row to row. */
-  lastBlackRows: number[];
-}
-
-/**
- * The most `u` that red and yellow dots can mix at each level. An orange beyond it would start true and then drift as
- * the dither's error ran to its bound.
- */
-function mostRedsOf([, , yellow, red]: readonly Rgb[]): number[] {
-  const most = new Array<number>(256).fill(255);
-  if (!red) return most;
-  for (let share = 0; share <= 1; share += 1 / 64) {
-    const [r, g] = [0, 1].map(
-      (at) => 255 * fromLinear(linearOfByte[red[at]] * (1 - share) + linearOfByte[yellow[at]] * share),
-    );
-    most.fill(r - g + 8, 0.2126 * r + 0.7874 * g);
-  }
-  return most;
-}
-
-function planFor({ levels, chromas }: Tone, { colorMode, palette }: DeviceModel): Plan {
-  const { contrast, shadowContrast, toe } = colorMode === 'color4' || palette.length === 2 ? COARSE : FINE;
-  return {
-    levels,
-    chromas,
-    contrasts: levels.map((level) => contrast + shadowContrast * (1 - level / 255) ** 2),
-    // Navy stays dark.
-    blueLifts: levels.map((level) => (BLUE_LIFTS[colorMode] / 255) * Math.min(1, level / 70) ** 2),
-    mostReds: mostRedsOf(colorMode === 'bw_gray' ? [] : palette),
-    toe,
-    lacksBlue: colorMode !== 'color6',
-    isWarmOnly: colorMode === 'color4',
-  };
-}
-
-/** Tone and local contrast, and only colours that the inks can make. docs/pictures.md gives the reasons. */
-export async function photoLook(source: Pixels, tone: Tone, model: DeviceModel, pace?: Pace): Promise<Pixels> {
+/** Local contrast, then tone, then only colours that the inks can make. docs/pictures.md gives the reasons. */
+export async function photoLook(source: Pixels, tone: Tone, inks: InkSet, pace?: Pace): Promise<Pixels> {
   const { width, height } = source;
   const words = wordsOf(source.data);
-  const out = new Uint8ClampedArray(filledWords(words.length, OPAQUE).buffer);
-  const plan = planFor(tone, model);
-  const around = await meanSurroundings(source, tone.levels, pace);
-  const columns = (width + 1) >> 1;
-  // The dither starts with no error, as it does after black.
-  const lastBlackRows = new Array<number>(width).fill(-1);
+  const out = new Int32Array(words.length);
+  const inTableSteps = (values: number[]): number[] => values.map((value) => (value * 31) / 255);
+  const steps = { ...tone, levels: inTableSteps(tone.levels), chromas: inTableSteps(tone.chromas) };
+  const [colors, snaps] = [colorTableFor(inks), buildInkTables(inks)];
   await inBands(height, width, pace, (firstRow, endRow) => {
-    for (let index = firstRow; index < endRow; index++) {
-      const from = index * width;
-      const row: Row = {
-        index,
-        words: words.subarray(from, from + width),
-        around: around.subarray((index >> 1) * columns),
-        out: out.subarray(from * 4),
-        lastBlackRows,
-      };
-      developRow(row, plan);
+    for (let y = firstRow; y < endRow; y++) {
+      const rows = [-2, -1, 0, 1, 2].map((down) => words.subarray(Math.max(0, Math.min(height - 1, y + down)) * width));
+      developRow(rows, out.subarray(y * width, (y + 1) * width), y & 1 ? 0.25 : 0.75, steps, colors, snaps);
     }
   });
-  return { width, height, data: out };
+  return pixelsOf(source, out);
 }
 
-/** As in the dither, colours are `y`, `u` (red − green) and `v` (blue − green), and the loop makes no call. */
-function developRow({ index, words, around, out, lastBlackRows }: Row, plan: Plan): void {
-  const { levels, chromas, contrasts, blueLifts, mostReds, toe, lacksBlue, isWarmOnly } = plan;
-  // Red ink is dark, so it draws a red shadow well.
-  const redShare = isWarmOnly ? 1 : 0;
-  const fringeLevel = isWarmOnly ? FRINGE.level : 0;
-  const { rows: fringeRows, greyRed, cut } = FRINGE;
-  const detail = DETAIL;
-  for (let x = 0, at = 0, width = words.length; x < width; x++, at += 4) {
-    const word = words[x];
+/**
+ * Green stands for lightness. A pixel's surroundings are the four that lie two steps off diagonally, which spread as
+ * widely as a 7×7 mean and take two reads.
+ */
+function developRow(
+  [farAbove, above, row, below, farBelow]: Int32Array[],
+  out: Int32Array,
+  rounding: number,
+  { gain, levels, chromas }: Tone,
+  { known, learn }: ColorTable,
+  { snapR, snapG, snapB }: InkTables,
+): void {
+  const last = out.length - 1;
+  const contrast = CONTRAST;
+  const slack = SLACK / gain;
+  // The mean green of the two far rows, halved, from two columns back to one ahead.
+  let back2 = ((farAbove[0] & 0xff00) + (farBelow[0] & 0xff00)) / 1024;
+  let back1 = back2;
+  let here = back2;
+  let ahead1 = back2;
+  for (let x = 0; x <= last; x++) {
+    const far = x + 2 < last ? x + 2 : last;
+    const ahead2 = ((farAbove[far] & 0xff00) + (farBelow[far] & 0xff00)) / 1024;
+    const word = row[x];
     const r = word & 255;
     const g = (word >> 8) & 255;
     const b = (word >> 16) & 255;
-    const luma = (r * 54 + g * 183 + b * 19) >> 8;
-    const chroma = chromas[luma];
-    let u = (r - g) * chroma;
-    let v = (b - g) * chroma;
-    let y = levels[luma];
-    const mean = around[x >> 1];
-    y += detail[y - mean + 255] * contrasts[luma];
+    let boost = (g - back2 - ahead2) * contrast;
+    back2 = back1;
+    back1 = here;
+    here = ahead1;
+    ahead1 = ahead2;
+    // The table's steps would show as bands in a sky, so pixels round up and down in turn.
+    rounding = 1 - rounding;
 
-    if (v > 0 && lacksBlue) {
-      if (v > u) y += (u < -v ? v + v : v - u) * blueLifts[luma] * (255 - y);
-      u = v > u ? 0 : u - v;
-      v = 0;
-    } else if (u < 0 && isWarmOnly) {
-      u = 0;
+    const snap = snapG[g];
+    if (snap > 0 && snap & snapR[r] & snapB[b]) {
+      out[x] = word;
+      continue;
     }
 
-    if (y <= toe - u * redShare || y <= 0) {
-      if (isWarmOnly && mean > DEEP_SHADOW) out[at + 1] = ALMOST_BLACK_GREEN;
-      else lastBlackRows[x] = index;
-    } else if (y >= 255) {
-      out[at] = out[at + 1] = out[at + 2] = 255;
-    } else {
-      if (y < fringeLevel && u < greyRed && index - lastBlackRows[x] < fringeRows) u = -y * cut;
-      const mostRed = mostReds[y | 0];
-      if (u > mostRed) u = mostRed;
-      y -= 0.2126 * u + 0.0722 * v;
-      out[at] = y + u;
-      out[at + 1] = y;
-      out[at + 2] = y + v;
+    if (boost > slack || boost < -slack) {
+      const sign = boost > 0 ? 1 : -1;
+      let most = (word & 0xff00) * sign;
+      let next = (above[x] & 0xff00) * sign;
+      if (next > most) most = next;
+      next = (below[x] & 0xff00) * sign;
+      if (next > most) most = next;
+      next = (row[x && x - 1] & 0xff00) * sign;
+      if (next > most) most = next;
+      next = (row[x < last ? x + 1 : x] & 0xff00) * sign;
+      if (next > most) most = next;
+      most = most / 256 - g * sign + slack;
+      if (boost * sign > most) boost = most * sign;
     }
+
+    const peak = r > g ? (r > b ? r : b) : g > b ? g : b;
+    let raised = (peak + boost) | 0;
+    if (raised < 0) raised = 0;
+    else if (raised > 255) raised = 255;
+    const chroma = chromas[raised];
+    const base = levels[raised] - peak * chroma + rounding;
+    const red = base + r * chroma;
+    const green = base + g * chroma;
+    const blue = base + b * chroma;
+    const color = (red > 0 ? red : 0) | (green > 0 ? green << 5 : 0) | (blue > 0 ? blue << 10 : 0);
+    out[x] = known[color] || learn(color);
   }
 }

@@ -2,101 +2,111 @@ import { inBands, type Pace } from '@/utils/pace';
 import { wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 
-/** The side of a cell, in pixels. A cell's neighbourhood is it and the eight around it. */
-export const CELL = 3;
-const PLAIN_SPAN = 14;
+/** Pixels repeated round the picture, so that no loop has to check for its edge. */
+export const BORDER = 2;
 
 /**
- * A shade is a colour with its lightness in the top byte, so that shades sort by lightness. It takes Rec. 601's
- * weights, under which red and blue text stand out from black.
+ * A picture and its border in cells of 2×2 pixels. A shade is a colour with its lightness, from −128, in the top byte, so
+ * that shades sort by lightness.
  */
-export function lightnessOf(shade: number): number {
-  return (shade >> 24) + 128;
-}
-
 export interface Cells {
-  width: number;
   columns: number;
   rows: number;
-  /** Each row ends in a spare cell, so that no cell has a neighbour across the picture. */
-  stride: number;
   /** One for each pixel. */
   shades: Int32Array;
-  /** The extremes of each cell's neighbourhood. */
+  /** The extremes of each cell's own pixels. */
+  least: Int32Array;
+  most: Int32Array;
+  /** The extremes of each cell and the eight around it. */
   darkest: Int32Array;
   lightest: Int32Array;
-  /** The shade of a cell whose own pixels are all alike, and otherwise 0, which is no shade. */
-  plain: Int32Array;
+}
+
+/** One value a cell, which is 0 but for the border's. */
+export function fenced({ columns, rows }: Cells, border: number): Int32Array {
+  const values = new Int32Array(columns * rows).fill(border, 0, columns).fill(border, -columns);
+  for (let cell = columns; cell < values.length; cell += columns) values[cell - 1] = values[cell] = border;
+  return values;
+}
+
+/** Whether two shades differ by no more than noise. JPEG keeps lightness well, and smears red and blue. */
+export function isAlike(a: number, b: number): boolean {
+  const lighter = (a >> 24) - (b >> 24);
+  if (lighter > 10 || lighter < -10) return false;
+  const redder = (a & 255) - (b & 255);
+  const bluer = ((a >> 16) & 255) - ((b >> 16) & 255);
+  return redder * redder + bluer * bluer <= 48 * 48;
 }
 
 export async function measureCells({ width, height, data }: Pixels, pace?: Pace): Promise<Cells> {
   const words = wordsOf(data);
-  const [columns, rows] = [width, height].map((side) => Math.ceil(side / CELL));
-  const stride = columns + 1;
-  const shades = new Int32Array(words.length);
-  const [darkest, lightest, plain] = [0, 1, 2].map(() => new Int32Array(stride * rows));
-  const cells = { width, columns, rows, stride, shades, darkest, lightest, plain };
-  await inBands(rows, width * CELL, pace, (firstRow, endRow) => {
-    shade(words, shades, firstRow * CELL * width, Math.min(height, endRow * CELL) * width);
-    for (let row = firstRow; row < endRow; row++) {
-      findExtremes(cells, row);
-      widen(cells, row * stride, 1, columns);
+  const [columns, rows] = [width, height].map((side) => Math.ceil(side / 2) + BORDER);
+  const [least, most, darkest, lightest] = [0, 1, 2, 3].map(() => new Int32Array(columns * rows));
+  const cells = { columns, rows, shades: new Int32Array(columns * rows * 4), least, most, darkest, lightest };
+  await inBands(rows, width * 2, pace, (firstRow, endRow) => {
+    for (let y = firstRow * 2; y < endRow * 2; y++) {
+      const from = Math.max(0, Math.min(height - 1, y - BORDER)) * width;
+      shadeRow(words.subarray(from, from + width), cells.shades.subarray(y * columns * 2, (y + 1) * columns * 2));
     }
+    for (let row = firstRow; row < endRow; row++) findExtremes(cells, row);
   });
-  await inBands(columns, rows, pace, (firstColumn, endColumn) => {
-    for (let column = firstColumn; column < endColumn; column++) widen(cells, column, stride, rows);
-  });
+  await inBands(rows - 2, width, pace, (firstRow, endRow) =>
+    widen(cells, (firstRow + 1) * columns, (endRow + 1) * columns),
+  );
   return cells;
 }
 
-function shade(words: Int32Array, shades: Int32Array, start: number, end: number): void {
-  let last = 0;
-  let lastShade = 0;
-  for (let at = start; at < end; at++) {
-    const word = words[at];
-    if (word !== last) {
-      last = word;
+/** By Rec. 601's weights, under which red and blue text stand out from black. */
+function shadeRow(words: Int32Array, shades: Int32Array): void {
+  let [lastWord, shade] = [0, 0];
+  for (let x = 0, to = BORDER, width = words.length; x < width; x++, to++) {
+    const word = words[x];
+    if (word !== lastWord) {
+      lastWord = word;
       const lightness = ((word & 255) * 77 + ((word >> 8) & 255) * 150 + ((word >> 16) & 255) * 29) >> 8;
-      lastShade = ((lightness - 128) << 24) | (word & 0xffffff);
+      shade = ((lightness - 128) << 24) | (word & 0xffffff);
     }
-    shades[at] = lastShade;
+    shades[to] = shade;
+  }
+  shades.fill(shades[BORDER], 0, BORDER).fill(shade, BORDER + words.length);
+}
+
+function findExtremes({ columns, shades, least, most }: Cells, row: number): void {
+  const width = columns * 2;
+  for (let cell = row * columns, end = cell + columns, at = cell * 4; cell < end; cell++, at += 2) {
+    let dark = shades[at];
+    let light = dark;
+    let shade = shades[at + 1];
+    if (shade < dark) dark = shade;
+    else light = shade;
+    shade = shades[at + width];
+    if (shade < dark) dark = shade;
+    else if (shade > light) light = shade;
+    shade = shades[at + width + 1];
+    least[cell] = shade < dark ? shade : dark;
+    most[cell] = shade > light ? shade : light;
   }
 }
 
-function findExtremes({ width, columns, stride, shades, darkest, lightest, plain }: Cells, row: number): void {
-  const top = row * CELL * width;
-  const bottom = Math.min(shades.length, top + CELL * width);
-  for (let column = 0, left = 0; column < columns; column++, left += CELL) {
-    const count = left + CELL > width ? width - left : CELL;
-    let least = shades[top + left];
-    let most = least;
-    for (let line = top + left; line < bottom; line += width) {
-      for (let at = line, end = line + count; at < end; at++) {
-        const value = shades[at];
-        if (value < least) least = value;
-        else if (value > most) most = value;
-      }
-    }
-    darkest[row * stride + column] = least;
-    lightest[row * stride + column] = most;
-    if ((most >> 24) - (least >> 24) <= PLAIN_SPAN) plain[row * stride + column] = most;
-  }
-}
-
-/** Gives each cell of a line the extremes of itself and the cells on either side. */
-function widen({ darkest, lightest }: Cells, first: number, step: number, count: number): void {
-  const last = first + (count - 1) * step;
-  let darkBehind = darkest[first];
-  let lightBehind = lightest[first];
-  for (let at = first; at <= last; at += step) {
-    const ahead = at < last ? at + step : at;
-    const dark = darkest[at];
-    const light = lightest[at];
-    const darkBeside = darkBehind < darkest[ahead] ? darkBehind : darkest[ahead];
-    const lightBeside = lightBehind > lightest[ahead] ? lightBehind : lightest[ahead];
-    if (darkBeside < dark) darkest[at] = darkBeside;
-    if (lightBeside > light) lightest[at] = lightBeside;
-    darkBehind = dark;
-    lightBehind = light;
+function widen({ columns, least, most, darkest, lightest }: Cells, start: number, end: number): void {
+  // The extremes of three cells down, one and two columns back.
+  let [dark1, dark2, light1, light2] = [0, 0, 0, 0];
+  for (let cell = start; cell < end; cell++) {
+    let dark = least[cell];
+    let light = most[cell];
+    let shade = least[cell - columns];
+    if (shade < dark) dark = shade;
+    shade = least[cell + columns];
+    if (shade < dark) dark = shade;
+    shade = most[cell - columns];
+    if (shade > light) light = shade;
+    shade = most[cell + columns];
+    if (shade > light) light = shade;
+    darkest[cell - 1] = dark2 < dark ? dark2 : dark;
+    lightest[cell - 1] = light2 > light ? light2 : light;
+    dark2 = dark1 < dark ? dark1 : dark;
+    light2 = light1 > light ? light1 : light;
+    dark1 = dark;
+    light1 = light;
   }
 }

@@ -1,5 +1,5 @@
-import type { DeviceModel } from '@/features/devices/types';
-import { lumaOf, rgbOf, wordOf } from '../pixels';
+import type { InkSet } from '@/features/devices/inks';
+import { lumaOf, wordOf } from '../pixels';
 
 export const BLACK = wordOf([0, 0, 0]);
 export const WHITE = wordOf([255, 255, 255]);
@@ -7,7 +7,7 @@ export const WHITE = wordOf([255, 255, 255]);
 /** The hues, in degrees from red, that each colour ink stands for, in the order of the palettes. */
 const HUES = [
   [36, 66],
-  [-22, 14],
+  [-22, 22],
   [196, 250],
   [85, 165],
 ];
@@ -25,26 +25,25 @@ export interface TextInks {
   isLight(ink: number): boolean;
 }
 
-function hueOf(color: number): number {
-  const [r, g, b] = rgbOf(color);
-  const degrees = (Math.atan2(Math.sqrt(3) * (g - b), 2 * r - g - b) * 180) / Math.PI;
-  return degrees < -30 ? degrees + 360 : degrees;
-}
-
-export function textInksOf({ colorMode, palette }: DeviceModel): TextInks {
+export function textInksOf({ colorMode, palette }: InkSet): TextInks {
   const colors = colorMode === 'bw_gray' ? [] : palette.slice(2).map(wordOf);
   const [yellow] = colors;
+
+  /** From −60°. */
+  const byHue = new Array<number>(361).fill(0);
+  colors.forEach((ink, at) => byHue.fill(ink, HUES[at][0] + 60, HUES[at][1] + 60));
 
   /** Saturation is taken against the ground, so that a thin stroke has its colour however much ground is mixed in. */
   function inkOf(color: number, ground: number): number {
     const r = color & 255;
     const g = (color >> 8) & 255;
     const b = (color >> 16) & 255;
-    const most = Math.max(r, g, b);
-    const least = Math.min(r, g, b);
-    if (most - least < Math.max(64, LEAST_SATURATION * (ground === WHITE ? 255 - least : most))) return 0;
-    const hue = hueOf(color);
-    return colors.find((_, at) => hue >= HUES[at][0] && hue <= HUES[at][1]) ?? 0;
+    const most = r > g ? (r > b ? r : b) : g > b ? g : b;
+    const least = r < g ? (r < b ? r : b) : g < b ? g : b;
+    if (most - least < 64 || most - least < LEAST_SATURATION * (ground === WHITE ? 255 - least : most)) return 0;
+    const sixths =
+      most === r ? (g - b) / (most - least) : most === g ? 2 + (b - r) / (most - least) : 4 + (r - g) / (most - least);
+    return byHue[(sixths * 60 + 60) | 0];
   }
 
   return {

@@ -1,79 +1,100 @@
-import type { DeviceModel } from '@/features/devices/types';
+import type { InkSet } from '@/features/devices/inks';
 import { inBands, type Pace } from '@/utils/pace';
-import { pixelsOf } from '../pixels';
+import { isWithin, pixelsOf } from '../pixels';
 import type { Pixels } from '../types';
-import { CELL, measureCells, type Cells } from './text-cells';
-import { textInksOf } from './text-inks';
-import { chooseSides, DARK_GROUND, LIGHT_GROUND, type Sides } from './text-sides';
+import { drawBars } from './text-bars';
+import { BORDER, measureCells, type Cells } from './text-cells';
+import { BLACK, textInksOf, WHITE, type TextInks } from './text-inks';
+import { drawPhotos } from './text-photos';
+import { drawRules } from './text-rules';
+import { findGrounds, type Grounds } from './text-surfaces';
 
-/** Of a cell's span: how far its threshold moves from the middle, so that thin strokes do not break. */
-const STROKE_BIAS = 0.1;
-const SHARPNESS = 0.2;
-/** Bars are at least twice this long, and three or more of their edges lie within this of a cell. */
-const BAR_REACH = 9;
-const SAME_LIGHTNESS = 16;
+/** What differs from its ground by no more than this in any channel is noise or a shadow. */
+const FAINTEST = 35;
+/** White on a pale page is a highlight more often than a word, and likewise black on a dark one, unless it differs this much. */
+const INVERTED = 72;
+/**
+ * How far from its ground to the strongest stroke nearby a pixel must be. A stroke thinner than a dot never reaches full
+ * strength, and would break at a half.
+ */
+const SHARES = { thin: 0.4, full: 0.5 };
+const FULL_STRENGTH = 200;
+/** Reducing a picture blurs shut the gaps in and between small letters. */
+const SHARPNESS = 0.3;
 
 /** Every pixel takes an ink outright, so that the dither leaves no speck. docs/pictures.md gives the rule. */
-export async function textLook(source: Pixels, model: DeviceModel, pace?: Pace): Promise<Pixels> {
+export async function textLook(source: Pixels, inkSet: InkSet, pace?: Pace): Promise<Pixels> {
+  const { width, height } = source;
+  const inks = textInksOf(inkSet);
   const cells = await measureCells(source, pace);
-  const sides = await chooseSides(cells, textInksOf(model), pace);
-  const out = new Int32Array(cells.shades.length);
-  await inBands(cells.rows, source.width * CELL, pace, (firstRow, endRow) => {
-    for (let row = firstRow; row < endRow; row++) drawCells(cells, sides, row, out);
+  const grounds = await findGrounds(cells, inks, pace);
+  const bordered = new Int32Array(cells.shades.length);
+  await inBands(cells.rows - 2, width * 4, pace, (firstRow, endRow) => {
+    for (let row = firstRow; row < endRow; row++) drawCells(cells, grounds, inks, row + 1, bordered);
   });
+  drawRules(cells, bordered);
+  await pace?.();
+  await drawPhotos(cells, grounds, inkSet, bordered, pace);
+
+  const out = new Int32Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const from = (y + BORDER) * cells.columns * 2 + BORDER;
+    out.set(bordered.subarray(from, from + width), y * width);
+  }
   return pixelsOf(source, out);
 }
 
-function drawCells(cells: Cells, { dark, light, grounds }: Sides, row: number, out: Int32Array): void {
-  const { width, stride, shades, darkest, lightest } = cells;
-  const count = shades.length;
-  const top = row * CELL * width;
-  const bottom = Math.min(count, top + CELL * width);
-  for (let cell = row * stride, left = 0; left < width; cell++, left += CELL) {
-    const right = left + CELL < width ? left + CELL : width;
-    const darkInk = dark[cell];
-    const lightInk = light[cell];
-    if (darkInk === lightInk) {
-      for (let line = top; line < bottom; line += width)
-        for (let at = line + left, end = line + right; at < end; at++) out[at] = darkInk;
+/** A cell has up to four inks: its darker and lighter grounds', and those of strokes darker or lighter than both. */
+function drawCells(cells: Cells, grounds: Grounds, inks: TextInks, row: number, out: Int32Array): void {
+  const { columns, shades, darkest, lightest } = cells;
+  const { lower, upper, lowShades, highShades, surfaces } = grounds;
+  const { dark: darkInkOf, light: lightInkOf, isLight } = inks;
+  const width = columns * 2;
+  for (let cell = row * columns + 1, end = cell + columns - 2, corner = cell * 4 - 2; cell < end; cell++, corner += 2) {
+    const dark = darkest[cell];
+    const light = lightest[cell];
+    const span = (light >> 24) - (dark >> 24);
+    const lowSurface = surfaces[lower[cell]];
+    let lowInk = lowSurface.ink;
+    if (span <= 10 && lowInk !== 0) {
+      out[corner] = out[corner + 1] = out[corner + width] = out[corner + width + 1] = lowInk;
+      continue;
+    }
+    if (span > FULL_STRENGTH / 2 && drawBars(cells, cell, corner, inks, out)) continue;
+
+    const highSurface = surfaces[upper[cell]];
+    let highInk = highSurface.ink;
+    let low = lowShades[cell];
+    let high = highShades[cell];
+    if (lowInk === 0) {
+      // No surface reaches here, as in the thick of a code.
+      low = high = light;
+      lowInk = highInk = span <= FAINTEST && dark + light < 0 ? BLACK : lightInkOf(light);
+    }
+    let darkInk = lowInk;
+    let lightInk = highInk;
+    if (lowInk === BLACK) darkInk = (low >> 24) - (dark >> 24) >= INVERTED ? WHITE : BLACK;
+    else if (!isWithin(dark, low, FAINTEST))
+      darkInk = isLight(lowInk) ? darkInkOf(dark) : (low >> 24) - (dark >> 24) > FAINTEST ? BLACK : lowInk;
+    if (isLight(highInk)) lightInk = (light >> 24) - (high >> 24) >= INVERTED ? BLACK : highInk;
+    else if (!isWithin(light, high, FAINTEST)) lightInk = lightInkOf(light);
+    if (darkInk === lowInk && lowInk === highInk && highInk === lightInk) {
+      out[corner] = out[corner + 1] = out[corner + width] = out[corner + width + 1] = lowInk;
       continue;
     }
 
-    const span = lightest[cell] - darkest[cell];
-    const middle = darkest[cell] + span / 2;
-    const centre = top + width + left + 1;
-    const isUpright = crossesBars(shades, centre, 1, width, middle);
-    const isBars = isUpright || crossesBars(shades, centre, width, 1, middle);
-    const leaning = grounds[cell] === LIGHT_GROUND ? 1 : grounds[cell] === DARK_GROUND ? -1 : 0;
-    let threshold = middle + leaning * STROKE_BIAS * span;
-    for (let line = top, y = row * CELL; line < bottom; line += width, y++) {
-      const up = line > 0 ? -width : 0;
-      const down = line + width < count ? width : 0;
-      for (let x = left; x < right; x++) {
-        const at = line + x;
-        const shade = shades[at];
-        const around =
-          shades[at + up] + shades[at + down] + shades[x > 0 ? at - 1 : at] + shades[x + 1 < width ? at + 1 : at];
-        // A bar's edge that falls inside a dot takes every other dot along it. Rounded, thin bars no longer scan.
-        if (isBars) threshold = middle + ((isUpright ? y : x) & 1 ? span : -span) / 4;
-        out[at] = shade + (shade * 4 - around) * SHARPNESS > threshold ? lightInk : darkInk;
-      }
+    const share = span > FULL_STRENGTH ? SHARES.full : SHARES.thin;
+    const below = low + (dark - low) * share;
+    const middle = low + (high - low) * (lowSurface.size > highSurface.size ? share : 1 - share);
+    const above = high + (light - high) * share;
+    for (let pixel = 0; pixel < 4; pixel++) {
+      const at = corner + (pixel >> 1) * width + (pixel & 1);
+      const own = shades[at];
+      const shade =
+        own + (own * 4 - shades[at - 1] - shades[at + 1] - shades[at - width] - shades[at + width]) * SHARPNESS;
+      if (own < low) out[at] = shade < below ? darkInk : lowInk;
+      else if (own > high) out[at] = shade > above ? lightInk : highInk;
+      else out[at] = own > middle ? highInk : lowInk;
     }
   }
-}
-
-/** Whether steps of `across` from `centre` cross a barcode, whose bars run in steps of `along`. */
-function crossesBars(shades: Int32Array, centre: number, across: number, along: number, middle: number): boolean {
-  const reach = BAR_REACH * along;
-  const most = (SAME_LIGHTNESS << 24) ** 2;
-  let edges = 0;
-  for (let at = centre - BAR_REACH * across, end = centre + BAR_REACH * across; at < end; at += across) {
-    const shade = shades[at];
-    const before = shade - shades[at - reach];
-    const after = shade - shades[at + reach];
-    // Past the picture's ends these are not numbers, which fails too.
-    if (!(before * before <= most && after * after <= most)) return false;
-    if (shade > middle !== shades[at + across] > middle) edges += 1;
-  }
-  return edges >= 3;
 }

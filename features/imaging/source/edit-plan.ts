@@ -17,32 +17,41 @@ export function reductionFor({ width, height }: Size, pixels: number): number {
   return divisor;
 }
 
-/** Cuts out about `rect`, trimmed to whole multiples of `divisor`, and halves it until it is that much smaller. */
-function cutAndHalve(rect: Rect, divisor: number, picture: Size): { edits: Edit[]; size: Size } {
-  const snap = (start: number, length: number, limit: number): [number, number] => {
-    const whole = Math.min(Math.round(length / divisor), Math.floor(limit / divisor)) * divisor || limit;
-    return [Math.max(0, Math.min(limit - whole, Math.round(start + (length - whole) / 2))), whole];
-  };
-  const [left, width] = snap(rect.left, rect.width, picture.width);
-  const [top, height] = snap(rect.top, rect.height, picture.height);
-  const cut = { left, top, width, height };
-  const edits: Edit[] = isSameSize(cut, picture) ? [] : [{ crop: cut }];
-  let size = { width, height };
-  for (let rest = divisor; rest > 1; rest /= 2) {
-    size = { width: Math.ceil(size.width / 2), height: Math.ceil(size.height / 2) };
-    edits.push({ resize: size });
-  }
-  return { edits, size };
+/** From `divisor` times `target` down to it, by at most half at a step, since Android aliases otherwise. */
+function halvings({ width, height }: Size, divisor: number): Edit[] {
+  return divisor > 1
+    ? [...halvings({ width: width * 2, height: height * 2 }, divisor / 2), { resize: { width, height } }]
+    : [];
 }
 
-/** From a decoded picture to its working copy. */
-export function planWorkingCopy({ width, height }: Size): Edit[] {
-  const whole = { left: 0, top: 0, width, height };
-  return cutAndHalve(whole, reductionFor(whole, WORKING_PIXELS), whole).edits;
+/** From a decoded picture to its working copy. It is first trimmed to a size that halves exactly. */
+export function planWorkingCopy(picture: Size): Edit[] {
+  const divisor = reductionFor(picture, WORKING_PIXELS);
+  const [width, height] = [picture.width, picture.height].map((side) => side - (side % divisor) || side);
+  const trim: Edit[] = isSameSize({ width, height }, picture) ? [] : [{ crop: { left: 0, top: 0, width, height } }];
+  return [...trim, ...halvings({ width: Math.ceil(width / divisor), height: Math.ceil(height / divisor) }, divisor)];
+}
+
+/**
+ * The one uneven step blurs, so it comes early, while a pixel is small, and all others are exact halves. Close to a half
+ * it would turn fine stripes into bands, so it then enlarges a little instead.
+ */
+function shrink(rect: Rect, target: Size, picture: Size): Edit[] {
+  const first = Math.min(rect.width / target.width, rect.height / target.height) >= 6 ? 2 : 1;
+  const [width, height] = [rect.width, rect.height].map((side) => Math.floor(Math.round(side) / first) * first || 1);
+  const left = Math.round(Math.min(picture.width - width, rect.left));
+  const top = Math.round(Math.min(picture.height - height, rect.top));
+  const rest = Math.max(width / target.width, height / target.height) / first;
+  const nearest = 2 ** Math.ceil(Math.log2(rest / 1.5));
+  return [
+    ...(isSameSize({ width, height }, picture) ? [] : [{ crop: { left, top, width, height } }]),
+    ...halvings({ width: width / first, height: height / first }, first),
+    ...halvings(target, nearest > rest ? nearest * 2 : rest),
+  ];
 }
 
 /** A whole source pixel is large here, so it enlarges first and takes the exact cut from that. */
-function enlarge(rect: Rect, factor: number, target: Size): { edits: Edit[]; size: Size } {
+function enlarge(rect: Rect, factor: number, target: Size): Edit[] {
   const [left, top] = [Math.floor(rect.left), Math.floor(rect.top)];
   // The allowance keeps rounding error from reaching past the picture's edge.
   const width = Math.ceil(rect.left + rect.width - 1e-6) - left;
@@ -56,7 +65,7 @@ function enlarge(rect: Rect, factor: number, target: Size): { edits: Edit[]; siz
     top: Math.min(large.height - target.height, Math.round((rect.top - top) * factor)),
     ...target,
   };
-  return { edits: [{ crop: { left, top, width, height } }, { resize: large }, { crop: exact }], size: target };
+  return [{ crop: { left, top, width, height } }, { resize: large }, { crop: exact }];
 }
 
 /** The size of what `viewport` shows of a picture, before any turn. */
@@ -75,13 +84,8 @@ export function planCrop(picture: Size, crop: Crop, viewport: Size): Edit[] {
   const rect = shownRect(crop, picture, viewport);
   const factor = magnification(crop, picture, viewport);
   const cut = cutSize(picture, crop, viewport);
-  const target = beforeTurning(cut, crop.rotation);
-  const shrink = 1 / factor;
-  const { edits, size } =
-    shrink < 1 - 1e-9
-      ? enlarge(rect, factor, cut)
-      : cutAndHalve(rect, 2 ** Math.floor(Math.log2(shrink + 1e-9)), picture);
+  const edits = factor > 1 + 1e-9 ? enlarge(rect, factor, cut) : shrink(rect, cut, picture);
+  if (crop.rotation === 0) return edits;
   // iOS rounds a turned size down, so a turn is always followed by the exact size.
-  if (crop.rotation !== 0) return [...edits, { rotate: crop.rotation * 90 }, { resize: target }];
-  return isSameSize(size, target) ? edits : [...edits, { resize: target }];
+  return [...edits, { rotate: crop.rotation * 90 }, { resize: beforeTurning(cut, crop.rotation) }];
 }

@@ -9,6 +9,8 @@ const [LEAST_LINE, MOST_LINE, LEAST_CODE] = [3, 30, 16];
 export interface Contents {
   /** Not photographed or painted. */
   isDrawn: boolean;
+  /** Much of it is one tone, as a screen is round its photos. */
+  hasPage: boolean;
   isBlank: boolean;
   isTwoToned: boolean;
   lines: number;
@@ -16,6 +18,8 @@ export interface Contents {
   hasCaption: boolean;
   /** The share of its height that codes take. */
   codeShare: number;
+  /** A row through the first code, or −1. */
+  codeRow: number;
 }
 
 type Strength = 'faint' | 'stark';
@@ -70,10 +74,12 @@ export function contentsOf({ width, rows, flats }: Measures): Contents {
     .filter(isCode);
   return {
     isDrawn: shaded <= Math.min((width * rows.length - flat) * 0.4, sharp * 2),
+    hasPage: commonest > (width * rows.length) / 3,
     isBlank: sharp === 0,
     isTwoToned: commonest + next >= flat * 0.95,
     lines: countLines(rows, 'faint'),
     hasCaption: countLines(rows, 'stark') > 0,
+    codeRow: rows.indexOf(codes[0]?.[LEAST_CODE >> 1]),
     codeShare: sumOf(codes, (band) => band.length) / rows.length,
   };
 }

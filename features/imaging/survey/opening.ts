@@ -7,7 +7,7 @@ import { wordOf, wordsOf } from '../pixels';
 import { readCrop } from '../source/read-crop';
 import type { Pixels, PixelSource, Size } from '../types';
 import { contentsOf } from './contents';
-import { darkShareOfRim, groundFor, hasPlainGround } from './rim';
+import { groundFor, hasPlainGround, marginFor } from './rim';
 import { measureRows } from './rows';
 
 /** Every measure is of a copy with about this many pixels. */
@@ -54,20 +54,21 @@ async function isSavedDither(source: PixelSource, models: readonly DeviceModel[]
 export async function openingOf(small: Pixels, pace?: Pace): Promise<Opening> {
   const ground = groundFor(small);
   await flattenOnto(small, ground ?? 'white', pace);
-  const { isDrawn, isBlank, isTwoToned, lines, hasCaption, codeShare } = contentsOf(await measureRows(small, pace));
+  const contents = contentsOf(await measureRows(small, pace));
+  const { isDrawn, hasPage, isBlank, isTwoToned, lines, hasCaption, codeShare, codeRow } = contents;
   const hasCode = codeShare > 0;
-  const darkRim = darkShareOfRim(small);
   const isOnGround = isDrawn && !isBlank && hasPlainGround(small);
   const isBareCode = codeShare > 1 / 2 && isTwoToned && !isOnGround;
   if (isBareCode) return { look: 'text', fit: 'bordered', margin: ground ?? 'white' };
 
-  const margin = ground ?? (darkRim > 1 / 2 ? 'black' : 'white');
+  const margin = ground ?? marginFor(small, codeRow);
   const hasWords = hasCaption || lines >= (isDrawn ? 1 : 2);
   const isText =
-    lines >= LEAST_LINES[isDrawn ? 'drawn' : 'photographed'] ||
-    (hasCode && isDrawn && (isOnGround || lines > 1)) ||
-    (isDrawn && isTwoToned && (hasWords || hasCode));
-  if (isText) return { look: 'text', fit: small.height > small.width * SCROLLING ? 'top' : 'whole', margin };
+    lines >= LEAST_LINES[isDrawn || hasPage ? 'drawn' : 'photographed'] ||
+    (isDrawn && hasCode && (isOnGround || hasWords || isTwoToned)) ||
+    (isDrawn && hasWords && isTwoToned);
+  const look = isText ? 'text' : isDrawn ? 'as-is' : 'photo';
+  if (hasWords && small.height > small.width * SCROLLING) return { look, fit: 'top', margin };
   const isWhole = hasWords || hasCode || isOnGround || ground !== undefined;
-  return { look: isDrawn ? 'as-is' : 'photo', fit: isWhole ? 'whole' : isDrawn ? 'centred' : 'high', margin };
+  return { look, fit: isWhole ? 'whole' : isDrawn ? 'centred' : 'high', margin };
 }

@@ -25,8 +25,11 @@ function sidesOf({ width, height, data }: Pixels): number[][] {
   ];
 }
 
-export function darkShareOfRim(pixels: Pixels): number {
-  return shareOf(sidesOf(pixels).flat(), (word) => lumaOf(word) < 110);
+/** It carries on the picture's rim, unless that would cut short the white beside a code. */
+export function marginFor(pixels: Pixels, codeRow: number): Margin {
+  const isDark = (word: number): boolean => lumaOf(word) < 110;
+  if (codeRow >= 0 && !isDark(wordsOf(pixels.data)[codeRow * pixels.width])) return 'white';
+  return shareOf(sidesOf(pixels).flat(), isDark) > 1 / 2 ? 'black' : 'white';
 }
 
 /** Three sides are enough, since a figure may stand on the fourth. */
