@@ -8,7 +8,7 @@ import { act, screen } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { disk, Paths } from '../fakes/file-system';
 import { picker } from '../fakes/image-picker';
-import { cornersOf, paint } from '../support/raster';
+import { colorAt, cornersOf, paint, readPicture } from '../support/raster';
 import { placeDevice } from './phone-nfc';
 
 /** As with a large photo, or one that has to come from the cloud. Gives the way to let it arrive. */
@@ -70,8 +70,9 @@ test('a photo that arrives after the owner has opened another picture leaves its
 test('a saved dither opens As is, though its sign has been hung upright since', async () => {
   const model = findModel('sign-2.9-color4');
   await act(() => keepSetUp({ model: withGeometry(model, { ...ROWS, isTall: true }), unitId: '01' }));
+  const coffee = readPicture('test/fixtures/photos/coffee.png');
   const dots = await dither(
-    paint(296, 128, (x, y) => [x * 0.8, y * 2, 40]),
+    paint(296, 128, (x, y) => colorAt(coffee, x, y * 2)),
     model,
   );
   await openPreview(photoOf(296, 128, (x, y) => model.palette[dots[y * 296 + x]]));
