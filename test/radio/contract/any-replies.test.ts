@@ -80,7 +80,8 @@ async function play(script, seen: Set<string>) {
 
   const last = redraws.at(-1);
   const endMs = performance.now() - last.sentAt;
-  const wasCut = phone.sheets?.at(-1).closedBy === 'system';
+  const sheet = phone.sheets?.at(-1);
+  const wasCut = sheet?.closedBy === 'system';
   const isDone = outcome === 'done';
   const lateEnds = cleanEndsOf(last).filter((ms) => ms >= expectedMs / 3);
   const isLost = ({ reply }) => LOST.some((ending) => reply.endsWith(ending));
@@ -110,9 +111,11 @@ async function play(script, seen: Set<string>) {
   const sentBefore = phone.commands.length;
   rig.caster.repeat();
   expect(rig.outcome).toBe('waiting');
-  // An iPhone takes 2.5 s to close a session, and is busy for 3 s after a cut.
-  await advance(isAndroid ? 50 : wasCut ? 4000 : 2700, () => phone.commands.length > sentBefore);
-  expect(phone.commands.length).toBeGreaterThan(sentBefore);
+  const hasStarted = () => phone.commands.length > sentBefore;
+  // An iPhone takes 2.5 s to close a session. It is busy for 3 s after a cut, which can come as our close is on its way.
+  await advance(isAndroid ? 50 : 2700, hasStarted);
+  if (sheet?.closedBy === 'system') await advance(1300, hasStarted);
+  expect(hasStarted()).toBe(true);
   await rig.reach('transferring');
 }
 
