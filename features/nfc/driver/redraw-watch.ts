@@ -61,14 +61,13 @@ export class RedrawWatch {
     // The unlock is lost with the power.
     const isLost = isSilence(reply) || reply.status === 'locked';
     this.lostFromMs = isLost ? (this.lostFromMs ?? elapsedMs) : null;
-    this.notBusyFromMs = isBusy ? null : (this.notBusyFromMs ?? elapsedMs);
+    this.notBusyFromMs = isBusy || isLost ? null : (this.notBusyFromMs ?? elapsedMs);
     this.doubts.lackedPower ||= reply.status === 'low-power';
 
     if (cleanEndMs !== null && cleanEndMs >= timing.expectedMs * BELIEVABLE_SHARE) return 'done';
     if (hasLasted(this.lostFromMs)) return reply.status === 'maybe-cut' ? 'time-limit' : 'moved-away';
-    if (elapsedMs >= timing.limitMs) return 'unconfirmed';
-    if (isLost || !hasLasted(this.notBusyFromMs)) return null;
-    if (this.isRefused) return 'refresh-failed';
-    return elapsedMs >= timing.expectedMs ? 'unconfirmed' : null;
+    const isOver = hasLasted(this.notBusyFromMs) && (this.isRefused || elapsedMs >= timing.expectedMs);
+    if (!isOver && elapsedMs < timing.limitMs) return null;
+    return this.isRefused ? 'refresh-failed' : 'unconfirmed';
   }
 }

@@ -116,6 +116,12 @@ describe('a redraw', () => {
     });
   });
 
+  test('a slow panel is not let go for a stray idle on each side of an unanswered poll', async () => {
+    const rig = polledRig({ glitches: [glitch('idle', 1), glitch('silence', 1), glitch('idle', 1)] });
+    rig.redrawMs.set(CASE, 5000);
+    await expectDone(rig);
+  });
+
   test('too little power is borne for as long as it lasts', () =>
     expectDone(polledRig({ glitches: [glitch('low-power', 80)] })));
 
