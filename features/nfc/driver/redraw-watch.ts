@@ -32,7 +32,7 @@ export class RedrawWatch {
   constructor(readonly timing: RedrawTiming) {}
 
   get isIdle(): boolean {
-    return this.idles >= IDLES_IN_A_ROW;
+    return this.idles >= IDLES_IN_A_ROW && this.elapsedMs >= PATIENCE_MS;
   }
 
   get elapsedMs(): number {

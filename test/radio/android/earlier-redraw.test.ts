@@ -38,6 +38,12 @@ test('a slow one is waited out past its expected time, and through stray idles',
   expect([await rig.cast(2), shows(rig.tag, 2)]).toEqual(['done', true]);
 });
 
+test('so is one that still says idle, in its first 3 s', async () => {
+  const rig = await cancelledInRedraw();
+  rig.tag.habits.idleAtFirstMs = 2900;
+  expect([await rig.cast(2), shows(rig.tag, 2)]).toEqual(['done', true]);
+});
+
 test.each([
   [DEVICE_INFO, LOW_POWER],
   [DEVICE_INFO, REFUSAL],

@@ -103,6 +103,8 @@ class Witness {
   doneCount = 0;
   private last = null;
   private answeredAt = -Infinity;
+  private busyAt = -Infinity;
+  private dueAt = Infinity;
   private limitAt = Infinity;
   private isUnlockSpent = false;
   private refreshes = 0;
@@ -123,6 +125,7 @@ class Witness {
       this.broken.push('more than polls after the refresh');
     if (instruction !== REFRESH) return;
     this.refreshes++;
+    this.dueAt = performance.now() + (this.rig.redrawMs.get(this.rig.previewedId) ?? this.assumedMs) - 50;
     this.limitAt = performance.now() + 2 * this.assumedMs + 10_000 - 50;
   }
 
@@ -131,7 +134,8 @@ class Witness {
     this.isUnlockSpent = !isAnswered;
   }
 
-  onAnswer(): void {
+  onAnswer(isBusy: boolean): void {
+    if (isBusy) this.busyAt = performance.now();
     if (isActive(this.last)) this.answeredAt = performance.now();
   }
 
@@ -158,8 +162,12 @@ class Witness {
     if (session?.failure && isRedrawing(this.last) && rig.tag.isDrawing && !rig.words.includes('half drawn'))
       broken.push('no warning');
     const isAnswering = performance.now() - this.answeredAt < 3000;
+    const seemsFinished = performance.now() >= Math.max(this.dueAt, this.busyAt + 3000);
     const isExcused =
-      BY_OWNER_OR_SYSTEM.includes(rig.outcome) || session?.failure?.doubts?.wasCut || performance.now() >= this.limitAt;
+      seemsFinished ||
+      BY_OWNER_OR_SYSTEM.includes(rig.outcome) ||
+      session?.failure?.doubts?.wasCut ||
+      performance.now() >= this.limitAt;
     // The close has not crossed the bridge yet, so the tag is as the app left it.
     if (rig.tag.isDrawing && isAnswering && !isExcused) broken.push(`let go of a drawing panel as ${rig.outcome}`);
   }
@@ -187,7 +195,7 @@ async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habi
   phone.onReply = (command, reply) => {
     if (losesReply) return ((losesReply = false), 'silence');
     if (reply.at(-2) !== OK[0]) return;
-    witness.onAnswer();
+    witness.onAnswer(command[1] === ASK_BUSY && reply[0] === 1);
     if (command[1] === UNLOCK) witness.onUnlock(true);
   };
 
