@@ -5,6 +5,7 @@ const RADIO_FOLDERS = { android: 'contract,android', ios: 'contract,ios,either' 
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

@@ -55,5 +55,5 @@ test('a busy camera is not called denied', async () => {
     }),
   );
   await owner.tap('Camera');
-  await owner.sees('The camera did not start', 4000);
+  await owner.sees('The camera did not start');
 });

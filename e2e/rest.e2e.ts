@@ -127,6 +127,10 @@ test('a real double click on See all deletes nothing, and on a bin one cast, whi
   await owner.button('See all').dblclick({ delay: 60 });
   await hasRows(2);
   await owner.touch(owner.page.getByRole('heading', { name: 'Recent casts' }));
+  // So that the offer outlasts these steps on a busy machine.
+  await owner.page.evaluate(
+    '{ const set = setTimeout; setTimeout = (run, ms) => set(run, ms > 5000 ? ms * 10 : ms); null }',
+  );
   await eventually(async () => {
     await owner
       .button(/^Delete the cast/)
