@@ -15,6 +15,8 @@ const buttonStyle = tva({
       secondary: 'rounded-xl bg-card',
       plain: 'rounded-xl',
     },
+    // It cannot be pressed, but its label says what is going on.
+    isWorking: { true: 'opacity-100' },
   },
 });
 
@@ -43,7 +45,7 @@ export function Button(props: ButtonProps): ReactElement {
       disabled={disabled || busy}
       repeats={repeats}
       onPress={() => onPress?.()}
-      className={buttonStyle({ kind, class: className })}
+      className={buttonStyle({ kind, isWorking: busy && !disabled, class: className })}
     >
       {busy ? <ActivityIndicator size="small" color={color} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
       {!iconOnly && (

@@ -31,7 +31,7 @@ test('while another picture opens, Preview says so and offers no cast', async ()
   await press('Choose another');
   await advance(500);
   expect(screen.queryByLabelText('Cast Now')).toBeNull();
-  expect(screen.getByText('Opening the picture')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Opening the picture')).toHaveStyle({ opacity: 1 });
 
   await arrive();
   await advance(500);
