@@ -1,4 +1,4 @@
-import { twoGreys } from '@/features/devices/inks';
+import { sixInks, twoGreys } from '@/features/devices/inks';
 import { findModel } from '@/features/devices/models';
 import { panelSize } from '@/features/imaging/crop';
 import { frameFromPixels } from '@/features/imaging/frame-from-pixels';
@@ -147,6 +147,34 @@ describe('Photo', () => {
     expect((await inksOf(color))[ink]).toBeGreaterThanOrEqual(least);
   });
 
+  test('on six inks, a bright red stays red, an amber takes no white, and skin is not yellowed', async () => {
+    expect((await inksOf([250, 30, 30], sixInks))[RED]).toBeGreaterThan(0.95);
+    expect((await inksOf([255, 190, 0], sixInks))[WHITE]).toBeLessThan(0.01);
+    expect((await inksOf([250, 180, 150], sixInks))[YELLOW]).toBeLessThan(0.15);
+  });
+
+  test.each([
+    ['navy', [10, 20, 60]],
+    ['a deep olive', [30, 30, 8]],
+  ])('%s stays dark, with no pale specks', async (_, color) => {
+    const [, white, yellow] = await inksOf(color);
+    expect(white + yellow).toBeLessThan(0.003);
+  });
+
+  test('an ink stays that ink in a dim picture that is lifted', async () => {
+    const pixels = paint(240, 416, (_, y) => (y < 40 ? SIX.palette[BLUE] : grey(40)));
+    expect(shares(await shownAs('photo', pixels, SIX), [0, 0, 240, 40])[BLUE]).toBe(1);
+  });
+
+  test('grass does not drain the red from the skin below it', async () => {
+    const shown = await shownAs(
+      'photo',
+      paint(120, 120, (_, y) => (y < 60 ? [120, 190, 60] : [220, 160, 130])),
+      SMALL,
+    );
+    expect(shares(shown, [0, 60, 120, 64])[RED]).toBeGreaterThan(shares(shown, [0, 90, 120, 120])[RED] / 2);
+  });
+
   test('a warm shadow is drawn in red with no white speck, and keeps its light', async () => {
     const inks = await inksOf([90, 33, 33]);
     expect(inks[WHITE]).toBe(0);
@@ -250,6 +278,16 @@ describe('Text', () => {
       [grey(255), [[20, 20, 30, 30], grey(190)]],
       [white, [[20, 20, 30, 30], black]],
     ],
+    [
+      "a code's module is not thickened as a thin stroke is",
+      [grey(255), [[20, 0, 21, 120], grey(0)], [[21, 0, 22, 120], grey(135)]],
+      [white, [[20, 0, 21, 120], black]],
+    ],
+    [
+      'a grey stem beside a darker stroke is no surface',
+      [grey(255), [[20, 20, 22, 30], grey(150)], [[22, 20, 23, 30], grey(100)]],
+      [white, [[20, 20, 23, 30], black]],
+    ],
     ['a shadow leaves no mark', [grey(255), [[20, 20, 36, 22], grey(230)]], [white]],
     ['small yellow words on black are yellow', [grey(20), ...letters([255, 210, 20])], [black, ...letters(yellow)]],
     [
@@ -300,6 +338,24 @@ describe('Text', () => {
         [0, 43, 60, 120],
       ].map((box) => shares(shown, box)[WHITE]),
     ).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['a large shaded letter', (x, y) => (x < 30 || y >= 50) && grey(110 + ((x * 7 + y * 13) % 9))],
+    ['a button with a gradient', (_, y) => grey(40 + y)],
+  ])('%s is no photo', async (_, colorOf) => {
+    const pixels = paint(
+      120,
+      120,
+      (x, y) => (Math.min(x, y) >= 20 && Math.max(x, y) < 60 && colorOf(x, y)) || grey(255),
+    );
+    expect(shares(await shownAs('text', pixels, SMALL), [20, 20, 30, 60])[BLACK]).toBe(1);
+  });
+
+  test('a drawn page does not creep into a photo that starts at its own tone', async () => {
+    const level = (x, y) => Math.max(130, 250 - (x - 20) * 3) + ((x * 7 + y * 13) % 4);
+    const pixels = paint(120, 120, (x, y) => grey(Math.min(x, y) >= 20 && Math.max(x, y) < 100 ? level(x, y) : 255));
+    expect(shares(await shownAs('text', pixels, SMALL), [64, 30, 96, 90])[WHITE]).toBeCloseTo(0.23, 1);
   });
 
   test('a grainy photographed page is read, not dithered', async () => {

@@ -119,6 +119,11 @@ test('a drawing on a plain ground is whole', async () => {
   expect((await open(disc)).recipe).toMatchObject({ look: 'as-is', scale: WHOLE });
 });
 
+test('a dim drawn scene is lifted, and fills', async () => {
+  const skyline = paint(400, 300, (x, y) => (y > 100 + ((x >> 6) % 3) * 50 ? [110, 60, 120] : [30, 20, 60]));
+  expect((await open(skyline)).recipe).toMatchObject({ look: 'photo', scale: 1 });
+});
+
 test('our artwork is As is, even from the album', async () => {
   const paths = readdirSync('content/artwork/thumbs').map((name) => `content/artwork/thumbs/${name}`);
   const found = await Promise.all(paths.map(async (path) => (await open(readPicture(path))).recipe.look));

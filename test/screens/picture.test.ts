@@ -87,6 +87,7 @@ test('what was on screen for a case arrives whole on a strip, and comes back as 
   await cast();
   expect([2, 40, 80, 125].map((y) => rgbAt(drawnOn(tag), 148, y))).toEqual([RED, BLACK, WHITE, YELLOW]);
   await hasRecords(1);
+  expect(screen.getByLabelText('Fill the screen', { includeHiddenElements: true })).toBeTruthy();
   await press('Close');
   // Nobody framed it, so it opens afresh.
   await shows(2, 2, BLACK);
@@ -94,6 +95,27 @@ test('what was on screen for a case arrives whole on a strip, and comes back as 
   await press(/^Sign 2.9″ · /);
   await press(/^Case 3.7″/);
   expect(Buffer.compare((await previewedPixels()).data, framed.data)).toBe(0);
+});
+
+test('a look tapped on another model leaves the framing alone', async () => {
+  await openPreview(bands);
+  await press('Rotate a quarter turn');
+  await shows(5, 5, WHITE);
+  await press(/^Any device/);
+  await press(/^Sign 2.9″, /);
+  await press('Text');
+  await press(/^Sign 2.9″ · /);
+  await press(/^Case 3.7″/);
+  expect(cornersOf(await previewedPixels())).toEqual([WHITE, BLACK, WHITE, BLACK]);
+});
+
+test('Original shows a small drawing with sharp pixels', async () => {
+  await openPreview(photoOf(16, 16, (x) => (x < 8 ? RED : YELLOW)));
+  await press('Original');
+  const original = fromPng(
+    contentOf(within(screen.getByTestId('crop-viewport')).UNSAFE_getByType('ExpoImage').props.source.uri),
+  );
+  expect([rgbAt(original, 255, 9), rgbAt(original, 256, 9)]).toEqual([RED, YELLOW]);
 });
 
 test("the preview's file has exactly the view's pixels, so that the phone does not blend its dots", async () => {

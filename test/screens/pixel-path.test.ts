@@ -1,3 +1,5 @@
+import './phone-nfc';
+
 import { deviceModels, findModel } from '@/features/devices/models';
 import { ownersModels, restoreDeviceSettings } from '@/features/devices/stores/device-store';
 import { FILLING_CROP, panelSize, turned, WHOLE } from '@/features/imaging/crop';
@@ -9,6 +11,7 @@ import { describePictureError, importPhoto, importPicture } from '@/features/ima
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
 import { chooseOpening } from '@/features/imaging/survey/opening';
 import { writeThumbnail } from '@/features/imaging/thumbnail';
+import { usePreviewedFrame } from '@/features/preview/hooks/use-previewed-frame';
 import { saveToAlbum } from '@/features/preview/utils/save-to-album';
 import {
   clearRecords,
@@ -20,6 +23,7 @@ import {
 } from '@/features/recents/stores/recents-store';
 import { clearTemporary, deleteTemporary } from '@/services/files';
 import { pickPhoto } from '@/services/pick-photo';
+import { renderHook } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { decodeFile, held } from '../fakes/bitmap';
 import { disk, Paths, putInCache } from '../fakes/file-system';
@@ -150,6 +154,15 @@ describe('from a photo to a frame', () => {
     preview.abort();
     expect(await Promise.allSettled([frame])).toMatchObject([{ status }]);
     expect((await frames.frame(FILLING, sign)).bytes).toHaveLength(30_000);
+  });
+
+  test('leaving Preview stops its dither', async () => {
+    const [frames, onlooker] = [new FrameSource(await openPng(coffee)), new AbortController()];
+    const { unmount } = renderHook(() => usePreviewedFrame(frames, FILLING, sign));
+    const frame = frames.frame(FILLING, sign, onlooker.signal);
+    onlooker.abort();
+    unmount();
+    await expect(frame.then(() => 'finished')).rejects.toThrow();
   });
 
   test('a look tapped while the crop is being read does not read it again, and a finished frame is kept', async () => {

@@ -48,17 +48,18 @@ function warmMixer({ palette, colorMode }: InkSet): Recolor {
       const lost = white * (1 - ramp(white, NO_DOTS, ENOUGH_DOTS));
       const more = lost < colored ? 1 + lost / colored : 2;
       white -= lost;
-      yellow *= more * ramp(white + lost + colored, NO_DOTS, ENOUGH_DOTS);
+      yellow *= more * ramp((white + lost + colored) / yellowLight, NO_DOTS, ENOUGH_DOTS);
       red *= more;
     }
-    // Too bright for the inks: a red or a yellow darkens to its ink, and any other colour keeps its light and pales.
+    // Too bright for the inks: a red darkens. Others keep their light, a strong colour by yellow and a soft one by white.
     const all = white + yellow + red;
     if (all > 1) {
-      const paling = (1 - white - colored) / (all - white - colored);
-      const share = paling + (1 / all - paling) * ramp((red > yellow ? red : yellow) / all, 0.6, 0.9);
-      yellow *= share;
-      red *= share;
-      white = 1 - yellow - red;
+      const light = white + yellow * yellowLight + red * redLight;
+      const paled = 1 - ((yellow + red) * (1 - light)) / (all - light);
+      const kept = 1 / all + (1 - 1 / all) * ramp(g / r, 0.2, 0.45);
+      white = (white + (paled - white) * ramp(white, ENOUGH_DOTS, 0.25)) * kept;
+      yellow = (1 - white) * ramp((light * kept - white) / (1 - white), redLight, yellowLight);
+      red = 1 - white - yellow;
     }
     return ofLight(white + yellow * yellowR + red * redR, white + yellow * yellowG + red * redG, white);
   };

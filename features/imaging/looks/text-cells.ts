@@ -4,6 +4,8 @@ import type { Pixels } from '../types';
 
 /** Pixels repeated round the picture, so that no loop has to check for its edge. */
 export const BORDER = 2;
+/** The most that grain or compression varies a flat colour's lightness by. */
+export const NOISE = 10;
 
 /**
  * A picture and its border in cells of 2×2 pixels. A shade is a colour with its lightness, from −128, in the top byte, so
@@ -32,7 +34,7 @@ export function fenced({ columns, rows }: Cells, border: number): Int32Array {
 /** Whether two shades differ by no more than noise. JPEG keeps lightness well, and smears red and blue. */
 export function isAlike(a: number, b: number): boolean {
   const lighter = (a >> 24) - (b >> 24);
-  if (lighter > 10 || lighter < -10) return false;
+  if (lighter > NOISE || lighter < -NOISE) return false;
   const redder = (a & 255) - (b & 255);
   const bluer = ((a >> 16) & 255) - ((b >> 16) & 255);
   return redder * redder + bluer * bluer <= 48 * 48;

@@ -1,6 +1,6 @@
 // A photo inside a screen: a solid area that no drawn surface reaches into, and that is mostly shading.
 import type { InkSet } from '@/features/devices/inks';
-import type { Pace } from '@/utils/pace';
+import { inBands, type Pace } from '@/utils/pace';
 import { OPAQUE, pixelsOf, wordsOf } from '../pixels';
 import type { Rect } from '../types';
 import { photoLook } from './photo';
@@ -40,8 +40,13 @@ export async function drawPhotos(
     if (side < LEAST_SIDE || !isSolid || shaded < size / 3) continue;
     // With the cells round it, which its edge shares with the ground.
     const rect = { left: box.left * 2 - 2, top: box.top * 2 - 2, width: box.width * 2 + 4, height: box.height * 2 + 4 };
+    await pace?.();
     const photo = pixelsOf(rect, cut(shades, columns * 2, rect));
-    paste(wordsOf((await photoLook(photo, measureTone(photo, 'photo'), inks, pace)).data), rect, cells, grounds, out);
+    const developed = wordsOf((await photoLook(photo, measureTone(photo, 'photo'), inks, pace)).data);
+    await inBands(rect.height, rect.width, pace, (firstRow, endRow) => {
+      const band = { ...rect, top: rect.top + firstRow, height: endRow - firstRow };
+      paste(developed.subarray(firstRow * rect.width), band, cells, grounds, out);
+    });
   }
 }
 

@@ -1,6 +1,6 @@
 // Pages, cards, buttons and the insides of thick strokes: each is one colour for as far as it reaches, and takes one ink.
 import { inBands, type Pace } from '@/utils/pace';
-import { fenced, isAlike, type Cells } from './text-cells';
+import { fenced, isAlike, NOISE, type Cells } from './text-cells';
 import { BLACK, WHITE, type TextInks } from './text-inks';
 
 /** Of the 12 pixels round a cell. A surface is at least three thick somewhere, as the strokes of small print are not. */
@@ -86,6 +86,7 @@ export async function findGrounds(cells: Cells, inks: TextInks, pace?: Pace): Pr
 
 function nextSeed({ columns, shades, least, most }: Cells, holder: Int32Array, cell: number): number {
   const width = columns * 2;
+  const noise = NOISE;
   const ring = [
     -width - 1,
     width * 2 + 2,
@@ -103,12 +104,12 @@ function nextSeed({ columns, shades, least, most }: Cells, holder: Int32Array, c
   for (const count = holder.length; cell < count; cell++) {
     if (holder[cell] !== 0) continue;
     const lightness = most[cell] >> 24;
-    if (lightness - (least[cell] >> 24) > 10) continue;
+    if (lightness - (least[cell] >> 24) > noise) continue;
     const corner = cell * 4 - (cell % columns) * 2;
     let spare = MOST_UNLIKE;
     for (let at = 0; at < 12 && spare >= 0; at++) {
       const step = (shades[corner + ring[at]] >> 24) - lightness;
-      if (step * step > 100) spare -= 1;
+      if (step > noise || step < -noise) spare -= 1;
     }
     if (spare >= 0) break;
   }
@@ -124,16 +125,18 @@ function spread({ columns, least, most }: Cells, flood: Flood, done: number): nu
   const id = surfaces.length - 1;
   const surface = surfaces[id];
   let { size, flat, smooth } = surface;
+  const noise = NOISE;
   // A drawn page must not follow a photo's shading, or small grey print.
-  const grain = (most[queue[0]] >> 24) - (least[queue[0]] >> 24) <= 1 ? 1 : 10;
+  const grain = (most[queue[0]] >> 24) - (least[queue[0]] >> 24) <= 1 ? 1 : noise;
   const steps = [-1, 1, -columns, columns];
   const alike = isAlike;
   for (const stop = done + CELLS_BETWEEN_PAUSES; done < size && done < stop; done++) {
     const cell = queue[done];
     const light = most[cell];
     const span = (light >> 24) - (least[cell] >> 24);
-    const shade = span <= grain ? light : carried[done];
-    if (span <= 10) flat += 1;
+    let shade = carried[done];
+    if (light !== shade && span <= grain && alike(light, shade)) shade = light;
+    if (span <= noise) flat += 1;
     if (span <= 1) smooth += 1;
     for (let way = 0; way < 4; way++) {
       const next = cell + steps[way];
@@ -150,7 +153,7 @@ function spread({ columns, least, most }: Cells, flood: Flood, done: number): nu
         highShades[next] = shade;
       }
       const lightThere = most[next];
-      if (held !== 0 && (lightThere >> 24) - (least[next] >> 24) <= 10) continue;
+      if (held !== 0 && (lightThere >> 24) - (least[next] >> 24) <= noise) continue;
       if (lightThere === shade || alike(lightThere, shade) || alike(least[next], shade)) {
         holder[next] = id;
         queue[size] = next;

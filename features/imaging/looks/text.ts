@@ -3,7 +3,7 @@ import { inBands, type Pace } from '@/utils/pace';
 import { isWithin, pixelsOf } from '../pixels';
 import type { Pixels } from '../types';
 import { drawBars } from './text-bars';
-import { BORDER, measureCells, type Cells } from './text-cells';
+import { BORDER, measureCells, NOISE, type Cells } from './text-cells';
 import { BLACK, textInksOf, WHITE, type TextInks } from './text-inks';
 import { drawPhotos } from './text-photos';
 import { drawRules } from './text-rules';
@@ -50,13 +50,14 @@ function drawCells(cells: Cells, grounds: Grounds, inks: TextInks, row: number, 
   const { lower, upper, lowShades, highShades, surfaces } = grounds;
   const { dark: darkInkOf, light: lightInkOf, isLight } = inks;
   const width = columns * 2;
+  const noise = NOISE;
   for (let cell = row * columns + 1, end = cell + columns - 2, corner = cell * 4 - 2; cell < end; cell++, corner += 2) {
     const dark = darkest[cell];
     const light = lightest[cell];
     const span = (light >> 24) - (dark >> 24);
     const lowSurface = surfaces[lower[cell]];
     let lowInk = lowSurface.ink;
-    if (span <= 10 && lowInk !== 0) {
+    if (span <= noise && lowInk !== 0) {
       out[corner] = out[corner + 1] = out[corner + width] = out[corner + width + 1] = lowInk;
       continue;
     }

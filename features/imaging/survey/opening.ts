@@ -2,6 +2,7 @@ import type { DeviceModel } from '@/features/devices/types';
 import type { Pace } from '@/utils/pace';
 import { FILLING_CROP } from '../crop';
 import type { Opening } from '../framing';
+import { measureTone } from '../looks/photo-tone';
 import { flattenOnto } from '../margin';
 import { wordOf, wordsOf } from '../pixels';
 import { readCrop } from '../source/read-crop';
@@ -12,8 +13,10 @@ import { measureRows } from './rows';
 
 /** Every measure is of a copy with about this many pixels. */
 const SURVEY_PIXELS = 48_000;
-/** The lines of writing that make a picture mostly writing. A photo may have a few as its caption. */
-const LEAST_LINES = { drawn: 3, photographed: 6 };
+/** The lines that make a picture mostly writing. A photo may have a few as its caption. */
+const [FEW_LINES, MANY_LINES] = [3, 6];
+/** A drawn scene that Photo would raise by this gain is too dim to show As is. */
+const DIM_GAIN = 1.15;
 /** Height over width. No phone's screen is this tall. */
 const SCROLLING = 2.6;
 
@@ -64,11 +67,13 @@ export async function openingOf(small: Pixels, pace?: Pace): Promise<Opening> {
   const margin = ground ?? marginFor(small, codeRow);
   const hasWords = hasCaption || lines >= (isDrawn ? 1 : 2);
   const isText =
-    lines >= LEAST_LINES[isDrawn || hasPage ? 'drawn' : 'photographed'] ||
+    lines >= (isDrawn || hasPage ? FEW_LINES : MANY_LINES) ||
     (isDrawn && hasCode && (isOnGround || hasWords || isTwoToned)) ||
     (isDrawn && hasWords && isTwoToned);
   const look = isText ? 'text' : isDrawn ? 'as-is' : 'photo';
   if (hasWords && small.height > small.width * SCROLLING) return { look, fit: 'top', margin };
-  const isWhole = hasWords || hasCode || isOnGround || ground !== undefined;
-  return { look, fit: isWhole ? 'whole' : isDrawn ? 'centred' : 'high', margin };
+  if (hasWords || hasCode || isOnGround || ground) return { look, fit: 'whole', margin };
+  if (!isDrawn) return { look, fit: 'high', margin };
+  const isDim = !isBlank && measureTone(small, 'photo').gain > DIM_GAIN;
+  return { look: isDim ? 'photo' : look, fit: 'centred', margin };
 }
