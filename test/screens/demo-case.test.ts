@@ -21,7 +21,7 @@ test('a build that asks for the demo case casts to it, says so, and leaves the r
   expect(nfc.commands).toEqual([]);
 
   await press('Show demo controls');
-  await press('Unconfirmed redraw');
+  await press('Never confirm');
   await press('Cast again');
   await screen.findByText('Sent but not confirmed');
   await press('It looks right');
