@@ -6,7 +6,7 @@ import { DEVICE_INFO, READ_MARKER, REFRESH_ANSWER_AT_ONCE, UNLOCK } from '@/feat
 import { parseDeviceInfo } from '@/features/nfc/protocol/device-info';
 import { compressBlock } from '@/features/nfc/protocol/lzo';
 import { hasFourColorMarker, parseReply } from '@/features/nfc/protocol/replies';
-import { uploadCommands } from '@/features/nfc/protocol/upload';
+import { uploadCommands } from '@/test/support/upload-commands';
 import { inflateLzo } from '@/features/nfc/stand-in/lzo-decode';
 import { panels } from '@/features/nfc/stand-in/panels';
 import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';

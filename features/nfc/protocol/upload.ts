@@ -58,12 +58,6 @@ export async function planUpload(frame: Uint8Array, options: UploadOptions, pace
     : [raw, compressed, literal];
 }
 
-/** The upload in the fewest commands: all raw or all compressed. */
-export async function uploadCommands(frame: Uint8Array, options: UploadOptions): Promise<Uint8Array[]> {
-  const [best] = await planUpload(frame, options);
-  return best.commands();
-}
-
 function blockPackets(place: { slot: number; block: number }, stream: Uint8Array, chunkBytes: number): Uint8Array[] {
   return cut(stream, chunkBytes).map((data, fragment, { length }) =>
     compressedPacket({ ...place, fragment, endsBlock: fragment === length - 1 }, data),
