@@ -1,8 +1,8 @@
 import { MAX_FEED_BYTES, MAX_IMAGE_BYTES } from '@/constants/limits';
+import { joined } from '@/utils/joined';
 import { within } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
 import { buf as crc32 } from 'crc-32';
-import { strFromU8 } from 'fflate';
 import { Platform } from 'react-native';
 
 /** An image may take any time, as long as it keeps arriving. */
@@ -39,7 +39,7 @@ export async function downloadFeed(
   if (response.status === 304 || (response.ok && givenTag === knownTag)) return null;
   const bytes = await bodyOf(response, MAX_FEED_BYTES, signal);
   const tag = givenTag ?? `"${bytes.length}/${crc32(bytes)}"`;
-  return tag === knownTag ? null : { tag, json: JSON.parse(strFromU8(bytes)) };
+  return tag === knownTag ? null : { tag, json: JSON.parse(new TextDecoder().decode(bytes)) };
 }
 
 export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
@@ -60,14 +60,12 @@ async function bodyOf(response: Response, maxBytes: number, signal: AbortSignal)
   if (Number(response.headers.get('Content-Length')) > maxBytes) throw new TooLargeError();
 
   const reader = response.body.getReader();
-  const parts: { at: number; bytes: Uint8Array }[] = [];
+  const parts: Uint8Array[] = [];
   let length = 0;
   for (let part = await heard(reader.read()); !part.done; part = await heard(reader.read())) {
-    parts.push({ at: length, bytes: part.value });
+    parts.push(part.value);
     length += part.value.length;
     if (length > maxBytes) throw new TooLargeError();
   }
-  const body = new Uint8Array(length);
-  for (const { at, bytes } of parts) body.set(bytes, at);
-  return body;
+  return joined(parts);
 }

@@ -1,5 +1,4 @@
 import { createQueue } from '@/utils/queue';
-import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { putWhole, removeAllBut, type FileStore } from './file-store';
 
@@ -74,7 +73,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
   /** Newest first. The same text is checked once, however many files and reads hold it. */
   async function readVersions(): Promise<Version<T>[]> {
     const paths = (await numbersNewestFirst()).map(pathOf);
-    const texts = await Promise.all(paths.map(async (path) => strFromU8(await files.read(path))));
+    const texts = await Promise.all(paths.map(async (path) => new TextDecoder().decode(await files.read(path))));
     parsed = new Map([...new Set(texts)].map((text) => [text, parsed.get(text) ?? parse(text)]));
     return texts.map((text, index) => ({ path: paths[index], text, ...parsed.get(text) }));
   }
@@ -86,7 +85,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
   /** Gives the older numbers. */
   async function append(text: string): Promise<number[]> {
     const older = await numbersNewestFirst();
-    await putWhole(files, pathOf((older[0] ?? 0) + 1), (draft) => files.write(draft, strToU8(text)));
+    await putWhole(files, pathOf((older[0] ?? 0) + 1), (draft) => files.write(draft, new TextEncoder().encode(text)));
     return older;
   }
 

@@ -1,10 +1,12 @@
+import { joined } from '@/utils/joined';
+
 export interface PngParts {
   width: number;
   height: number;
   depth: number;
   colorType: number;
-  /** The zlib stream, in the pieces that the file holds. */
-  imageData: Uint8Array[];
+  /** A zlib stream. */
+  imageData: Uint8Array;
   /** Every other chunk, by its four-letter name. */
   chunks: Partial<Record<string, Uint8Array>>;
 }
@@ -32,5 +34,12 @@ export function splitPng(file: Uint8Array): PngParts {
   if (!header || header[12] !== 0) throw new Error('The PNG has no header, or is interlaced');
   const size = viewOf(header);
   const [depth, colorType] = header.subarray(8);
-  return { width: size.getUint32(0), height: size.getUint32(4), depth, colorType, imageData, chunks };
+  return {
+    width: size.getUint32(0),
+    height: size.getUint32(4),
+    depth,
+    colorType,
+    imageData: joined(imageData),
+    chunks,
+  };
 }

@@ -1,13 +1,25 @@
-import type { Pace } from '@/utils/pace';
-import { Unzlib } from 'fflate';
-import { filledWords } from '../pixels';
+import { inBands, type Pace } from '@/utils/pace';
+import { Z_NO_FLUSH, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 import type { Pixels } from '../types';
 import { splitPng } from './chunks';
 import { bitsPerPngPixel, createRowReader } from './row-to-rgba';
-import { unfilterRow } from './unfilter';
+import { createUnfilter } from './unfilter';
 
-/** About how much is inflated between two chances to yield. */
-const STEP_BYTES = 48_000;
+const ZLIB_HEADER_BYTES = 2;
+const RAW_DEFLATE = -15;
+
+/** Gives a zlib stream's next bytes. It skips the checksum, which is slow, and of no use on a file just written. */
+function createInflater(input: Uint8Array): (count: number) => Uint8Array {
+  const stream = new ZStream();
+  zlibInflateInit2(stream, RAW_DEFLATE);
+  Object.assign(stream, { input, next_in: ZLIB_HEADER_BYTES, avail_in: Math.max(0, input.length - ZLIB_HEADER_BYTES) });
+  return (count) => {
+    Object.assign(stream, { output: new Uint8Array(count), next_out: 0, avail_out: count });
+    zlibInflate(stream, Z_NO_FLUSH);
+    if (stream.avail_out > 0) throw new Error('The PNG is damaged or cut short');
+    return stream.output;
+  };
+}
 
 /**
  * Reads the PNGs that the image manipulator writes. A library decodes in one unbroken stretch, which on Hermes is
@@ -18,32 +30,14 @@ export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> 
   const { width, height } = png;
   const pixelBits = bitsPerPngPixel(png);
   const stride = Math.ceil((width * pixelBits) / 8) + 1;
+  const inflate = createInflater(png.imageData);
+  const unfilter = createUnfilter(stride - 1, Math.ceil(pixelBits / 8));
   const readRow = createRowReader(png);
-  const filtered = new Uint8Array(stride * height);
-  // Opaque, for files without alpha.
-  const data = new Uint8Array(filledWords(width * height, -1).buffer);
-
-  let inflated = 0;
-  const inflater = new Unzlib((piece) => {
-    filtered.set(piece, inflated);
-    inflated += piece.length;
+  const data = new Uint8Array(width * height * 4);
+  await inBands(height, width * 2, pace, (firstRow, endRow) => {
+    const lines = inflate((endRow - firstRow) * stride);
+    for (let y = firstRow, at = 0; y < endRow; y++, at += stride)
+      readRow(unfilter(lines.subarray(at, at + stride)), data.subarray(y * width * 4, (y + 1) * width * 4));
   });
-  const step = Math.ceil((file.length / filtered.length) * STEP_BYTES);
-  let [row, above] = [new Uint8Array(stride - 1), new Uint8Array(stride - 1)];
-  let y = 0;
-  for (const stream of png.imageData) {
-    for (let at = 0; at < stream.length; at += step) {
-      inflater.push(stream.subarray(at, at + step));
-      for (; (y + 1) * stride <= inflated; y++) {
-        row.set(filtered.subarray(y * stride + 1, (y + 1) * stride));
-        unfilterRow(filtered[y * stride], row, above, Math.ceil(pixelBits / 8));
-        readRow(row, data.subarray(y * width * 4, (y + 1) * width * 4));
-        [row, above] = [above, row];
-        if (y % 32 === 0) await pace?.();
-      }
-      await pace?.();
-    }
-  }
-  if (y < height) throw new Error('The PNG is cut short');
   return { width, height, data };
 }

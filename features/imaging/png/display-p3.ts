@@ -1,4 +1,4 @@
-import { unzlibSync } from 'fflate';
+import { inflate } from 'pako';
 import { wordsOf } from '../pixels';
 import { fromLinear, toLinear } from '../srgb';
 import { viewOf, type PngParts } from './chunks';
@@ -12,7 +12,7 @@ const P3_RED_X = 0.515;
 export function isDisplayP3({ cICP, iCCP }: PngParts['chunks']): boolean {
   if (cICP) return cICP[0] === CICP_P3;
   if (!iCCP) return false;
-  const profile = viewOf(unzlibSync(iCCP.subarray(iCCP.indexOf(0) + 2)));
+  const profile = viewOf(inflate(iCCP.subarray(iCCP.indexOf(0) + 2)));
   for (let tag = 0; tag < profile.getUint32(128); tag++) {
     const entry = 132 + tag * 12;
     if (profile.getUint32(entry) !== ICC_RED_TAG) continue;
@@ -25,8 +25,8 @@ const INPUT_STEPS = 4096;
 const OUTPUT_STEPS = 8192;
 let tables: { light: number[]; level: Uint8Array } | undefined;
 
-/** Converts a row of 8-bit or 16-bit Display P3 samples, which has a buffer of its own, into `rgba`. */
-export function convertP3Row(row: Uint8Array, channels: number, depth: number, rgba: Uint8Array): void {
+/** Converts a row of 8-bit or 16-bit Display P3 and alpha, which has a buffer of its own, into `rgba`. */
+export function convertP3Row(row: Uint8Array, depth: number, rgba: Uint8Array): void {
   tables ??= {
     light: Array.from({ length: INPUT_STEPS }, (_, step) => toLinear(step / (INPUT_STEPS - 1)) * OUTPUT_STEPS),
     level: Uint8Array.from({ length: OUTPUT_STEPS + 1 }, (_, step) => fromLinear(step / OUTPUT_STEPS) * 255 + 0.5),
@@ -41,7 +41,7 @@ export function convertP3Row(row: Uint8Array, channels: number, depth: number, r
   let green = 0;
   let blue = 0;
   let color = 0;
-  for (let at = 0, x = 0, width = words.length; x < width; at += channels, x++) {
+  for (let at = 0, x = 0, width = words.length; x < width; at += 4, x++) {
     const nextRed = samples[at];
     const nextGreen = samples[at + 1];
     const nextBlue = samples[at + 2];
@@ -60,6 +60,6 @@ export function convertP3Row(row: Uint8Array, channels: number, depth: number, r
         ((green709 < 0 ? 0 : green709 > top ? 255 : level[green709 | 0]) << 8) |
         ((blue709 < 0 ? 0 : blue709 > top ? 255 : level[blue709 | 0]) << 16);
     }
-    words[x] = color | (channels === 4 ? samples[at + 3] << 24 : -0x1000000);
+    words[x] = color | (samples[at + 3] << 24);
   }
 }

@@ -1,7 +1,8 @@
 import { bitsPerPixel } from '@/features/devices/inks';
+import { joined } from '@/utils/joined';
 import { inBands, type Pace } from '@/utils/pace';
 import { buf as crc32 } from 'crc-32';
-import { strToU8, Zlib } from 'fflate';
+import { Deflate } from 'pako';
 import type { InkPicture, Pixels, Size } from '../types';
 import { INDEXED, SIGNATURE, viewOf } from './chunks';
 
@@ -49,23 +50,16 @@ async function encode(
   rowsOf: (firstRow: number, endRow: number) => Uint8Array,
 ): Promise<Uint8Array> {
   const parts = [SIGNATURE, ...head];
-  const stream = new Zlib({ level: 0 }, (piece) => parts.push(chunk('IDAT', piece)));
+  const stream = new Deflate({ level: 0 });
+  stream.onData = (piece) => parts.push(chunk('IDAT', piece));
   await inBands(height, rowWork, pace, (firstRow, endRow) => stream.push(rowsOf(firstRow, endRow), endRow === height));
-  parts.push(chunk('IEND', new Uint8Array()));
-
-  const file = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    file.set(part, at);
-    at += part.length;
-  }
-  return file;
+  return joined([...parts, chunk('IEND', new Uint8Array())]);
 }
 
 function chunk(name: string, body: Uint8Array): Uint8Array {
   const bytes = new Uint8Array(body.length + 12);
   viewOf(bytes).setUint32(0, body.length);
-  bytes.set(strToU8(name, true), 4);
+  bytes.set(new TextEncoder().encode(name), 4);
   bytes.set(body, 8);
   viewOf(bytes).setInt32(body.length + 8, crc32(bytes.subarray(4, -4)));
   return bytes;

@@ -1,5 +1,6 @@
 import { INDEXED, type PngParts } from './chunks';
 import { convertP3Row, isDisplayP3 } from './display-p3';
+import { copyChannel } from './unfilter';
 
 const CHANNELS: Partial<Record<number, number>> = { 0: 1, 2: 3, [INDEXED]: 1, 4: 2, 6: 4 };
 
@@ -9,29 +10,20 @@ export function bitsPerPngPixel({ colorType, depth }: PngParts): number {
   return channels * depth;
 }
 
-/** Writes one unfiltered row into `rgba`, which starts opaque white. */
+/** Writes one unfiltered row, with its pixels padded to words, into `rgba`. */
 type RowReader = (row: Uint8Array, rgba: Uint8Array) => void;
 
 export function createRowReader(png: PngParts): RowReader {
-  const { colorType, depth, chunks } = png;
+  const { colorType, depth, width, chunks } = png;
   if (colorType === INDEXED || depth < 8) return createLookupReader(png);
 
-  const sampleBytes = depth / 8;
-  const pixelBytes = bitsPerPngPixel(png) / 8;
   const hasColor = (colorType & 2) !== 0;
-  const hasAlpha = (colorType & 4) !== 0;
-  if (hasColor && isDisplayP3(chunks)) return (row, rgba) => convertP3Row(row, pixelBytes / sampleBytes, depth, rgba);
-  if (hasColor && pixelBytes === 4) return (row, rgba) => rgba.set(row);
+  if (hasColor && isDisplayP3(chunks)) return (row, rgba) => convertP3Row(row, depth, rgba);
+  if (hasColor && depth === 8) return (row, rgba) => rgba.set(row);
 
-  return (row, rgba) => {
-    for (const channel of [0, 1, 2]) copyChannel(row, hasColor ? channel * sampleBytes : 0, pixelBytes, rgba, channel);
-    if (hasAlpha) copyChannel(row, pixelBytes - sampleBytes, pixelBytes, rgba, 3);
-  };
-}
-
-function copyChannel(row: Uint8Array, first: number, pixelBytes: number, rgba: Uint8Array, channel: number): void {
-  const length = row.length;
-  for (let at = first, out = channel; at < length; at += pixelBytes, out += 4) rgba[out] = row[at];
+  const samples = hasColor ? [0, 1, 2, 3] : [0, 0, 0, 1];
+  return (row, rgba) =>
+    samples.forEach((sample, channel) => copyChannel(row, (sample * depth) / 8, row.length / width, rgba, channel, 4));
 }
 
 /** For a palette, or greys of under 8 bits. */
@@ -47,7 +39,7 @@ function createLookupReader({ colorType, depth, width, chunks }: PngParts): RowR
   return (row, rgba) => {
     const words = new Int32Array(rgba.buffer, rgba.byteOffset, width);
     for (let x = 0, bit = 0; x < width; x++, bit += depth) {
-      words[x] = colorWords[(row[bit >> 3] >> (8 - depth - (bit & 7))) & top];
+      words[x] = colorWords[(row[(bit >> 3) * 4] >> (8 - depth - (bit & 7))) & top];
     }
   };
 }

@@ -1,59 +1,66 @@
-const SUB = 1;
-const UP = 2;
-const AVERAGE = 3;
-const PAETH = 4;
+const [SUB, UP, AVERAGE, PAETH] = [1, 2, 3, 4];
 
-/** Undoes a PNG row filter in place. `above` is the row before, already unfiltered. Each has a buffer of its own. */
-export function unfilterRow(filter: number, row: Uint8Array, above: Uint8Array, pixelBytes: number): void {
-  if (filter === 0) return;
-  if (filter > PAETH) throw new Error('The PNG has an unknown row filter');
-  if (filter === PAETH || pixelBytes % 4 !== 0) unfilterBytes(filter, row, above, pixelBytes);
-  else unfilterWords(filter, new Int32Array(row.buffer), new Int32Array(above.buffer), pixelBytes / 4);
+/** Takes each line in turn: a filter's number, then its bytes. The row that it gives lasts until the next. */
+type Unfilter = (line: Uint8Array) => Uint8Array;
+
+/** Pixels are padded to whole words, to be worked on four bytes at a time. The padding is 255, and so serves as alpha. */
+export function createUnfilter(rowBytes: number, pixelBytes: number): Unfilter {
+  const pixelWords = Math.ceil(pixelBytes / 4);
+  const length = (rowBytes / pixelBytes) * pixelWords * 4;
+  const changes = new Uint8Array(length);
+  const row = changes.map((_, at) => (at % (pixelWords * 4) < pixelBytes ? 0 : 255));
+  const [changeWords, rowWords] = [changes, row].map(({ buffer }) => new Int32Array(buffer));
+  const outside = rowWords.slice(0, pixelWords);
+  return (line) => {
+    if (line[0] > PAETH) throw new Error('The PNG has an unknown row filter');
+    if (length === rowBytes) changes.set(line.subarray(1));
+    else for (let at = 0; at < pixelBytes; at++) copyChannel(line, at + 1, pixelBytes, changes, at, pixelWords * 4);
+    outside.forEach((word, lane) => unfilterLane(line[0], changeWords, rowWords, lane, pixelWords, word));
+    return row;
+  };
 }
 
-/** Four bytes at a time, with no carry from one into the next. */
-function unfilterWords(filter: number, row: Int32Array, above: Int32Array, pixelWords: number): void {
-  const length = row.length;
-  for (let lane = 0; lane < pixelWords; lane++) {
-    let left = 0;
-    for (let at = lane; at < length; at += pixelWords) {
-      let guess = filter === SUB ? left : above[at];
-      if (filter === AVERAGE) guess = ((left & guess) + (((left ^ guess) >> 1) & 0x7f7f7f7f)) | 0;
-      const word = row[at];
-      row[at] = left =
-        word === 0 ? guess : ((word & 0x7f7f7f7f) + (guess & 0x7f7f7f7f)) ^ ((word ^ guess) & ~0x7f7f7f7f);
-    }
-  }
+export function copyChannel(
+  from: Uint8Array,
+  at: number,
+  step: number,
+  to: Uint8Array,
+  out: number,
+  outStep: number,
+): void {
+  for (const length = from.length; at < length; at += step, out += outStep) to[out] = from[at];
 }
 
-function unfilterBytes(filter: number, row: Uint8Array, above: Uint8Array, pixelBytes: number): void {
-  const length = row.length;
-  // One channel at a time, so that the neighbours to the left stay in locals.
-  for (let channel = 0; channel < pixelBytes; channel++) {
-    let left = 0;
-    let corner = 0;
-    if (filter === SUB) {
-      for (let at = channel; at < length; at += pixelBytes) row[at] = left += row[at];
-    } else if (filter === UP) {
-      for (let at = channel; at < length; at += pixelBytes) row[at] += above[at];
-    } else if (filter === AVERAGE) {
-      for (let at = channel; at < length; at += pixelBytes)
-        row[at] = left = (row[at] + ((left + above[at]) >> 1)) & 255;
-    } else {
-      for (let at = channel; at < length; at += pixelBytes) {
-        const up = above[at];
-        if (up !== corner) {
-          const offLeft = up - corner;
-          const offUp = left - corner;
-          const offCorner = offLeft + offUp;
-          const fromLeft = offLeft * offLeft;
-          const fromUp = offUp * offUp;
-          const fromCorner = offCorner * offCorner;
-          if (fromLeft > fromUp || fromLeft > fromCorner) left = fromUp <= fromCorner ? up : corner;
-          corner = up;
-        }
-        row[at] = left = (row[at] + left) & 255;
+/** One word of every pixel. `row` comes holding the row above, and no carry passes from one byte into the next. */
+function unfilterLane(
+  filter: number,
+  changes: Int32Array,
+  row: Int32Array,
+  lane: number,
+  step: number,
+  outside: number,
+): void {
+  const [isSub, isUp, isAverage, isPaeth] = [filter === SUB, filter === UP, filter === AVERAGE, filter === PAETH];
+  let left = outside;
+  let corner = outside;
+  for (let at = lane, length = row.length; at < length; at += step) {
+    let guess = left;
+    if (isPaeth) {
+      const up = row[at];
+      for (let shift = 0, differs = up ^ corner; differs !== 0; shift += 8, differs >>>= 8) {
+        // Which neighbour is nearest to left + up − corner depends only on the ratio of these two steps.
+        const base = (corner >> shift) & 255;
+        const toLeft = ((left >> shift) & 255) - base;
+        const toUp = ((up >> shift) & 255) - base;
+        const ratio = toLeft / toUp;
+        if (ratio < 1 && ratio > -2) guess += (ratio < -0.5 ? -toLeft : toUp - toLeft) << shift;
       }
-    }
+      corner = up;
+    } else if (isAverage) {
+      const up = row[at];
+      guess = (left & up) + (((left ^ up) >> 1) & 0x7f7f7f7f);
+    } else if (!isSub) guess = isUp ? row[at] : outside;
+    const change = changes[at];
+    row[at] = left = ((change & 0x7f7f7f7f) + (guess & 0x7f7f7f7f)) ^ ((change ^ guess) & ~0x7f7f7f7f);
   }
 }
