@@ -48,12 +48,18 @@ function developRow(
   let back1 = back2;
   let here = back2;
   let ahead1 = back2;
+  let next = row[0];
+  let g = (next >> 8) & 255;
+  let right = g;
   for (let x = 0; x <= last; x++) {
     const far = x + 2 < last ? x + 2 : last;
     const ahead2 = ((farAbove[far] & 0xff00) + (farBelow[far] & 0xff00)) / 1024;
-    const word = row[x];
+    const word = next;
+    const left = g;
+    next = row[x < last ? x + 1 : x];
+    g = right;
+    right = (next >> 8) & 255;
     const r = word & 255;
-    const g = (word >> 8) & 255;
     const b = (word >> 16) & 255;
     let boost = (g - back2 - ahead2) * contrast;
     back2 = back1;
@@ -63,25 +69,19 @@ function developRow(
     // The table's steps would show as bands in a sky, so pixels round up and down in turn.
     rounding = 1 - rounding;
 
-    const snap = snapG[g];
-    if (snap > 0 && snap & snapR[r] & snapB[b]) {
-      out[x] = word;
-      continue;
-    }
-
-    if (boost > slack || boost < -slack) {
-      const sign = boost > 0 ? 1 : -1;
-      let most = (word & 0xff00) * sign;
-      let next = (above[x] & 0xff00) * sign;
-      if (next > most) most = next;
-      next = (below[x] & 0xff00) * sign;
-      if (next > most) most = next;
-      next = (row[x && x - 1] & 0xff00) * sign;
-      if (next > most) most = next;
-      next = (row[x < last ? x + 1 : x] & 0xff00) * sign;
-      if (next > most) most = next;
-      most = most / 256 - g * sign + slack;
-      if (boost * sign > most) boost = most * sign;
+    const sign = boost < 0 ? -1 : 1;
+    let most = 0;
+    let step = 0;
+    if (boost * sign > slack) {
+      step = (left - g) * sign;
+      if (step > most) most = step;
+      step = (right - g) * sign;
+      if (step > most) most = step;
+      step = (((above[x] >> 8) & 255) - g) * sign;
+      if (step > most) most = step;
+      step = (((below[x] >> 8) & 255) - g) * sign;
+      if (step > most) most = step;
+      if (boost * sign > most + slack) boost = (most + slack) * sign;
     }
 
     const peak = r > g ? (r > b ? r : b) : g > b ? g : b;
@@ -94,6 +94,7 @@ function developRow(
     const green = base + g * chroma;
     const blue = base + b * chroma;
     const color = (red > 0 ? red : 0) | (green > 0 ? green << 5 : 0) | (blue > 0 ? blue << 10 : 0);
-    out[x] = known[color] || learn(color);
+    const snap = snapG[g];
+    out[x] = snap > 0 && snap & snapR[r] & snapB[b] ? word : known[color] || learn(color);
   }
 }

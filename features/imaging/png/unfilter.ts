@@ -40,26 +40,25 @@ function unfilterLane(
   step: number,
   outside: number,
 ): void {
-  const [isSub, isUp, isAverage, isPaeth] = [filter === SUB, filter === UP, filter === AVERAGE, filter === PAETH];
+  const [sub, above, average, paeth] = [SUB, UP, AVERAGE, PAETH];
   let left = outside;
   let corner = outside;
   for (let at = lane, length = row.length; at < length; at += step) {
+    const up = row[at];
     let guess = left;
-    if (isPaeth) {
-      const up = row[at];
-      for (let shift = 0, differs = up ^ corner; differs !== 0; shift += 8, differs >>>= 8) {
-        // Which neighbour is nearest to left + up − corner depends only on the ratio of these two steps.
-        const base = (corner >> shift) & 255;
-        const toLeft = ((left >> shift) & 255) - base;
-        const toUp = ((up >> shift) & 255) - base;
-        const ratio = toLeft / toUp;
-        if (ratio < 1 && ratio > -2) guess += (ratio < -0.5 ? -toLeft : toUp - toLeft) << shift;
-      }
-      corner = up;
-    } else if (isAverage) {
-      const up = row[at];
-      guess = (left & up) + (((left ^ up) >> 1) & 0x7f7f7f7f);
-    } else if (!isSub) guess = isUp ? row[at] : outside;
+    let differs = 0;
+    if (filter === paeth) differs = up ^ corner;
+    else if (filter === average) guess = (left & up) + (((left ^ up) >> 1) & 0x7f7f7f7f);
+    else if (filter !== sub) guess = filter === above ? up : outside;
+    // Paeth's choice, the neighbour nearest to left + up − corner, depends only on the ratio of two steps.
+    for (let shift = 0; differs !== 0; shift += 8, differs >>>= 8) {
+      const base = (corner >> shift) & 255;
+      const toLeft = ((left >> shift) & 255) - base;
+      const toUp = ((up >> shift) & 255) - base;
+      const ratio = toLeft / toUp;
+      if (ratio < 1 && ratio > -2) guess += (ratio < -0.5 ? -toLeft : toUp - toLeft) << shift;
+    }
+    corner = up;
     const change = changes[at];
     row[at] = left = ((change & 0x7f7f7f7f) + (guess & 0x7f7f7f7f)) ^ ((change ^ guess) & ~0x7f7f7f7f);
   }
