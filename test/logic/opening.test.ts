@@ -2,6 +2,7 @@ import { codesIn } from '@/bench/reading';
 import { defaultModel } from '@/features/devices/models';
 import { BORDERED, FILLING_CROP, WHOLE } from '@/features/imaging/crop';
 import { readCrop } from '@/features/imaging/source/read-crop';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { opened, sourceOf } from '../support/opened';
 import { colorAt, colorsIn, cut, inked, paint, readPicture, shares, turnClockwise } from '../support/raster';
@@ -122,6 +123,12 @@ test('a drawing on a plain ground is whole', async () => {
 test('a dim drawn scene is lifted, and fills', async () => {
   const skyline = paint(400, 300, (x, y) => (y > 100 + ((x >> 6) % 3) * 50 ? [110, 60, 120] : [30, 20, 60]));
   expect((await open(skyline)).recipe).toMatchObject({ look: 'photo', scale: 1 });
+});
+
+test('a photo of grass or gravel, which is all edges and hardly any shading, is still a photo', async () => {
+  const grain = createHash('shake128', { outputLength: 240 * 200 }).digest();
+  const lawn = paint(240, 200, (x, y) => [0.7, 1, 0.4].map((share) => share * (55 + grain[y * 240 + x] * 0.78)));
+  expect((await open(lawn)).recipe).toMatchObject({ look: 'photo', scale: 1 });
 });
 
 test('our artwork is As is, even from the album', async () => {

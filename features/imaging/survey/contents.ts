@@ -7,7 +7,7 @@ const LEAST_EDGES = { line: 9, code: 4 };
 const [LEAST_LINE, MOST_LINE, LEAST_CODE] = [3, 30, 16];
 
 export interface Contents {
-  /** Not photographed or painted. */
+  /** Not photographed or painted: it has flat areas, as grass has not, and little shading. */
   isDrawn: boolean;
   /** Much of it is one tone, as a screen is round its photos. */
   hasPage: boolean;
@@ -64,7 +64,7 @@ function isCode(band: Row[]): boolean {
 
 export function contentsOf({ width, rows, flats }: Measures): Contents {
   const [shaded, sharp] = [sumOf(rows, (row) => row.shaded), sumOf(rows, (row) => row.sharp)];
-  const flat = sumOf(flats, Number);
+  const [pixels, flat] = [width * rows.length, sumOf(flats, Number)];
   const [commonest, next] = [...flats].sort((a, b) => b - a);
   const codes = bandsIn(
     rows.map((row) => row.stark.edges),
@@ -73,8 +73,8 @@ export function contentsOf({ width, rows, flats }: Measures): Contents {
     .map((band) => rows.slice(...band))
     .filter(isCode);
   return {
-    isDrawn: shaded <= Math.min((width * rows.length - flat) * 0.4, sharp * 2),
-    hasPage: commonest > (width * rows.length) / 3,
+    isDrawn: flat > pixels / 10 && shaded <= Math.min((pixels - flat) * 0.4, sharp * 2),
+    hasPage: commonest > pixels / 3,
     isBlank: sharp === 0,
     isTwoToned: commonest + next >= flat * 0.95,
     lines: countLines(rows, 'faint'),
