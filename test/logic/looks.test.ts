@@ -343,6 +343,7 @@ describe('Text', () => {
   test.each([
     ['a large shaded letter', (x, y) => (x < 30 || y >= 50) && grey(110 + ((x * 7 + y * 13) % 9))],
     ['a button with a gradient', (_, y) => grey(40 + y)],
+    ['a banner with a steep gradient', (_, y) => grey(y * 2)],
   ])('%s is no photo', async (_, colorOf) => {
     const pixels = paint(
       120,

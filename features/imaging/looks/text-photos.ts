@@ -50,7 +50,7 @@ export async function drawPhotos(
   }
 }
 
-function takeArea({ columns, least, most }: Cells, taken: Int32Array, queue: Int32Array, seed: number): Area {
+function takeArea({ columns, shades, least, most }: Cells, taken: Int32Array, queue: Int32Array, seed: number): Area {
   const steps = [-1, 1, -columns, columns];
   let [size, shaded, left, right, last] = [1, 0, columns, 0, seed];
   queue[0] = seed;
@@ -59,7 +59,10 @@ function takeArea({ columns, least, most }: Cells, taken: Int32Array, queue: Int
     const cell = queue[done];
     const column = cell % columns;
     const span = (most[cell] >> 24) - (least[cell] >> 24);
-    if (span >= LEAST_SHADING && span <= MOST_SHADING) shaded += 1;
+    const corner = cell * 4 - column * 2;
+    // A steep drawn gradient changes only one way.
+    const variesBothWays = shades[corner] !== shades[corner + 1] && shades[corner] !== shades[corner + columns * 2];
+    if (variesBothWays && span >= LEAST_SHADING && span <= MOST_SHADING) shaded += 1;
     if (column < left) left = column;
     if (column > right) right = column;
     if (cell > last) last = cell;
