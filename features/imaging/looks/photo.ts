@@ -7,7 +7,7 @@ import { colorTableFor, type ColorTable } from './photo-colors';
 import type { Tone } from './photo-tone';
 
 /** How much of a pixel's difference from its surroundings is added. */
-const CONTRAST = 1.4;
+const CONTRAST = 0.8;
 /** How many levels past all its neighbours a pixel may go. Any further draws a halo or an outline. */
 const SLACK = 8;
 
