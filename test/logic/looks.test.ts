@@ -128,6 +128,13 @@ describe('Photo', () => {
     expect(Math.max(...greens.map((green, x) => Math.abs(green - 160 - x / 4)))).toBeLessThan(4);
   });
 
+  test('leaves no stripes in an even tone', async () => {
+    const pixels = wellLit(() => grey(160));
+    const developed = await photoLook(pixels, measureTone(pixels, 'photo'), CASE);
+    const [upper, lower] = [20, 21].map((y) => colorAt(developed, 40, y)[1] + colorAt(developed, 41, y)[1]);
+    expect(upper).toBe(lower);
+  });
+
   test('brings up a dim scene whose lamp leaves no room for a gain', async () => {
     const shown = await shownAs(
       'photo',

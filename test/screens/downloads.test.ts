@@ -42,6 +42,13 @@ async function opensKoi(button = 'Koi Pond') {
   expect((await layOutPreview()).width).toBe(240);
 }
 
+test('artwork opens As is, even if it is a photo', async () => {
+  backend.answer(KOI, () => readFileSync('test/fixtures/photos/coffee.png'));
+  await startAndSettle();
+  await opensKoi();
+  expect(screen.getByLabelText('As is')).toBeChecked();
+});
+
 describe('a bad image', () => {
   test.each([
     ['a JSON error', () => Buffer.from('{"error":"busy"}')],

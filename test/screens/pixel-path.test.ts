@@ -11,6 +11,7 @@ import { describePictureError, importPhoto, importPicture } from '@/features/ima
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
 import { chooseOpening } from '@/features/imaging/survey/opening';
 import { writeThumbnail } from '@/features/imaging/thumbnail';
+import { uploadsFor } from '@/features/nfc/driver/upload-plan';
 import { usePreviewedFrame } from '@/features/preview/hooks/use-previewed-frame';
 import { saveToAlbum } from '@/features/preview/utils/save-to-album';
 import {
@@ -23,7 +24,7 @@ import {
 } from '@/features/recents/stores/recents-store';
 import { clearTemporary, deleteTemporary } from '@/services/files';
 import { pickPhoto } from '@/services/pick-photo';
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 import { decodeFile, held } from '../fakes/bitmap';
 import { disk, Paths, putInCache } from '../fakes/file-system';
@@ -163,6 +164,14 @@ describe('from a photo to a frame', () => {
     onlooker.abort();
     unmount();
     await expect(frame.then(() => 'finished')).rejects.toThrow();
+  });
+
+  test('a previewed frame is compressed before anyone taps Cast Now', async () => {
+    const frames = new FrameSource(await openPng(coffee));
+    const { result } = renderHook(() => usePreviewedFrame(frames, FILLING, sign));
+    await act(() => frames.frame(FILLING, sign));
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(await Promise.race([uploadsFor(result.current.value), 'not yet'])).toBeInstanceOf(Array);
   });
 
   test('a look tapped while the crop is being read does not read it again, and a finished frame is kept', async () => {

@@ -61,6 +61,16 @@ test('a pinch zooms on the point between the fingers, a drag moves the picture, 
   await hasRecords(1);
 });
 
+test('Cast Now sends what is on screen, though the end of a pinch has not arrived', async () => {
+  await openPreview(cardPhoto);
+  await act(async () =>
+    getByGestureTestId('crop-pinch').handlers.onChange({ focalX: 270, focalY: 22, scaleChange: 4 }),
+  );
+  const tag = placeDevice('sign-4.2-color4');
+  await cast();
+  expect(colorsIn(drawnOn(tag))).toEqual([String(RED)]);
+});
+
 test('a screen reader can zoom and move the picture', async () => {
   await openPreview(cardPhoto);
   for (const [actionName, times] of Object.entries({ zoomIn: 5, moveRight: 8, moveDown: 6 })) {

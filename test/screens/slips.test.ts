@@ -140,6 +140,16 @@ describe('at start-up', () => {
     expect(screen.getByLabelText(/^Sign 4.2″/)).toBeOnTheScreen();
   });
 
+  test('a message that waited for the first screen does not come again on the next', async () => {
+    disk.failingReads = { settings: Infinity };
+    await restartApp();
+    expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+    disk.failingReads = {};
+    await advance(7000);
+    await press('Settings');
+    expect(screen.queryByText(/could not be opened/)).toBeNull();
+  });
+
   test('a photo that was picked while Android had destroyed the activity opens, once', async () => {
     screen.unmount();
     picker.orphaned = redPhoto;
