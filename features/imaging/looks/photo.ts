@@ -1,7 +1,7 @@
 import type { InkSet } from '@/features/devices/inks';
 import { inBands, type Pace } from '@/utils/pace';
 import { buildInkTables, type InkTables } from '../ink-tables';
-import { pixelsOf, wordsOf } from '../pixels';
+import { OPAQUE, pixelsOf, wordsOf } from '../pixels';
 import type { Pixels } from '../types';
 import { colorTableFor, type ColorTable } from './photo-colors';
 import type { Tone } from './photo-tone';
@@ -95,6 +95,6 @@ function developRow(
     const blue = base + b * chroma;
     const color = (red > 0 ? red : 0) | (green > 0 ? green << 5 : 0) | (blue > 0 ? blue << 10 : 0);
     const snap = snapG[g];
-    out[x] = snap > 0 && snap & snapR[r] & snapB[b] ? word : known[color] || learn(color);
+    out[x] = snap > 0 && snap & snapR[r] & snapB[b] ? word | OPAQUE : known[color] || learn(color);
   }
 }

@@ -1,7 +1,7 @@
 // A photo inside a screen: a solid area that no drawn surface reaches into, and that is mostly shading.
 import type { InkSet } from '@/features/devices/inks';
 import { inBands, type Pace } from '@/utils/pace';
-import { OPAQUE, pixelsOf, wordsOf } from '../pixels';
+import { pixelsOf, wordsOf } from '../pixels';
 import type { Rect } from '../types';
 import { photoLook } from './photo';
 import { measureTone } from './photo-tone';
@@ -21,33 +21,28 @@ interface Area extends Rect {
   shaded: number;
 }
 
-export async function drawPhotos(
-  cells: Cells,
-  grounds: Grounds,
-  inks: InkSet,
-  out: Int32Array,
-  pace?: Pace,
-): Promise<void> {
-  const { columns, rows, shades } = cells;
+interface Photos {
+  /** In pixels, with the cells round each, which its edge shares with the ground. */
+  rects: Rect[];
+  /** 1 for a cell that a photo covers. */
+  covered: Uint8Array;
+}
+
+export function findPhotos(cells: Cells, { drawn, drawnCells }: Grounds): Photos {
+  const [rects, covered] = [[] as Rect[], new Uint8Array(drawn.length)];
   // Nothing is drawn in a photographed page, and all of it is to be read.
-  if (grounds.drawnCells < (columns * rows) / 10) return;
-  const taken = grounds.drawn.slice();
+  if (drawnCells < drawn.length / 10) return { rects, covered };
+  const taken = drawn.slice();
   const queue = new Int32Array(taken.length);
   for (let seed = taken.indexOf(0); seed >= 0; seed = taken.indexOf(0, seed)) {
-    const { size, shaded, ...box } = takeArea(cells, taken, queue, seed);
-    const side = Math.min(box.width, box.height);
-    const isSolid = size >= box.width * box.height * (side < LEAST_SIDE * 3 ? LEAST_FILLED : 0.4);
+    const { size, shaded, left, top, width, height } = takeArea(cells, taken, queue, seed);
+    const side = Math.min(width, height);
+    const isSolid = size >= width * height * (side < LEAST_SIDE * 3 ? LEAST_FILLED : 0.4);
     if (side < LEAST_SIDE || !isSolid || shaded < size / 3) continue;
-    // With the cells round it, which its edge shares with the ground.
-    const rect = { left: box.left * 2 - 2, top: box.top * 2 - 2, width: box.width * 2 + 4, height: box.height * 2 + 4 };
-    await pace?.();
-    const photo = pixelsOf(rect, cut(shades, columns * 2, rect));
-    const developed = wordsOf((await photoLook(photo, measureTone(photo, 'photo'), inks, pace)).data);
-    await inBands(rect.height, rect.width, pace, (firstRow, endRow) => {
-      const band = { ...rect, top: rect.top + firstRow, height: endRow - firstRow };
-      paste(developed.subarray(firstRow * rect.width), band, cells, grounds, out);
-    });
+    rects.push({ left: left * 2 - 2, top: top * 2 - 2, width: width * 2 + 4, height: height * 2 + 4 });
+    for (let at = 0; at < size; at++) covered[queue[at]] = 1;
   }
+  return { rects, covered };
 }
 
 function takeArea({ columns, shades, least, most }: Cells, taken: Int32Array, queue: Int32Array, seed: number): Area {
@@ -77,26 +72,40 @@ function takeArea({ columns, shades, least, most }: Cells, taken: Int32Array, qu
   return { size, shaded, left, top, width: right - left + 1, height: Math.floor(last / columns) - top + 1 };
 }
 
-function cut(shades: Int32Array, stride: number, { left, top, width, height }: Rect): Int32Array {
+export async function drawPhoto(
+  rect: Rect,
+  cells: Cells,
+  grounds: Grounds,
+  inks: InkSet,
+  out: Int32Array,
+  pace?: Pace,
+): Promise<void> {
+  const { left, top, width, height } = rect;
   const words = new Int32Array(width * height);
-  const opaque = OPAQUE;
-  for (let y = 0, to = 0; y < height; y++)
-    for (let at = (top + y) * stride + left, end = at + width; at < end; at++) words[to++] = shades[at] | opaque;
-  return words;
+  for (let y = 0, from = top * cells.columns * 2 + left; y < height; y++, from += cells.columns * 2)
+    words.set(cells.shades.subarray(from, from + width), y * width);
+  const photo = pixelsOf(rect, words);
+  const developed = wordsOf((await photoLook(photo, measureTone(photo, 'photo'), inks, pace)).data);
+  await inBands(height, width, pace, (firstRow, endRow) => {
+    for (let y = firstRow; y < endRow; y++)
+      pasteRow(developed.subarray(y * width, (y + 1) * width), left, top + y, cells, grounds, out);
+  });
 }
 
 /** It leaves the ground alone, as at a round portrait's corners. */
-function paste(
-  words: Int32Array,
-  { left, top, width, height }: Rect,
+function pasteRow(
+  row: Int32Array,
+  left: number,
+  y: number,
   { columns, shades }: Cells,
   { drawn }: Grounds,
   out: Int32Array,
 ): void {
-  for (let y = top, from = 0; y < top + height; y++) {
-    for (let x = left, at = y * columns * 2 + x; x < left + width; x++, at++, from++) {
-      const ground = drawn[(y >> 1) * columns + (x >> 1)];
-      if (ground === 0 || !isAlike(shades[at], ground)) out[at] = words[from];
-    }
+  const start = y * columns * 2 + left;
+  const firstCell = (y >> 1) * columns + left / 2;
+  for (let x = 0, width = row.length; x < width; x++) {
+    const ground = drawn[firstCell + (x >> 1)];
+    if (ground !== 0 && isAlike(shades[start + x], ground)) row[x] = out[start + x];
   }
+  out.set(row, start);
 }

@@ -5,7 +5,7 @@ import type { Pixels } from '../types';
 import { drawBars } from './text-bars';
 import { BORDER, measureCells, NOISE, type Cells } from './text-cells';
 import { BLACK, textInksOf, WHITE, type TextInks } from './text-inks';
-import { drawPhotos } from './text-photos';
+import { drawPhoto, findPhotos } from './text-photos';
 import { drawRules } from './text-rules';
 import { findGrounds, type Grounds } from './text-surfaces';
 
@@ -28,13 +28,14 @@ export async function textLook(source: Pixels, inkSet: InkSet, pace?: Pace): Pro
   const inks = textInksOf(inkSet);
   const cells = await measureCells(source, pace);
   const grounds = await findGrounds(cells, inks, pace);
+  const { rects, covered } = findPhotos(cells, grounds);
   const bordered = new Int32Array(cells.shades.length);
   await inBands(cells.rows - 2, width * 4, pace, (firstRow, endRow) => {
-    for (let row = firstRow; row < endRow; row++) drawCells(cells, grounds, inks, row + 1, bordered);
+    for (let row = firstRow; row < endRow; row++) drawCells(cells, grounds, covered, inks, row + 1, bordered);
   });
   drawRules(cells, bordered);
   await pace?.();
-  await drawPhotos(cells, grounds, inkSet, bordered, pace);
+  for (const rect of rects) await drawPhoto(rect, cells, grounds, inkSet, bordered, pace);
 
   const out = new Int32Array(width * height);
   for (let y = 0; y < height; y++) {
@@ -45,13 +46,21 @@ export async function textLook(source: Pixels, inkSet: InkSet, pace?: Pace): Pro
 }
 
 /** A cell has up to four inks: its darker and lighter grounds', and those of strokes darker or lighter than both. */
-function drawCells(cells: Cells, grounds: Grounds, inks: TextInks, row: number, out: Int32Array): void {
+function drawCells(
+  cells: Cells,
+  grounds: Grounds,
+  covered: Uint8Array,
+  inks: TextInks,
+  row: number,
+  out: Int32Array,
+): void {
   const { columns, shades, darkest, lightest } = cells;
   const { lower, upper, lowShades, highShades, surfaces } = grounds;
   const { dark: darkInkOf, light: lightInkOf, isLight } = inks;
   const width = columns * 2;
   const noise = NOISE;
   for (let cell = row * columns + 1, end = cell + columns - 2, corner = cell * 4 - 2; cell < end; cell++, corner += 2) {
+    if (covered[cell]) continue;
     const dark = darkest[cell];
     const light = lightest[cell];
     const span = (light >> 24) - (dark >> 24);
