@@ -347,6 +347,15 @@ describe('Text', () => {
     ).toEqual([1, 1]);
   });
 
+  test("pure black in a screen's photo stays black", async () => {
+    const face = coverFit(fixture('photos/astronaut.png'), { width: 60, height: 60 });
+    const pixels = paint(120, 120, (x, y) => {
+      if (Math.min(x, y) < 30 || Math.max(x, y) >= 90) return grey(255);
+      return Math.min(x, y) >= 56 && Math.max(x, y) < 64 ? grey(0) : colorAt(face, x - 30, y - 30);
+    });
+    expect(shares(await shownAs('text', pixels, SMALL), [56, 56, 64, 64])[BLACK]).toBe(1);
+  });
+
   test.each([
     ['a large shaded letter', (x, y) => (x < 30 || y >= 50) && grey(110 + ((x * 7 + y * 13) % 9))],
     ['a button with a gradient', (_, y) => grey(40 + y)],

@@ -84,6 +84,7 @@ export async function drawPhoto(
   const words = new Int32Array(width * height);
   for (let y = 0, from = top * cells.columns * 2 + left; y < height; y++, from += cells.columns * 2)
     words.set(cells.shades.subarray(from, from + width), y * width);
+  // Shades serve as pixels, since the Photo look ignores their top byte.
   const photo = pixelsOf(rect, words);
   const developed = wordsOf((await photoLook(photo, measureTone(photo, 'photo'), inks, pace)).data);
   await inBands(height, width, pace, (firstRow, endRow) => {
