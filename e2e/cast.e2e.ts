@@ -107,7 +107,7 @@ test('a swipe down in the redraw brings the sheet back with its warning, and the
   await owner.sees('Details copied');
   assert.match(
     await owner.page.evaluate(() => navigator.clipboard.readText()),
-    /Companion \d[^]*Outcome: cancelled[^]*F0D48580/,
+    /Companion \d[^]*Outcome: redraw-cancelled[^]*F0D48580/,
   );
   assert.deepEqual([await owner.records(), owner.consoleProblems], [[], []]);
 });

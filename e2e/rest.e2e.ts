@@ -32,7 +32,8 @@ test('check 9: a swiped cast stays deleted after a restart, and takes its files'
   await owner.preview();
   await owner.cast();
   await owner.cast('Cast again');
-  await owner.tap('Back to Home');
+  await owner.tap('Close');
+  await owner.tap('Back');
   await owner.tap('See all');
   await eventually(async () => assert.equal(await owner.button(/^Cast to/).count(), 2));
   const row = (await owner
@@ -87,15 +88,18 @@ test('the whole journey sends only body-less GETs for our own content', async ()
   );
   await owner.preview();
   await owner.cast();
-  await owner.tap('Back to Home');
+  await owner.tap('Close');
+  await owner.tap('Back');
   await owner.tap('Camera');
   await owner.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await owner.tap('Take photo');
   await owner.cast();
-  await owner.tap('Back to Home');
+  await owner.tap('Close');
+  await owner.tap('Back');
   await owner.tap('Koi Pond');
   await owner.cast();
-  await owner.tap('Back to Home');
+  await owner.tap('Close');
+  await owner.tap('Back');
   await owner.tab('Store');
   await owner.sees('Sample sign');
   await owner.tab('Settings');
@@ -123,7 +127,8 @@ test('a real double click on See all deletes nothing, and on a bin one cast, whi
   await owner.preview();
   await owner.cast();
   await owner.cast('Cast again');
-  await owner.tap('Back to Home');
+  await owner.tap('Close');
+  await owner.tap('Back');
   await owner.button('See all').dblclick({ delay: 60 });
   await hasRows(2);
   await owner.touch(owner.page.getByRole('heading', { name: 'Recent casts' }));

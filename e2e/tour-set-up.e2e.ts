@@ -36,7 +36,7 @@ for (const setup of SETUPS.filter(([width]) => width < TABLET_WIDTH)) {
     await owner.tap('Cancel');
     await owner.tap('Close');
     await castQuickly(owner);
-    await look('layout-question', 'Does it look right?');
+    await look('layout-question', 'the right way round?');
     assert.deepEqual([...problems, ...owner.consoleProblems], []);
   });
 }

@@ -35,7 +35,7 @@ describe('every screen', { concurrency: true }, () => {
       await owner.demo('switch', 'Fail a chunk');
       await owner.tap('Hide demo controls');
       await owner.tap('Retry');
-      await look('chunk-refused', 'refused part of the picture');
+      await look('chunk-refused', 'did not get through');
       await owner.tap('Close');
       await owner.tab('Original');
       await owner.tap('Show the whole picture');

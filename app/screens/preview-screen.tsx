@@ -47,10 +47,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
       picture={picture}
       initialFraming={opened.framing}
       isGivingWay={another.isOpening}
-      afterCast={[
-        { label: 'Choose another', onPress: chooseAnother },
-        { label: 'Back to Home', onPress: () => navigation.popToTop() },
-      ]}
+      afterCast={{ label: 'Choose another', onPress: chooseAnother }}
       onCast={keepRecord}
       onSetUp={(device) => navigation.navigate('SetUp', { device })}
       onBack={navigation.goBack}

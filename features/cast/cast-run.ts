@@ -1,6 +1,6 @@
 import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
-import { CastFailure, StartOver } from '@/features/nfc/failure';
+import { asRedrawFailure, CastFailure, isRedrawFailure, StartOver } from '@/features/nfc/failure';
 import type { CastDriver, CastTransport, Progress } from '@/features/nfc/types';
 import { AbortedError } from '@/utils/timing';
 import { Countdown } from './countdown';
@@ -16,7 +16,7 @@ export function isActive(session: CastSession | null): boolean {
 
 /** Whether ending the session now may leave a picture half drawn. */
 export function isRedrawing(session: CastSession | null): boolean {
-  return session !== null && (session.state === 'refreshing' || session.isOutwaiting);
+  return session?.state === 'refreshing';
 }
 
 /** Two units of one model differ in this only if one of them stands on its side. */
@@ -50,11 +50,11 @@ export class CastRun {
     this.transport = driver.open(SYSTEM_PROMPT, this.ending.signal);
     this.session = {
       state: 'waiting',
-      isOutwaiting: false,
       startedAt: performance.now(),
       ...this.countdown.read(),
       bytesTotal: 0,
       deviceModelId: null,
+      isCase: false,
       adjusted: earlier.adjusted,
       failure: null,
     };
@@ -87,20 +87,19 @@ export class CastRun {
   }
 
   /** A cancel that can have spoiled nothing just closes the sheet. */
-  fail({ code, refused }: CastFailure): void {
+  fail({ code: cause, tag }: CastFailure): void {
     if (this.isOver) return;
-    const { state, isOutwaiting, adjusted } = this.session;
-    const doubts = this.transport.doubts();
-    const mayBeHalfDrawn = doubts !== null || isOutwaiting;
-    const failure = { code, refused, doubts, mayBeHalfDrawn, details: this.transport.details() };
+    const { state, adjusted } = this.session;
+    const code = this.transport.hasStartedRedraw() ? asRedrawFailure(cause) : cause;
+    const failure = { code, tag, details: this.transport.details() };
     // What an earlier try adjusted says nothing of a device that this one never identified.
     this.finish({ state: 'failed', failure, adjusted: state === 'waiting' ? null : adjusted });
-    this.onChange(code === 'cancelled' && !mayBeHalfDrawn ? null : this.session);
+    this.onChange(code === 'cancelled' ? null : this.session);
   }
 
   /** The owner says that an unconfirmed cast looks right. */
   vouch(): void {
-    if (!this.session.failure?.doubts) return;
+    if (!isRedrawFailure(this.session.failure?.code)) return;
     this.transport.vouch();
     this.session = { ...this.session, state: 'done', failure: null };
     this.announceDone(true);
@@ -109,11 +108,11 @@ export class CastRun {
   private async castOnce(): Promise<void> {
     const { job, transport } = this;
     this.countdown = new Countdown(performance.now() + DETECT_MS);
-    this.enter({ state: 'waiting', isOutwaiting: false });
-    const device = await transport.detect(DETECT_MS, job);
+    this.enter({ state: 'waiting' });
+    const device = await transport.detect(DETECT_MS, job.recognise);
     const { model } = device;
     const adjusted = showsAlike(model, this.session.adjusted?.model) ? this.session.adjusted : null;
-    this.enter({ state: 'connected', deviceModelId: model.modelId, adjusted });
+    this.enter({ state: 'connected', deviceModelId: model.modelId, isCase: model.isCase === true, adjusted });
     job.onIdentified(device);
 
     const frame = await job.frameFor(model, this.ending.signal).catch((error: unknown) => {
@@ -133,8 +132,7 @@ export class CastRun {
     const { phase } = progress;
     const isNew = phase !== this.countdown.phase;
     this.countdown.update(progress);
-    if (isNew)
-      this.enter({ state: phase === 'outwaiting' ? 'connected' : phase, isOutwaiting: phase === 'outwaiting' });
+    if (isNew) this.enter({ state: phase });
   }
 
   private enter(change: Partial<CastSession>): void {
@@ -156,7 +154,7 @@ export class CastRun {
   private finish(change: Partial<CastSession>): void {
     this.ending.abort();
     clearInterval(this.ticker);
-    this.session = { ...this.session, ...change, isOutwaiting: false, secondsLeft: 0, hold: null };
+    this.session = { ...this.session, ...change, secondsLeft: 0, hold: null };
     this.transport.close({ succeeded: this.session.state === 'done', text: systemSheetText(this.session) });
   }
 

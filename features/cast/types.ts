@@ -1,14 +1,12 @@
 import type { Device, DeviceModel } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
-import type { FailureCode, RefusedPanel } from '@/features/nfc/failure';
-import type { Doubts, Search } from '@/features/nfc/types';
+import type { FailureCode, RefusedTag } from '@/features/nfc/failure';
+import type { Recognise } from '@/features/nfc/types';
 
 export type CastState = 'waiting' | 'connected' | 'transferring' | 'refreshing' | 'done' | 'failed';
 
 export interface CastSession {
   state: CastState;
-  /** Connected, and waiting for an earlier cast's redraw to end. */
-  isOutwaiting: boolean;
   /** By `performance.now()`, like the deadline. */
   startedAt: number;
   /** When the present state is expected to end. */
@@ -21,6 +19,8 @@ export interface CastSession {
   bytesTotal: number;
   bytesSent: number;
   deviceModelId: string | null;
+  /** Whether the device that answered is a case, which the sheet then calls it. */
+  isCase: boolean;
   /** The new frame, when the device is not the model that was previewed. */
   adjusted: Frame | null;
   failure: Failure | null;
@@ -38,17 +38,14 @@ export interface Hold {
 
 export interface Failure {
   code: FailureCode;
-  refused?: RefusedPanel;
-  /** Null unless a refresh was sent and not refused. Then only the owner can tell how it ended. */
-  doubts: Doubts | null;
-  /** It came during a redraw, this cast's or an earlier one's. */
-  mayBeHalfDrawn: boolean;
+  tag?: RefusedTag;
   /** The cast's log, for "Copy details". */
   details: string;
 }
 
 /** What to cast. It is kept for Retry and "Cast again". */
-export interface CastJob extends Search {
+export interface CastJob {
+  recognise: Recognise;
   /** The model on show, read when each session starts. */
   previewedModel(): DeviceModel;
   /** `signal` aborts as the session ends. */

@@ -37,5 +37,5 @@ export function hasWholeLines(model: DeviceModel): boolean {
 /** The model in plain lines along its other side, if that is another way to draw on it. */
 export function withOtherLines(model: DeviceModel): DeviceModel | undefined {
   const other = withGeometry(model, { ...geometryOf(model), ...(model.layout.transpose ? ROWS : COLUMNS) });
-  return model.widthPx !== model.heightPx && hasWholeLines(other) ? other : undefined;
+  return model.widthPx !== model.heightPx && !model.hiddenPixels && hasWholeLines(other) ? other : undefined;
 }

@@ -32,3 +32,7 @@ export function describeInks({ colorMode, palette }: InkSet): string {
   if (colorMode !== 'bw_gray') return `${palette.length}-color`;
   return palette.length === 2 ? 'Black and white' : 'Grayscale';
 }
+
+export function whiteOf(palette: readonly Rgb[]): number {
+  return palette.findIndex((ink) => ink.every((level) => level === 255));
+}

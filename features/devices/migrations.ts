@@ -37,4 +37,41 @@ function fromFormatTwo(data: unknown): unknown {
   return { ...v.parse(v.looseObject({}), data), lastUnitIds: {}, units: [] };
 }
 
-export const settingsMigrations: readonly Migration[] = [fromFormatOne, fromFormatTwo];
+const report = v.looseObject({ maker: v.number(), colorCode: v.number(), x: v.number(), y: v.number() });
+const oldPanel = v.object({ report, colorMode: v.picklist(['bw_gray', 'color4', 'color6']), geometry: v.unknown() });
+const formatThree = v.looseObject({
+  lastUnitIds: v.record(v.string(), v.string()),
+  units: v.array(v.looseObject({ modelId: v.string(), unitId: v.string() })),
+  corrections: v.record(v.string(), v.unknown()),
+  panels: v.array(oldPanel),
+  redrawMs: v.record(v.string(), v.number()),
+});
+
+function panelId({ report: { maker, colorCode, x, y, hasMarker }, colorMode }: v.InferOutput<typeof oldPanel>): string {
+  const side = colorCode === 0x60 ? x : x / { bw_gray: 1, color4: 2, color6: 4 }[colorMode];
+  return `panel-${side}x${y}-${colorMode}-${maker.toString(16)}${colorCode.toString(16)}${hasMarker ? '-marked' : ''}`;
+}
+
+/** Format 3 kept five maps and lists. A false end may have shortened its times, so they serve only the countdown. */
+function fromFormatThree(data: unknown): unknown {
+  const { lastUnitIds, units, corrections, panels, redrawMs, ...settings } = v.parse(formatThree, data);
+  function entry(modelId: string, unitId: string | null): object {
+    const panel = panels.find((each) => panelId(each) === modelId) ?? null;
+    const geometry = panel?.geometry ?? corrections[modelId] ?? null;
+    const redraw = { lastMs: redrawMs[modelId] ?? null, allowedMs: null, form: null, isFormProven: false };
+    const isLast = lastUnitIds[modelId] === unitId;
+    return { modelId, unitId, panel, geometry, isConfirmed: false, isLast, showsTestCard: false, redraw };
+  }
+  const unanswered = Object.entries(lastUnitIds).filter(
+    ([modelId, unitId]) => !units.some((unit) => unit.modelId === modelId && unit.unitId === unitId),
+  );
+  const modelIds = new Set([...panels.map(panelId), ...Object.keys({ ...corrections, ...redrawMs })]);
+  const entries = [
+    ...units.map((unit) => ({ ...entry(unit.modelId, unit.unitId), ...unit })),
+    ...unanswered.map(([modelId, unitId]) => entry(modelId, unitId)),
+    ...[...modelIds].map((modelId) => entry(modelId, null)),
+  ];
+  return { ...settings, units: entries };
+}
+
+export const settingsMigrations: readonly Migration[] = [fromFormatOne, fromFormatTwo, fromFormatThree];

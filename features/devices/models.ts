@@ -58,7 +58,7 @@ export const deviceModels: readonly DeviceModel[] = (
       ...fourInks,
       reports: { maker: FUDAN, colorCode: ONE_PLANE, x: 0x250, y: 0x80 },
       layout: COLUMNS,
-      refreshSeconds: 20,
+      refreshSeconds: 25,
     },
     {
       modelId: 'sign-4.2-bw',
@@ -83,13 +83,14 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'frame-color6',
       name: 'Photo Frame',
-      widthPx: 304,
+      widthPx: 300,
       heightPx: 400,
       ...sixInks,
       reports: { maker: FUDAN, colorCode: SIX_INKS, x: 0x190, y: 0x130 },
       layout: COLUMNS,
-      refreshSeconds: 17,
+      refreshSeconds: 18,
       slots: 4,
+      hiddenPixels: 4 * 400,
     },
     {
       modelId: 'badge-3.7-color4',

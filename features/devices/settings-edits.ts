@@ -1,38 +1,36 @@
 import { geometryOf } from './geometry';
-import { modelIn, panelModel, type DeviceSettings } from './settings';
+import { modelIn, unitOf, type DeviceSettings, type Unit } from './settings';
 import type { Device } from './types';
 import { possibleModels } from './unlisted';
 
-export function withLast(settings: DeviceSettings, { model: { modelId }, unitId }: Device): DeviceSettings {
-  const lastUnitIds = { ...settings.lastUnitIds, [modelId]: unitId };
-  return { ...settings, lastModelId: modelId, chosenModelId: null, lastUnitIds };
+/** Changes the device's entry in place, or adds one at the end. */
+export function withUnit(settings: DeviceSettings, { model, unitId }: Device, change: Partial<Unit>): DeviceSettings {
+  const old = unitOf(settings, model.modelId, unitId);
+  const units = settings.units.includes(old) ? settings.units : [...settings.units, old];
+  return { ...settings, units: units.map((unit) => (unit === old ? { ...old, ...change } : unit)) };
 }
 
-export function withoutPanel(settings: DeviceSettings, modelId: string): DeviceSettings {
-  const unlessIt = (id: string | null): string | null => (id === modelId ? null : id);
-  const withoutIt = <T>({ [modelId]: _, ...others }: Record<string, T>): Record<string, T> => others;
-  return {
-    ...settings,
-    panels: settings.panels.filter((panel) => panelModel(panel)?.modelId !== modelId),
-    units: settings.units.filter((unit) => unit.modelId !== modelId),
-    lastModelId: unlessIt(settings.lastModelId),
-    chosenModelId: unlessIt(settings.chosenModelId),
-    lastUnitIds: withoutIt(settings.lastUnitIds),
-    redrawMs: withoutIt(settings.redrawMs),
-  };
+export function withLast(settings: DeviceSettings, device: Device): DeviceSettings {
+  const { modelId } = device.model;
+  const units = settings.units.map((unit) => (unit.modelId === modelId ? { ...unit, isLast: false } : unit));
+  return withUnit({ lastModelId: modelId, chosenModelId: null, units }, device, { isLast: true });
 }
 
-/** Settles a unit as `model` draws on it, in place of whatever inks and geometry it was settled with before. */
-export function withUnit(settings: DeviceSettings, { model, unitId }: Device, isConfirmed: boolean): DeviceSettings {
+/** Keeps the owner's answer about a unit, in place of whatever inks and geometry it had before. */
+export function withAnswer(settings: DeviceSettings, { model, unitId }: Device, change: Partial<Unit>): DeviceSettings {
   const { modelId, colorMode, unlisted: report } = model;
-  const rivalIds = (report ? possibleModels(report) : [model]).map((rival) => rival.modelId);
-  const others = settings.units.filter((unit) => unit.unitId !== unitId || !rivalIds.includes(unit.modelId));
-  const units = [{ modelId, unitId, geometry: geometryOf(model), isConfirmed }, ...others];
-  const isNewPanel = report && !modelIn(settings, modelId);
-  const panels = isNewPanel
-    ? [{ report, colorMode, geometry: geometryOf(model) }, ...settings.panels]
-    : settings.panels;
-  // An earlier set-up with other inks was a mistake, unless some unit still has them.
-  const mistakes = rivalIds.filter((id) => !units.some((unit) => unit.modelId === id));
-  return mistakes.reduce(withoutPanel, { ...settings, units, panels });
+  const panel = report ? { report, colorMode } : null;
+  const answered = { ...unitOf(settings, modelId, unitId), panel, geometry: geometryOf(model), ...change };
+  const replacedIds = (report ? possibleModels(report) : [model]).map((other) => other.modelId);
+  const others = settings.units.filter(
+    (unit) => !replacedIds.includes(unit.modelId) || (unit.unitId !== unitId && !(report && unit.unitId === null)),
+  );
+  return withUnits(settings, [answered, ...others]);
+}
+
+/** A panel whose units have all gone can no longer be the last or the chosen model. */
+export function withUnits(settings: DeviceSettings, units: Unit[]): DeviceSettings {
+  const unlessGone = (id: string | null): string | null =>
+    modelIn(settings, id) && !modelIn({ ...settings, units }, id) ? null : id;
+  return { units, lastModelId: unlessGone(settings.lastModelId), chosenModelId: unlessGone(settings.chosenModelId) };
 }

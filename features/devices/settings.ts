@@ -2,103 +2,91 @@
 import { wholeNumber } from '@/utils/fields';
 import * as v from 'valibot';
 import { withGeometry } from './geometry';
-import { deviceModels } from './models';
-import { colorModes, type DeviceModel, type Geometry } from './types';
+import { deviceModels, findModel } from './models';
+import { colorModes, refreshForms, type DeviceModel } from './types';
 import { possibleModels } from './unlisted';
 
-const geometrySchema = v.object({
-  isTall: v.boolean(),
-  transpose: v.boolean(),
-  flipX: v.boolean(),
-  flipY: v.boolean(),
+const reportSchema = v.object({
+  maker: wholeNumber,
+  colorCode: wholeNumber,
+  x: wholeNumber,
+  y: wholeNumber,
+  hasLinesAlongY: v.nullable(v.boolean()),
+  hasMarker: v.boolean(),
+  inkTable: v.nullable(v.object({ slots: wholeNumber, inkCodes: v.array(wholeNumber) })),
 });
-
-const panelSchema = v.object({
-  report: v.object({
-    maker: wholeNumber,
-    colorCode: wholeNumber,
-    x: wholeNumber,
-    y: wholeNumber,
-    hasLinesAlongY: v.nullable(v.boolean()),
-    hasMarker: v.boolean(),
-    inkTable: v.nullable(v.object({ slots: wholeNumber, inkCodes: v.array(wholeNumber) })),
-  }),
-  colorMode: v.picklist(colorModes),
-  geometry: geometrySchema,
-});
-type StoredPanel = v.InferOutput<typeof panelSchema>;
+const duration = v.nullable(v.pipe(v.number(), v.minValue(1)));
 
 const unitSchema = v.object({
   modelId: v.string(),
-  unitId: v.string(),
-  /** It takes the place of its model's, so a change to the table leaves this unit's picture alone. */
-  geometry: geometrySchema,
-  /** The owner has said that a picture looks right on it. */
+  /** Null in an entry from an older format, which stands for any unit of its model. */
+  unitId: v.nullable(v.string()),
+  /** What an unlisted panel reports, and the inks that its owner chose. */
+  panel: v.nullable(v.object({ report: reportSchema, colorMode: v.picklist(colorModes) })),
+  /** It replaces the model's, so that a change to the table leaves this unit's picture alone. */
+  geometry: v.nullable(
+    v.object({ isTall: v.boolean(), transpose: v.boolean(), flipX: v.boolean(), flipY: v.boolean() }),
+  ),
+  /** The owner has said that a picture is the right way round on it. */
   isConfirmed: v.boolean(),
+  /** It is the last of its model to have connected, so the preview has its shape. */
+  isLast: v.boolean(),
+  showsTestCard: v.boolean(),
+  redraw: v.object({
+    /** How long the last confirmed redraw took. The countdown uses it. */
+    lastMs: duration,
+    /** How long a redraw is allowed, where that differs from the model's listed time. */
+    allowedMs: duration,
+    form: v.nullable(v.picklist(refreshForms)),
+    /** The form has given a Done, so the unit keeps it. */
+    isFormProven: v.boolean(),
+  }),
 });
-type StoredUnit = v.InferOutput<typeof unitSchema>;
+export type Unit = v.InferOutput<typeof unitSchema>;
+export type RedrawHistory = Unit['redraw'];
 
 export const settingsSchema = v.object({
   lastModelId: v.nullable(v.string()),
-  /** Picked on the chip. It holds until a device connects. */
+  /** The model that was picked on the chip. It holds until a device connects. */
   chosenModelId: v.nullable(v.string()),
-  /** By model, the unit that connected last. The preview has that unit's shape. */
-  lastUnitIds: v.record(v.string(), v.string()),
-  /** Those that a test card or the owner's word has settled. */
+  /** The unit that the owner last gave an answer about comes first. */
   units: v.array(unitSchema),
-  /** By listed model, the geometry of every other unit. Only formats 1 and 2 made these. */
-  corrections: v.record(v.string(), geometrySchema),
-  /** Those that the owner has set up, newest first. Every other unit has the geometry of the first set-up. */
-  panels: v.array(panelSchema),
-  /** Each model's last measured redraw. */
-  redrawMs: v.record(v.string(), v.pipe(v.number(), v.minValue(1))),
 });
 export type DeviceSettings = v.InferOutput<typeof settingsSchema>;
 
-export const emptySettings: DeviceSettings = {
-  lastModelId: null,
-  chosenModelId: null,
-  lastUnitIds: {},
-  units: [],
-  corrections: {},
-  panels: [],
-  redrawMs: {},
-};
+export const emptySettings: DeviceSettings = { lastModelId: null, chosenModelId: null, units: [] };
+export const NO_REDRAWS: RedrawHistory = { lastMs: null, allowedMs: null, form: null, isFormProven: false };
 
-/** By the stored entry that each was made from, so that a change to another setting redraws no preview. */
-const madeModels = new WeakMap<object, DeviceModel | undefined>();
-
-function madeFrom(entry: object, make: () => DeviceModel | undefined): DeviceModel | undefined {
-  if (!madeModels.has(entry)) madeModels.set(entry, make());
-  return madeModels.get(entry);
+/** The unit's entry, or the one that it would start with. With no `unitId`, it is the model's last unit. */
+export function unitOf({ units }: DeviceSettings, modelId: string, unitId?: string): Unit {
+  const ofModel = units.filter((unit) => unit.modelId === modelId);
+  const own = ofModel.find((unit) => (unitId === undefined ? unit.isLast : unit.unitId === unitId));
+  if (own) return own;
+  const { panel = null, geometry = null, redraw } = ofModel.find((unit) => unit.panel || unit.unitId === null) ?? {};
+  const flags = { isConfirmed: false, isLast: false, showsTestCard: false };
+  const lastMs = redraw?.lastMs ?? null;
+  return { modelId, unitId: unitId ?? null, panel, geometry, ...flags, redraw: { ...NO_REDRAWS, lastMs } };
 }
 
-export function panelModel(panel: StoredPanel): DeviceModel | undefined {
-  return madeFrom(panel, () => {
-    const model = possibleModels(panel.report).find(({ colorMode }) => colorMode === panel.colorMode);
-    return model && withGeometry(model, panel.geometry);
-  });
+/** A model is made once for each stored geometry, so that a change to another setting redraws no preview. */
+const madeModels = new WeakMap<object, DeviceModel>();
+
+function modelOf({ modelId, panel, geometry }: Unit): DeviceModel | undefined {
+  const model = panel
+    ? possibleModels(panel.report).find(({ colorMode }) => colorMode === panel.colorMode)
+    : findModel(modelId);
+  if (!model || !geometry) return model;
+  if (!madeModels.has(geometry)) madeModels.set(geometry, withGeometry(model, geometry));
+  return madeModels.get(geometry);
 }
 
-function corrected(model: DeviceModel, geometry: Geometry | undefined): DeviceModel {
-  return (geometry && madeFrom(geometry, () => withGeometry(model, geometry))) ?? model;
+export function modelIn(settings: DeviceSettings, modelId: string | null, unitId?: string): DeviceModel | undefined {
+  return modelId === null ? undefined : modelOf(unitOf(settings, modelId, unitId));
 }
 
-export function findUnit({ units }: DeviceSettings, { modelId }: DeviceModel, unitId?: string): StoredUnit | undefined {
-  return units.find((unit) => unit.modelId === modelId && unit.unitId === unitId);
-}
-
-/** The panels that the owner has set up, then the listed models: as that unit needs them, or else each one's last. */
+/** The owner's panels and then the listed models. Panels with one record can differ in inks, so a unit's own is first. */
 export function modelsOf(settings: DeviceSettings, unitId?: string): DeviceModel[] {
-  const { panels, corrections, lastUnitIds } = settings;
-  const models = [...panels.flatMap((panel) => panelModel(panel) ?? []), ...deviceModels].map((model) => {
-    const unit = findUnit(settings, model, unitId ?? lastUnitIds[model.modelId]);
-    return corrected(model, unit?.geometry ?? corrections[model.modelId]);
-  });
-  // Panels with one record can differ in their inks, so a unit's own model comes first.
-  return [...new Set([...models.filter((model) => findUnit(settings, model, unitId)), ...models])];
-}
-
-export function modelIn(settings: DeviceSettings, id: string | null): DeviceModel | undefined {
-  return modelsOf(settings).find(({ modelId }) => modelId === id);
+  const panels = settings.units.filter(({ panel }) => panel);
+  const ordered = [...panels.filter((unit) => unit.unitId === unitId), ...panels, ...deviceModels];
+  return [...new Set(ordered.map(({ modelId }) => modelId))].flatMap((id) => modelIn(settings, id, unitId) ?? []);
 }

@@ -47,6 +47,8 @@ export interface DeviceModel {
   inkCodes: readonly number[];
   /** The frame is uploaded in this many equal parts. */
   slots: number;
+  /** Pixels at the end of the stream that the panel does not show. They are sent white. */
+  hiddenPixels?: number;
   reports: PanelRecord;
   /** It stays on the phone, and so answers before any other device. */
   isCase?: boolean;
@@ -63,8 +65,12 @@ export interface Device {
   unitId: string;
 }
 
+/** The polled refresh answers at once, and the held one when the redraw has ended. */
+export const refreshForms = ['polled', 'held'] as const;
+export type RefreshForm = (typeof refreshForms)[number];
+
 /** The device that a set-up is for. Its inks are open to question only if `unlisted` is given. */
-export interface WantedDevice extends Pick<DeviceModel, 'reports' | 'unlisted'> {
+export interface WantedDevice extends Pick<DeviceModel, 'name' | 'reports' | 'unlisted'> {
   /** With none, any unit with that record will do. */
   unitId?: string;
 }

@@ -1,10 +1,10 @@
 import type { DeviceModel } from '@/features/devices/types';
 import type { Pace } from '../../utils/pace';
-import { bitsPerPixel } from '../devices/inks';
+import { bitsPerPixel, whiteOf } from '../devices/inks';
 import type { Frame, InkPicture } from './types';
 
-export function frameLength({ widthPx, heightPx, palette }: DeviceModel): number {
-  return (widthPx * heightPx * bitsPerPixel(palette.length)) / 8;
+export function frameLength({ widthPx, heightPx, hiddenPixels = 0, palette }: DeviceModel): number {
+  return ((widthPx * heightPx + hiddenPixels) * bitsPerPixel(palette.length)) / 8;
 }
 
 /** The panel's stream as lines of pixels, with where each lies in the upright picture. */
@@ -46,7 +46,8 @@ export function packFrame(indices: Uint8Array, model: DeviceModel): Uint8Array {
       }
     }
   }
-  return bytes;
+  while (byte <= 255) byte = (byte << bits) | codes[whiteOf(model.palette)];
+  return bytes.fill(byte, written);
 }
 
 export function unpackFrame(bytes: Uint8Array, model: DeviceModel): InkPicture {

@@ -1,18 +1,31 @@
 import type { WantedDevice } from '@/features/devices/types';
 
+/** These come only after a refresh that was sent and not refused, so only the owner can tell what was drawn. */
+const REDRAW_FAILURES = [
+  'unconfirmed',
+  /** The tag reported too little power, or went unanswered for a moment. */
+  'redraw-weak-contact',
+  'redraw-moved-away',
+  'redraw-time-limit',
+  'redraw-cancelled',
+  'redraw-interrupted',
+] as const;
+
+/** The one value that says how a cast failed. */
 export type FailureCode =
+  | (typeof REDRAW_FAILURES)[number]
   | 'no-device'
   | 'moved-away'
+  /** The tag is not of the series. The next three are, but cannot be cast to. */
   | 'unsupported'
-  /** Not the one that a test card is for. */
+  | 'unlisted'
+  | 'locked'
+  | 'undrawable'
+  /** It is not the device that a test card is for. */
   | 'wrong-device'
   | 'low-power'
   | 'chunk-refused'
-  /** It was refused, so nothing was drawn. */
-  | 'refresh-failed'
-  /** The tag's answers show neither that it drew the picture nor that it did not. */
-  | 'unconfirmed'
-  /** On our sheet or the system's. */
+  | 'refresh-refused'
   | 'cancelled'
   | 'nfc-off'
   | 'nfc-busy'
@@ -28,30 +41,40 @@ export type FailureCode =
   | 'picture-failed'
   | 'unexpected';
 
-/** A tag of the series that is unsupported all the same. */
-export interface RefusedPanel {
-  panelCode: string;
-  reason: 'unlisted' | 'locked' | 'undrawable';
-  /** Of an unlisted one, which its owner can set up. */
+export function isRedrawFailure(code: FailureCode | undefined): boolean {
+  return REDRAW_FAILURES.some((each) => each === code);
+}
+
+/** What a failure is called if it cuts a redraw short. */
+export function asRedrawFailure(code: FailureCode): FailureCode {
+  const own = REDRAW_FAILURES.find((each) => each === code || each === `redraw-${code}`);
+  return own ?? 'redraw-interrupted';
+}
+
+/** A tag of the series that answered, and was sent no picture. */
+export interface RefusedTag {
+  /** Its panel record, which an owner can report. */
+  panelCode?: string;
+  /** Given if its owner can set it up. */
   device?: WantedDevice;
 }
 
 export class CastFailure extends Error {
   constructor(
     readonly code: FailureCode,
-    readonly refused?: RefusedPanel,
+    readonly tag?: RefusedTag,
   ) {
     super(code);
   }
 }
 
-export function isFailure(error: unknown, code: FailureCode): boolean {
-  return error instanceof CastFailure && error.code === code;
+export function isFailure(error: unknown, ...codes: FailureCode[]): boolean {
+  return error instanceof CastFailure && codes.includes(error.code);
 }
 
 /** Whether a search for a tag should just go on. */
 export function isLostContact(error: unknown): boolean {
-  return isFailure(error, 'moved-away') || isFailure(error, 'time-limit');
+  return isFailure(error, 'moved-away', 'time-limit');
 }
 
 /** The connection is new: the device must be identified and the whole frame uploaded again. */

@@ -1,4 +1,5 @@
-import type { Device, DeviceModel, WantedDevice } from '@/features/devices/types';
+import type { RedrawHistory } from '@/features/devices/settings';
+import type { Device, DeviceModel, PanelReport } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import type { Silence } from './protocol/replies';
 
@@ -15,8 +16,8 @@ export interface RadioLink {
   commandMs: number;
   /** What to try when a fitted case has not been found. */
   searchHint?: string;
-  /** The stand-in's own, so that a demo neither uses nor changes a real device's. */
-  redrawTimes?: RedrawTimes;
+  /** The stand-in has its own, so that a demo neither uses nor changes a real device's. */
+  redraws?: RedrawStore;
   availability(): Promise<NfcAvailability>;
   openSettings?(): Promise<void>;
   /** Starts one cast's use of the radio. It queues behind the close of the last, and `signal` drops all that is to come. */
@@ -28,15 +29,16 @@ export interface RadioLink {
 export interface RadioChannel {
   /** Waits until a tag may be answering. Call it again if that tag stays silent. */
   find(): Promise<void>;
-  exchange(command: Uint8Array, expectedMs?: number): Promise<Uint8Array | Silence>;
+  /** `heldMs` is how long the tag may take to answer a held refresh. */
+  exchange(command: Uint8Array, heldMs?: number): Promise<Uint8Array | Silence>;
   /**
    * Tries briefly to connect again after silence. On a `resumable` connection the cast starts over; a `probe` tells a
    * lost tag from a chunk that it will not take.
    */
   reconnect(): Promise<'resumable' | 'probe' | 'gone'>;
   systemSession?: SystemSession;
-  /** Gives the radio back, and returns at once. */
-  close(ending: Ending): void;
+  /** Gives the radio back, and returns at once. A tag that keeps its power may go on drawing until `drawingUntil`. */
+  close(ending: Ending, drawingUntil: number): void;
 }
 
 /** For a system that limits a session and covers the app with its own sheet. */
@@ -50,7 +52,7 @@ export interface SystemSession {
 
 export interface Allowance {
   sessionMs: number;
-  /** Of contact with a tag. A command that is still pending then is said to outlast it. */
+  /** Of contact with a tag. A held refresh outlasts it. */
   contactMs: number;
 }
 
@@ -60,15 +62,14 @@ export interface Ending {
   text: string;
 }
 
-/** How long each model last took, from the refresh command to its end. */
-export interface RedrawTimes {
-  measuredMs(model: DeviceModel): number | undefined;
-  learn(model: DeviceModel, ms: number): void;
+/** Keeps what each unit's redraws have shown, from one cast and one launch to the next. */
+export interface RedrawStore {
+  read(device: Device): RedrawHistory;
+  write(device: Device, history: RedrawHistory): void;
 }
 
 export interface Progress {
-  /** `outwaiting` is the wait for an earlier cast's redraw to end. */
-  phase: 'outwaiting' | 'transferring' | 'refreshing';
+  phase: 'transferring' | 'refreshing';
   /** Of the frame's bytes, whether or not the commands are compressed. */
   bytesSent: number;
   /** The time expected until this frame's redraw starts, and then for that redraw. */
@@ -78,20 +79,8 @@ export interface Progress {
   isRough: boolean;
 }
 
-/** What speaks against a redraw that was not confirmed. */
-export interface Doubts {
-  lackedPower: boolean;
-  /** By the system's time limit. */
-  wasCut: boolean;
-}
-
-/** What a cast looks for. It is asked when a tag answers. */
-export interface Search {
-  /** The models that this unit may be taken for. The first that suits it wins. */
-  models(unitId: string): readonly DeviceModel[];
-  /** Any other device is sent nothing. */
-  wanted?(): WantedDevice | undefined;
-}
+/** The model of the tag that has answered, or none if it is unlisted. It may throw to turn the tag away. */
+export type Recognise = (report: PanelReport, unitId: string) => DeviceModel | undefined;
 
 /** All that a session sees of the tags. */
 export interface CastDriver {
@@ -104,13 +93,13 @@ export interface CastDriver {
 
 /** One cast's conversation with a tag. `detect` and `draw` may throw `StartOver`. */
 export interface CastTransport {
-  detect(timeoutMs: number, search: Search): Promise<Device>;
+  detect(timeoutMs: number, recognise: Recognise): Promise<Device>;
   /** False if the tag has lost its place, and needs the upload from its first chunk. */
   sendChunk(bytes: Uint8Array): Promise<boolean>;
   /** Resolves only once the tag has confirmed its redraw. */
   draw(frame: Frame, onProgress: (progress: Progress) => void): Promise<void>;
-  /** Null unless a refresh was sent and not refused. */
-  doubts(): Doubts | null;
+  /** Whether a refresh was sent and not refused. */
+  hasStartedRedraw(): boolean;
   /** The owner has seen that an unconfirmed redraw was whole. */
   vouch(): void;
   show(text: string): void;

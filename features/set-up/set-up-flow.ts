@@ -1,9 +1,19 @@
 import type { CastJob } from '@/features/cast/types';
 import { lineLength, righted, withOtherLines } from '@/features/devices/geometry';
-import { keepSetUp, noteConnected, ownersModels, targetModel } from '@/features/devices/stores/device-store';
+import { hasRecordOf, recognise } from '@/features/devices/recognise';
+import {
+  isKnown,
+  keepSetUp,
+  noteConnected,
+  noteShown,
+  ownersModels,
+  recogniseUnit,
+  targetModel,
+} from '@/features/devices/stores/device-store';
 import type { Device, DeviceModel, Layout, WantedDevice } from '@/features/devices/types';
 import { possibleModels } from '@/features/devices/unlisted';
 import { testCardFrame } from '@/features/imaging/test-card';
+import { CastFailure } from '@/features/nfc/failure';
 
 export interface CardStep {
   name: 'card';
@@ -31,13 +41,12 @@ export interface AnswerStep {
 
 export type Step = InksStep | CardStep | AnswerStep | { name: 'no-way'; wanted: WantedDevice };
 
-function ownersModel({ modelId }: DeviceModel, unitId?: string): DeviceModel | undefined {
-  return ownersModels(unitId).find((model) => model.modelId === modelId);
-}
-
 /** A panel that was set up before starts from where that ended, so that its card shows the result. */
 export function inkChoices({ unlisted, unitId }: WantedDevice): DeviceModel[] {
-  return (unlisted ? possibleModels(unlisted) : []).map((guess) => ownersModel(guess, unitId) ?? guess);
+  const known = ownersModels(unitId);
+  return (unlisted ? possibleModels(unlisted) : []).map(
+    (guess) => known.find(({ modelId }) => modelId === guess.modelId) ?? guess,
+  );
 }
 
 export function firstStep(wanted: WantedDevice | undefined): Step {
@@ -45,7 +54,7 @@ export function firstStep(wanted: WantedDevice | undefined): Step {
   const choices = inkChoices(wanted);
   // With the marker, the first choice is four inks.
   if (choices.length > 1 && !wanted.unlisted.hasMarker) return { name: 'inks', wanted, choices, failed: [] };
-  return { name: 'card', wanted, model: choices.find((model) => ownersModel(model)) ?? choices[0], failed: [] };
+  return { name: 'card', wanted, model: choices.find(isKnown) ?? choices[0], failed: [] };
 }
 
 /** `onCard` gets null as a new card starts to replace the last, which can then no longer be answered for. */
@@ -53,33 +62,48 @@ export function cardJob({ wanted, model, failed }: CardStep, onCard: (answer: An
   let taker: WantedDevice | undefined;
   return {
     previewedModel: () => model ?? targetModel(),
-    wanted: () => taker ?? wanted,
-    models: (unitId) => (model ? [model] : ownersModels(unitId)),
+    recognise(report, unitId) {
+      const target = taker ?? wanted;
+      const known = recogniseUnit(report, unitId);
+      if (!target || (hasRecordOf(report, target) && unitId === (target.unitId ?? unitId)))
+        return model ? recognise(report, [model]) : known;
+      if (known)
+        throw new CastFailure('wrong-device', { device: { name: known.name, reports: known.reports, unitId } });
+      return undefined;
+    },
     frameFor: testCardFrame,
     onIdentified(device) {
-      if (ownersModel(device.model)) noteConnected(device);
+      if (isKnown(device.model)) noteConnected(device);
       onCard(null);
     },
     onDone({ device }) {
       taker = { ...device.model, unitId: device.unitId };
+      noteShown(device, 'test card');
       onCard({ name: 'answer', device, failed });
     },
   };
 }
 
-/** No way is tried twice, and it gives up only when none is left. */
+/** These inks with lines of a length that has not failed yet. */
+function untriedLines(inks: DeviceModel, failed: DeviceModel[]): DeviceModel | undefined {
+  const hasFailed = (model: DeviceModel): boolean =>
+    failed.some((other) => other.modelId === model.modelId && lineLength(other) === lineLength(model));
+  return [inks, withOtherLines(inks)].find((model) => model && !hasFailed(model));
+}
+
+/** Inks that have failed can be chosen again and start over, since one of the owner's answers may have been a slip. */
+export function afterInks({ wanted, failed }: InksStep, inks: DeviceModel): CardStep {
+  const model = untriedLines(inks, failed);
+  if (model) return { name: 'card', wanted, model, failed };
+  return { name: 'card', wanted, model: inks, failed: failed.filter(({ modelId }) => modelId !== inks.modelId) };
+}
+
 export function afterMiss({ device: { model, unitId }, ...step }: AnswerStep, miss: 'stripes' | 'inks'): Step {
   const [wanted, failed] = [{ ...model, unitId }, [...step.failed, model]];
-  const hasFailed = (way: DeviceModel): boolean =>
-    failed.some((other) => other.modelId === way.modelId && lineLength(other) === lineLength(way));
-  const untried = (inks: DeviceModel): DeviceModel | undefined =>
-    [inks, withOtherLines(inks)].find((way) => way && !hasFailed(way));
-
-  const sameInks = untried(model);
-  const choices = inkChoices(wanted).flatMap((inks) => (inks.modelId !== model.modelId && untried(inks)) || []);
-  if (sameInks && (miss === 'stripes' || choices.length === 0))
-    return { name: 'card', wanted, model: sameInks, failed };
-  return choices.length > 0 ? { name: 'inks', wanted, choices, failed } : { name: 'no-way', wanted };
+  const otherLines = miss === 'stripes' && untriedLines(model, failed);
+  if (otherLines) return { name: 'card', wanted, model: otherLines, failed };
+  const choices = inkChoices(wanted);
+  return choices.length > 1 ? { name: 'inks', wanted, choices, failed } : { name: 'no-way', wanted };
 }
 
 /** The only step that keeps a set-up. It resolves to whether that was stored. */

@@ -49,6 +49,8 @@ export class FakeAndroidNfc extends FakePhone {
   private lastAnnounced: Finding | null = null;
   private discovery?: Timer;
   private presenceCheck?: Timer;
+  /** Fails the command that the tag is working on. */
+  private failRunning?: () => void;
   private readonly backlog: (() => void)[] = [];
 
   get held(): string[] {
@@ -161,7 +163,8 @@ export class FakeAndroidNfc extends FakePhone {
     const { finding } = slot;
     const isLive = () => !slot.isBroken && finding === this.finding && finding.visit === this.visit;
     const settleAfter = (ms: number, reply = (): number[] => null) =>
-      void setTimeout(() => {
+      setTimeout(() => {
+        this.failRunning = undefined;
         const heard = isLive() && reply();
         this.checkPresenceLater();
         if (heard) callback(null, heard);
@@ -171,10 +174,12 @@ export class FakeAndroidNfc extends FakePhone {
     clearTimeout(this.presenceCheck);
     const fault = this.logCommand(bytes);
     const airMs = this.commandMs - CALL_MS;
-    if (!isLive() || bytes.length > MAX_COMMAND_BYTES) return settleAfter(airMs);
+    if (!isLive() || bytes.length > MAX_COMMAND_BYTES) return void settleAfter(airMs);
     const { isSilent, workMs, reply } = this.pass(bytes, finding.visit.tag, fault);
-    if (isSilent || airMs + workMs > slot.timeoutMs) settleAfter(slot.timeoutMs);
-    else settleAfter(airMs + workMs, reply);
+    const timesOut = isSilent || airMs + workMs > slot.timeoutMs;
+    const timer = timesOut ? settleAfter(slot.timeoutMs) : settleAfter(airMs + workMs, reply);
+    // A working tag keeps asking for more time, so the phone notices when it has gone.
+    if (workMs > 0) this.failRunning = () => (clearTimeout(timer), settleAfter(airMs));
   }
 
   /** Only the first check after a command can matter, since only a command starts a redraw. */
@@ -206,6 +211,8 @@ export class FakeAndroidNfc extends FakePhone {
   private cutPower(): void {
     this.visit?.tag.losePower();
     if (this.slot?.finding) this.slot.isBroken = true;
+    this.failRunning?.();
+    this.failRunning = undefined;
   }
 
   private dropTag(): void {

@@ -55,7 +55,7 @@ export class FakeIosNfc extends FakePhone {
   hasEntitlement = true;
   /** Infinity is a close that the system never confirms. */
   closeMs = 2500;
-  /** It is said to, and nobody has published a measurement. So the contract suite runs both ways. */
+  /** It was measured to on an iPhone 15 Pro. Other iPhones may differ. */
   pendingRefreshSurvives = true;
   /** Reports differ on whether polling again restarts the 20 s of contact. */
   pollingResetsContact = false;

@@ -5,6 +5,9 @@ import { Caster } from '@/features/cast/caster';
 import type { CastJob, CastSession } from '@/features/cast/types';
 import { describeSession } from '@/features/cast/utils/wording';
 import { deviceModels, findModel } from '@/features/devices/models';
+import { recognise } from '@/features/devices/recognise';
+import { NO_REDRAWS, type RedrawHistory } from '@/features/devices/settings';
+import type { RedrawStore } from '@/features/nfc/types';
 import type { Frame } from '@/features/imaging/types';
 import { createDriver } from '@/features/nfc/driver/tag-driver';
 import { createPhoneLink } from '@/features/nfc/links/phone-link';
@@ -47,11 +50,17 @@ export async function advance(limitMs: number, isMet = () => false): Promise<voi
 export class Rig {
   readonly phone = installPhone();
   readonly link = createPhoneLink();
-  readonly redrawMs = new Map<string, number>();
+  /** By model. */
+  readonly histories = new Map<string, RedrawHistory>();
+  /** A test of the device settings puts theirs here. */
+  redraws: RedrawStore = {
+    read: ({ model }) => this.histories.get(model.modelId) ?? NO_REDRAWS,
+    write: ({ model }, history) => this.histories.set(model.modelId, history),
+  };
   readonly caster = new Caster(
     createDriver(this.link, {
-      measuredMs: ({ modelId }) => this.redrawMs.get(modelId),
-      learn: ({ modelId }, ms) => this.redrawMs.set(modelId, ms),
+      read: (device) => this.redraws.read(device),
+      write: (device, history) => this.redraws.write(device, history),
     }),
     (session) => {
       this.session = session;
@@ -91,6 +100,20 @@ export class Rig {
     return Object.values(describeSession(this.session)).join('. ');
   }
 
+  /** What the countdown has learned of the previewed model's redraw. */
+  get learnedMs(): number | null {
+    return this.histories.get(this.previewedId)?.lastMs ?? null;
+  }
+
+  get refreshForms(): string[] {
+    return this.sent(REFRESH).map((command) => (command[3] === 0 ? 'held' : 'polled'));
+  }
+
+  /** As if earlier casts had shown that the previewed model takes so long. */
+  allowRedraw(ms: number, form: RedrawHistory['form'] = null): void {
+    this.histories.set(this.previewedId, { ...NO_REDRAWS, lastMs: ms, allowedMs: ms, form });
+  }
+
   sent(instruction: number): number[][] {
     return this.phone.commands.map(({ bytes }) => bytes).filter((bytes) => bytes[1] === instruction);
   }
@@ -98,7 +121,7 @@ export class Rig {
   start(picture: Picture = 1, job: Partial<CastJob> = {}): void {
     this.caster.start({
       previewedModel: () => findModel(this.previewedId),
-      models: () => deviceModels,
+      recognise: (report) => recognise(report, deviceModels),
       frameFor: (model) => pictureFor(picture, model).frame,
       onIdentified: ({ model }) => (this.previewedId = model.modelId),
       onDone: ({ frame }) => this.records.push(frame),
@@ -132,7 +155,8 @@ export class Rig {
     this.caster.dismiss();
     await advance(0);
     const updateCount = this.updates.length;
-    await advance(5100);
+    // Android cannot stop a held refresh, and waits for it before all else.
+    await advance(isAndroid && this.refreshForms.at(-1) === 'held' ? 70_000 : 5100);
     this.phone.place(null);
     expect({
       held: this.phone.held,

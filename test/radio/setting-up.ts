@@ -3,15 +3,17 @@ import { advance, ASK_BUSY, COMPRESSED, DEVICE_INFO, MARKER, RAW, REFRESH, Rig, 
 
 import { emptySettings } from '@/features/devices/settings';
 import {
+  keepRedrawHistory,
   noteConnected,
-  ownersModels,
+  recogniseUnit,
+  redrawHistoryOf,
   restoreDeviceSettings,
   targetModel,
   useDeviceStore,
 } from '@/features/devices/stores/device-store';
 import { makeFrame } from '@/features/imaging/frame';
 import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
-import { afterMiss, cardJob, firstStep, keepSighting } from '@/features/set-up/set-up-flow';
+import { afterInks, afterMiss, cardJob, firstStep, keepSighting } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
 import { disk } from '../fakes/file-system';
 import { matchOn } from './looking';
@@ -27,6 +29,7 @@ export function rigFor(panel) {
   const tag = new StandInTag({ ...panel, refreshMs: panel.drawsInMs ?? (panel.bits === 1 ? 2000 : 11_000) });
   tag.uid = panel.uid ?? tag.uid;
   const rig = new Rig(null);
+  rig.redraws = { read: redrawHistoryOf, write: keepRedrawHistory };
   rig.phone.place(tag);
   return { rig, tag };
 }
@@ -52,7 +55,7 @@ function frameFor(model) {
 }
 
 export const castPicture = (rig: Rig) =>
-  rig.cast(1, { previewedModel: targetModel, models: ownersModels, onIdentified: noteConnected, frameFor });
+  rig.cast(1, { previewedModel: targetModel, recognise: recogniseUnit, onIdentified: noteConnected, frameFor });
 
 export async function expectPreviewOnScreen(panel) {
   const { rig, tag } = rigFor(panel);
@@ -69,7 +72,7 @@ export async function setUp(panel, device?) {
   const isRightInks = ({ palette }) => palette.length === INKS[panel.bits];
   let step = firstStep(device);
   while (sightings.length < 5) {
-    if (step.name === 'inks') step = { ...step, name: 'card', model: step.choices.find(isRightInks) };
+    if (step.name === 'inks') step = afterInks(step, step.choices.find(isRightInks));
     expect(step.name).toBe('card');
     rig.caster.start(cardJob(step, (next) => (step = next)));
     expect([await rig.ending(), step.name]).toEqual(['done', 'answer']);

@@ -54,7 +54,7 @@ test("the time to hold stands beside the transfer's, and is the device's own aft
   placeDevice(SIGN).refreshMs = 9500;
   await press('Cast Now');
   await screen.findByText('Transferring');
-  expect(screen.getByText(/The screen will flash/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your device will flicker/)).toBeOnTheScreen();
   await screen.findByLabelText(/^2[56] seconds left to hold$/);
   await seesLater('Done');
   await hasRecords(1);
@@ -64,7 +64,7 @@ test("the time to hold stands beside the transfer's, and is the device's own aft
   await press('Cast Now');
   await screen.findByLabelText(/^1[01] seconds left to hold$/);
   expect(screen.getByText('Transferring')).toBeOnTheScreen();
-  expect(screen.getByText('1 s')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 2 · sent in 1 s')).toBeOnTheScreen();
   expect(screen.getByLabelText('Picture sent')).toBeOnTheScreen();
   await press('Cancel');
 });
@@ -109,7 +109,7 @@ describe('navigation that nothing can prevent', () => {
       (navigation) => navigation.replaceParams({ record: { imagePath: 'gone' } }),
       HALF_DRAWN,
     ],
-    ['Transferring', 'going back', (navigation) => navigation.goBack(), /The device is unchanged/],
+    ['Transferring', 'going back', (navigation) => navigation.goBack(), /Nothing new was drawn/],
   ])('while %s, to %s, says that it stopped the cast', async (state, _, go, outcome) => {
     placeDevice(SIGN);
     await press('Cast Now');
@@ -123,7 +123,7 @@ describe('navigation that nothing can prevent', () => {
   test('says nothing of a cast that had ended', async () => {
     placeDevice(SIGN);
     await cast();
-    await press('Back to Home');
+    await navigate((navigation) => navigation.goBack());
     await advance(500);
     expect(screen.queryByText(/The cast was stopped/)).toBeNull();
   });
@@ -132,8 +132,9 @@ describe('navigation that nothing can prevent', () => {
 test('too little power in the redraw says so, and the next Cast Now after Close works at once', async () => {
   const tag = placeDevice(SIGN);
   await castUntilRefreshing();
+  await advance(1000);
   tag.hasWeakField = true;
-  await seesLater(/too little power/);
+  await seesLater(/was not close enough. Turn the phone a quarter/);
   expect(screen.getByText(HALF_DRAWN)).toBeOnTheScreen();
   tag.hasWeakField = false;
   await press('Close');
@@ -159,7 +160,7 @@ describe('"Copy details"', () => {
     expect(report).toMatch(/^The app 9.8.7, Expo 57.0.0, react-native-nfc-manager \d+\.\d+\.\d+\n/);
     expect(report.toLowerCase()).toContain(`\n${Platform.OS} `);
     expect(report).toMatch(
-      /Outcome: moved-away, during a redraw\nShown: Cast failed: moved away. The picture may[^]*A007F0072002580190[^]*F0DE0000 > no reply/,
+      /Outcome: redraw-moved-away\nShown: Cast failed: moved away. The picture may[^]*A007F0072002580190[^]*F0DE0000 > no reply/,
     );
     for (const secret of [serial, Buffer.from(serial).toString('hex').toUpperCase(), uid]) {
       expect(report).not.toContain(secret);
@@ -167,14 +168,14 @@ describe('"Copy details"', () => {
   });
 
   test.each([
-    ['foreign', () => nfc.place(foreignTag), 'not an e-ink device'],
-    ['unlisted', () => placeDevice('unlisted-bw'), 'not known yet'],
+    ['unsupported', () => nfc.place(foreignTag), 'not a device that this app knows'],
+    ['unlisted', () => placeDevice('unlisted-bw'), 'not know this model'],
   ])('tells a tag that is %s, and leaves out its id', async (kind, place, sentence) => {
     place();
     await press('Cast Now');
     await press('Copy details');
     const [[report]] = jest.mocked(setStringAsync).mock.calls;
-    expect(report).toMatch(new RegExp(`Outcome: unsupported \\(${kind}\\)\nShown: Unsupported device.*${sentence}`));
+    expect(report).toMatch(new RegExp(`Outcome: ${kind}\nShown: Unsupported device.*${sentence}`));
     expect(report).not.toMatch(/5A3CC3A5|53454142/);
   });
 
@@ -199,7 +200,7 @@ test('a tag of another kind is unsupported, and Retry on the case finishes the c
 test('"Adjusted for…" stays through a Retry', async () => {
   placeDevice('case-3.7-color4').packetsToRefuse = 12;
   await press('Cast Now');
-  await screen.findByText('The device refused part of the picture');
+  await screen.findByText('The picture did not get through');
   await press('Retry');
   expect(screen.getByText('Adjusted for Case 3.7″')).toBeOnTheScreen();
   await seesLater('Done');
@@ -228,14 +229,14 @@ test('each state is felt and heard, and the screen stays on for just the session
   const heard = jest
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.map(([text]) => text.split('. ')[0]);
-  expect(heard.filter((text) => !text.startsWith('Keep holding'))).toEqual([
+  expect(heard.filter((text) => !text.startsWith('Keep still for'))).toEqual([
     PROMPT,
     'Connected',
     'Transferring',
     'Refreshing',
     'Done',
   ]);
-  expect(heard.filter((text) => /^Keep holding for \d+ seconds$/.test(text))).toHaveLength(1);
+  expect(heard.filter((text) => /^Keep still for \d+ seconds$/.test(text))).toHaveLength(1);
   expect(impactAsync).toHaveBeenCalledTimes(1);
   expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);

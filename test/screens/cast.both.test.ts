@@ -37,14 +37,18 @@ test('check 3: a cast goes through its states, sends 30,000 bytes and keeps one 
   expect(session().bytesSent).toBe(30_000);
   expect([...new Set(tag.screen)]).toEqual([defaultModel.palette.indexOf(RED)]);
   await hasRecords(1);
-  expect(screen.queryByText('Does it look right?')).toBeNull();
+  expect(screen.queryByText('Is the picture the right way round?')).toBeNull();
 
-  await press('Back to Home');
+  await press('Close');
+  await press('Back');
   await waitFor(() => expect(disk.urisIn(Paths.cache.uri).filter((uri) => !uri.includes('/bundle/'))).toEqual([]));
 });
 
 test('check 4: with no device the countdown reaches 0 at 30 s', async () => {
   await press('Cast Now');
+  expect(screen.getByTestId('antenna-drawing')).toBeOnTheScreen();
+  expect(screen.getByText(Platform.OS === 'ios' ? /top edge\sSearching: 30 s left/ : /upper back/)).toBeOnTheScreen();
+  expect(screen.getByText('Case already on? Leave it on and wait.')).toBeOnTheScreen();
   await advance(29_500);
   expect(screen.getByLabelText('1 second left')).toBeOnTheScreen();
   await advance(500);
@@ -111,9 +115,9 @@ if (Platform.OS === 'android') {
   test('after 8 s of waiting, the sheet says what to try with a fitted case', async () => {
     await press('Cast Now');
     await advance(7500);
-    expect(screen.queryByText(/Case already on/)).toBeNull();
+    expect(screen.queryByText(/Case on, but not found/)).toBeNull();
     await advance(1000);
-    expect(screen.getByText(/Case already on/)).toBeOnTheScreen();
+    expect(screen.getByText(/Case on, but not found/)).toBeOnTheScreen();
   });
 } else {
   test("Cancel on the system's sheet in the redraw says that the picture may be half drawn", async () => {

@@ -29,7 +29,7 @@ test('a build that asks for the demo case casts to it, says so, and leaves the r
 
   await press('Fail a chunk');
   await press('Cast again');
-  expect(await screen.findByText('The device refused part of the picture')).toBeOnTheScreen();
+  expect(await screen.findByText('The picture did not get through')).toBeOnTheScreen();
 });
 
 test("its count is true from the first cast, and teaches nothing of a real device's time", async () => {
@@ -40,7 +40,7 @@ test("its count is true from the first cast, and teaches nothing of a real devic
   expect(screen.getByLabelText('2 seconds left to hold')).toBeOnTheScreen();
   await screen.findByText('Done');
   await hasRecords(1);
-  expect(useDeviceStore.getState().redrawMs).toEqual({});
+  expect(useDeviceStore.getState().units).toMatchObject([{ redraw: { lastMs: null } }]);
 
   await press('Show demo controls');
   await press('Real refresh time');
@@ -73,4 +73,29 @@ test('its name opens the list of devices, and a unit stays turned after a restar
   await press('Demo case: Unlisted mono');
   await press('Sign 2.9″');
   await isWide(true);
+});
+
+test('it can lack power for the refresh, and be swapped for a second unit with its own picture', async () => {
+  const showsRed = (expected) =>
+    waitFor(() => {
+      const { source } = within(screen.getByTestId('case-screen')).UNSAFE_getByType('ExpoImage').props;
+      expect(cornersOf(fromPng(contentOf(source.uri)))[0].join() === RED.join()).toBe(expected);
+    });
+  await startApp();
+  await openPreview();
+  await press('Show demo controls');
+  await press('Too little power');
+  await press('Cast Now');
+  await screen.findByText('Move the phone closer');
+  await press('Too little power');
+  await cast('Retry');
+  await press('Yes');
+  await showsRed(true);
+
+  await press('A second unit');
+  await showsRed(false);
+  await cast('Cast again');
+  await showsRed(true);
+  expect(screen.getByText('Is the picture the right way round?')).toBeOnTheScreen();
+  await hasRecords(2);
 });

@@ -53,7 +53,8 @@ test.each([
 test('a photo that arrives after the owner has opened another picture leaves its cast alone, and no file', async () => {
   await openPreview();
   await cast();
-  await press('Back to Home');
+  await press('Close');
+  await press('Back');
   const arrive = pickSlowly(redPhoto);
   await press('Album');
   expect(screen.getByText('Opening…')).toBeOnTheScreen();
@@ -62,7 +63,8 @@ test('a photo that arrives after the owner has opened another picture leaves its
   await screen.findByText(/Refreshing/);
   await arrive();
   await screen.findByText('Done');
-  await press('Back to Home');
+  await press('Close');
+  await press('Back');
   await advance(1000);
   expect(disk.urisIn(Paths.cache.uri)).toEqual([]);
 });

@@ -159,7 +159,8 @@ test('a recent cast whose picture is missing says so, and offers no Retry', asyn
   await openPreview();
   await cast();
   await hasRecords(1);
-  await press('Back to Home');
+  await press('Close');
+  await press('Back');
   disk.files.delete(Paths.document.uri + records()[0].imagePath);
   await press(/^Cast to/);
   await screen.findByText(/no longer in the app's storage/);

@@ -184,7 +184,8 @@ test('a cast is recorded though the owner leaves before a slow disk has copied i
     return pause(this.uri.includes('recents') ? 3000 : 0).then(() => bytes.call(this));
   });
   await cast();
-  await press('Back to Home');
+  await press('Close');
+  await press('Back');
   slowDisk.mockRestore();
   await advance(4000);
   expect(records()).toHaveLength(2);

@@ -200,14 +200,15 @@ test('a panel set up and a model met on a full disk are stored once there is roo
 });
 
 test('a setting changed before the stored ones could be read joins them', async () => {
-  const { panels } = holdings().settings;
+  const units = expect.arrayContaining(holdings().settings.units);
+  expect(ownPanel()).toBeDefined();
   forgetMemory();
   disk.failingReads = { settings: 1 };
   noteConnected(unitOf(findModel('sign-4.2-bw')));
   await restoreDeviceSettings();
-  expect(holdings().settings).toMatchObject({ panels, lastModelId: 'sign-4.2-bw' });
+  expect(holdings().settings).toMatchObject({ units, lastModelId: 'sign-4.2-bw' });
   await jest.advanceTimersByTimeAsync(2000);
-  expect((await restart()).settings).toMatchObject({ panels, lastModelId: 'sign-4.2-bw' });
+  expect((await restart()).settings).toMatchObject({ units, lastModelId: 'sign-4.2-bw' });
 });
 
 test('a cast ends the offer to undo, so that the list never passes its limit', async () => {

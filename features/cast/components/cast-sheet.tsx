@@ -40,7 +40,7 @@ function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }
       {/* Cancel stands well away from Cast Now and Retry, so that a double tap cannot land on it. */}
       <View className="-mr-3 flex-row items-center justify-between">
         <Text kind="label" tone="muted" className="shrink">
-          {radio.isDemo ? 'Casting to the Demo case' : 'Casting over NFC'}
+          {radio.isDemo ? 'Casting to the Demo case' : 'Casting'}
         </Text>
         <Button kind="plain" label={isActive(session) ? 'Cancel' : 'Close'} onPress={() => caster.cancel()} />
       </View>
@@ -70,7 +70,7 @@ function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }
         </View>
       )}
 
-      {!isActive(session) && <CastActions failure={session.failure} {...ways} />}
+      {!isActive(session) && <CastActions session={session} {...ways} />}
     </Sheet>
   );
 }

@@ -30,10 +30,11 @@ export function useCastFeedback(session: CastSession, hint: string | undefined):
   useEffect(() => {
     const mark = (current: CastSession | null, previous: CastSession | null): void => {
       if (!current) return;
-      const isNewState = current.state !== previous?.state;
-      if (isNewState) HAPTICS[current.state]?.().catch(ignore);
-      if (isNewState || current.isOutwaiting !== previous?.isOutwaiting) announceState(current);
-      if (current.hold && !previous?.hold) announce(`Keep holding for ${spokenSeconds(current.hold.secondsLeft)}`);
+      if (current.state !== previous?.state) {
+        HAPTICS[current.state]?.().catch(ignore);
+        announceState(current);
+      }
+      if (current.hold && !previous?.hold) announce(`Keep still for ${spokenSeconds(current.hold.secondsLeft)}`);
     };
     mark(useCastStore.getState().session, null);
     return useCastStore.subscribe((current, previous) => mark(current.session, previous.session));

@@ -4,8 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { version as nfcVersion } from 'react-native-nfc-manager/package.json';
-import type { Failure } from '../types';
-import { describeFailure } from './wording';
+import type { CastSession } from '../types';
+import { describeSession } from './wording';
 
 function describePhone(): string {
   if (Platform.OS === 'ios') return `iOS ${Platform.Version}`;
@@ -15,15 +15,14 @@ function describePhone(): string {
 }
 
 /** The clipboard is the only place that a report ever goes. */
-export async function copyDetails(failure: Failure): Promise<boolean> {
-  const { code, refused, mayBeHalfDrawn, details } = failure;
-  const { title, advice } = describeFailure(failure);
-  const kindOfTag = code === 'unsupported' ? ` (${refused?.reason ?? 'foreign'})` : '';
+export async function copyDetails(session: CastSession): Promise<boolean> {
+  const { code, details } = session.failure!;
+  const { title, advice } = describeSession(session);
   const { name, version, sdkVersion } = Constants.expoConfig ?? {};
   const report = [
     `${name} ${version}, Expo ${sdkVersion}, react-native-nfc-manager ${nfcVersion}`,
     `${describePhone()}${radio.isDemo ? ', with the Demo case' : ''}`,
-    `Outcome: ${code}${kindOfTag}${mayBeHalfDrawn ? ', during a redraw' : ''}`,
+    `Outcome: ${code}`,
     `Shown: ${title}. ${advice}`,
     'start ms, +length ms, times, command > reply',
     details,

@@ -1,72 +1,85 @@
-import { create } from 'zustand';
 import { defaultModel, findModel } from '../models';
-import { findUnit, modelIn, modelsOf, type DeviceSettings } from '../settings';
-import { withLast, withoutPanel, withUnit } from '../settings-edits';
-import type { Device, DeviceModel } from '../types';
+import { recognise } from '../recognise';
+import { modelIn, modelsOf, unitOf, type DeviceSettings, type RedrawHistory } from '../settings';
+import { withAnswer, withLast, withUnit, withUnits } from '../settings-edits';
+import type { Device, DeviceModel, PanelReport } from '../types';
 import { change, useDeviceStore } from './kept-settings';
 
 export { restoreDeviceSettings, useDeviceStore } from './kept-settings';
 
 /** In place of a chosen model's id: the owner has gone back to "Any device". */
 const ANY_DEVICE = 'any';
-/** A redraw time that changes by less is left alone, so that an ordinary cast writes nothing. */
-const REDRAW_STEP_MS = 250;
 
-/** For what the next cast finds out again. */
-const letGo = (): void => {};
+/** The owner need not hear of a failed write when the next cast finds the same thing out again. */
+const stayQuiet = (): void => {};
+const current = useDeviceStore.getState;
+const entryOf = ({ model, unitId }: Device) => unitOf(current(), model.modelId, unitId);
 
-/** The model that has just been set up and so shows the test card, until the next device connects. */
-export const useCardedModelId = create<string | null>(() => null);
+/** Nothing is stored of a panel until its set-up ends, so what its test cards teach waits here. */
+const redrawsInSetUp = new Map<string, RedrawHistory>();
+const keyOf = ({ model, unitId }: Device): string => `${model.modelId} ${unitId}`;
+
+export function isKnown({ modelId }: DeviceModel): boolean {
+  return modelIn(current(), modelId) !== undefined;
+}
 
 export function noteConnected(device: Device): void {
-  const { lastModelId, chosenModelId, lastUnitIds } = useDeviceStore.getState();
-  const isLast = lastModelId === device.model.modelId && lastUnitIds[lastModelId] === device.unitId;
+  const { lastModelId, chosenModelId } = current();
+  const isLast = lastModelId === device.model.modelId && entryOf(device).isLast;
   if (!isLast || chosenModelId) void change((settings) => withLast(settings, device));
-  useCardedModelId.setState(null);
 }
 
-export function chooseModel({ modelId }: DeviceModel): void {
-  void change(() => ({ chosenModelId: modelId }));
+export function noteShown(device: Device, shown: 'picture' | 'test card'): void {
+  const showsTestCard = shown === 'test card';
+  if (isKnown(device.model) && entryOf(device).showsTestCard !== showsTestCard)
+    void change((settings) => withUnit(settings, device, { showsTestCard }), stayQuiet);
 }
 
-export function chooseAnyDevice(): void {
-  void change(() => ({ chosenModelId: ANY_DEVICE }));
+/** With no model, it chooses "Any device". */
+export function chooseModel(model?: DeviceModel): void {
+  void change(() => ({ chosenModelId: model?.modelId ?? ANY_DEVICE }));
 }
 
-export function measuredRedrawMs({ modelId }: DeviceModel): number | undefined {
-  return useDeviceStore.getState().redrawMs[modelId];
+export function redrawHistoryOf(device: Device): RedrawHistory {
+  return (!isKnown(device.model) && redrawsInSetUp.get(keyOf(device))) || entryOf(device).redraw;
 }
 
-export function learnRedrawTime(model: DeviceModel, ms: number): void {
-  if (Math.abs(ms - (measuredRedrawMs(model) ?? Infinity)) < REDRAW_STEP_MS) return;
-  void change(({ redrawMs }) => ({ redrawMs: { ...redrawMs, [model.modelId]: ms } }), letGo);
+export function keepRedrawHistory(device: Device, redraw: RedrawHistory): void {
+  if (!isKnown(device.model)) redrawsInSetUp.set(keyOf(device), redraw);
+  else if (JSON.stringify(redraw) !== JSON.stringify(entryOf(device).redraw))
+    void change((settings) => withUnit(settings, device, { redraw }), stayQuiet);
 }
 
-/** Until its owner says that it looks right: a unit that took a test card, or whose model's layout is not sure. */
+/** A layout that came from a test card, or that the table is unsure of, is in doubt until the owner confirms it. */
 export function isInDoubt(settings: DeviceSettings, { model, unitId }: Device): boolean {
-  const unit = findUnit(settings, model, unitId);
-  if (unit) return !unit.isConfirmed;
-  return Boolean(model.unlisted ?? settings.corrections[model.modelId] ?? findModel(model.modelId)?.isLayoutUnsure);
+  const { isConfirmed, geometry } = unitOf(settings, model.modelId, unitId);
+  return !isConfirmed && Boolean(geometry ?? findModel(model.modelId)?.isLayoutUnsure);
 }
 
-/** The owner says that a picture looks right on it. */
+/** The owner says that a picture is the right way round on it. */
 export function confirmDevice(device: Device): void {
-  if (isInDoubt(useDeviceStore.getState(), device)) void change((settings) => withUnit(settings, device, true), letGo);
+  if (isInDoubt(current(), device))
+    void change((settings) => withAnswer(settings, device, { isConfirmed: true }), stayQuiet);
 }
 
 /** Keeps what a test card has shown, for the unit that took it. It resolves to whether that was stored. */
 export function keepSetUp(device: Device): Promise<boolean> {
-  useCardedModelId.setState(device.model.modelId);
-  return change((settings) => withUnit(withLast(settings, device), device, false));
+  const learned = { isConfirmed: false, showsTestCard: true, redraw: redrawHistoryOf(device) };
+  return change((settings) => withLast(withAnswer(settings, device, learned), device));
 }
 
 export function forgetPanel({ modelId }: DeviceModel): void {
-  void change((settings) => withoutPanel(settings, modelId));
+  const isOther = (unit: { modelId: string }): boolean => unit.modelId !== modelId;
+  void change((settings) => withUnits(settings, settings.units.filter(isOther)));
 }
 
 /** Every model that can be previewed and cast to: as that unit needs it, or else as its last unit does. */
 export function ownersModels(unitId?: string): DeviceModel[] {
-  return modelsOf(useDeviceStore.getState(), unitId);
+  return modelsOf(current(), unitId);
+}
+
+export function recogniseUnit(report: PanelReport, unitId: string): DeviceModel | undefined {
+  return recognise(report, ownersModels(unitId));
 }
 
 export function lastModel(settings: DeviceSettings): DeviceModel | undefined {
@@ -79,6 +92,6 @@ export function knownModel(settings: DeviceSettings): DeviceModel | undefined {
   return chosenModelId === ANY_DEVICE ? undefined : (modelIn(settings, chosenModelId) ?? lastModel(settings));
 }
 
-export function targetModel(settings: DeviceSettings = useDeviceStore.getState()): DeviceModel {
+export function targetModel(settings: DeviceSettings = current()): DeviceModel {
   return knownModel(settings) ?? lastModel(settings) ?? modelIn(settings, defaultModel.modelId)!;
 }

@@ -5,9 +5,8 @@ import { hex } from '../protocol/hex';
 import { isSilence, parseReply, type Reply } from '../protocol/replies';
 import type { RadioChannel } from '../types';
 import type { CastLog } from './cast-log';
-import { PATIENCE_MS } from './redraw-watch';
 
-const RETRIES = 3;
+export const RETRIES = 3;
 /** Android checks for a tag after 125 ms of quiet, and drops one that is redrawing. */
 const POLL_MS = 100;
 
@@ -21,15 +20,13 @@ export class Conversation {
     private readonly channel: RadioChannel,
     private readonly log: CastLog,
     private readonly signal: AbortSignal,
-    /** Whether the panel may be drawing an earlier cast, which is worth a longer wait than three retries. */
-    readonly mayBeDrawing: () => boolean,
   ) {}
 
-  /** Exactly once. */
-  async send(command: Uint8Array, expectedMs?: number): Promise<Reply> {
+  /** Sends a command exactly once. */
+  async send(command: Uint8Array, heldMs?: number): Promise<Reply> {
     this.lastSentAt = performance.now();
     this.log.sent(command);
-    const reply = await this.channel.exchange(command, expectedMs);
+    const reply = await this.channel.exchange(command, heldMs);
     this.log.answered(reply);
     return parseReply(reply);
   }
@@ -58,12 +55,8 @@ export class Conversation {
   /** Retries silence, low power and whatever `isRefusal`. Only a refusal that lasts is returned. */
   async ask(command: Uint8Array, isRefusal: (reply: Reply) => boolean = () => false): Promise<Reply> {
     let reply = await this.send(command);
-    const patientUntil = this.mayBeDrawing() ? performance.now() + PATIENCE_MS : 0;
-    for (let retries = 0; isSilence(reply) || reply.status === 'low-power' || isRefusal(reply); retries++) {
-      if (retries < RETRIES) reply = await this.send(command);
-      else if (performance.now() < patientUntil) reply = await this.poll(command);
-      else break;
-    }
+    const isWorthRetrying = (): boolean => isSilence(reply) || reply.status === 'low-power' || isRefusal(reply);
+    for (let retries = 0; retries < RETRIES && isWorthRetrying(); retries++) reply = await this.send(command);
     if (reply.status === 'maybe-cut') throw new CastFailure('time-limit');
     if (reply.status === 'silent') throw await this.explainSilence();
     if (reply.status === 'low-power') throw new CastFailure('low-power');

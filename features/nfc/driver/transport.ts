@@ -1,28 +1,29 @@
-import type { Device, DeviceModel } from '@/features/devices/types';
+import type { Device } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import { DeadlineError, within } from '@/utils/timing';
 import { CastFailure, isFailure } from '../failure';
 import type { Reply } from '../protocol/replies';
 import type { UploadForm } from '../protocol/upload';
-import type { CastTransport, Doubts, Ending, Note, Progress, RadioChannel, RadioLink, Search } from '../types';
+import type { CastTransport, Ending, Note, Progress, RadioChannel, RadioLink, Recognise, RedrawStore } from '../types';
 import { CastLog } from './cast-log';
 import type { CommandTime } from './command-time';
 import { Conversation } from './conversation';
-import { Identifier } from './identify';
-import { listedMs, type Redraw, type Redraws } from './redraws';
-import { TimeBudget } from './time-budget';
-import { UnitHabits } from './unit-habits';
-import { uploadsFor } from './upload-plan';
+import { Identifier, type IdentifiedTag } from './identify';
+import { Redraw } from './redraw';
+import { afterApproval, afterDone, afterUnconfirmed, firstForm, redrawTimes } from './redraw-history';
+import { TimeBudget, type Work } from './time-budget';
+import { likeliest, uploadsFor } from './upload-plan';
 
 const UPLOAD_RESTARTS = 3;
 
 const isRefusal = ({ status }: Reply): boolean => status === 'refused';
 
 /** What one cast leaves for the next. */
-export interface Experience {
+export interface DriverMemory {
   commandTime: CommandTime;
-  redraws: Redraws;
-  habitsByUnit: Map<string, UnitHabits>;
+  redraws: RedrawStore;
+  /** By unit, the forms of upload that it has refused since the app started, in order. */
+  refusedUploads: Map<string, UploadForm[]>;
 }
 
 /** One cast, over any link. */
@@ -33,37 +34,32 @@ export class TagTransport implements CastTransport {
   private readonly tag: Conversation;
   private readonly identifier: Identifier;
   private readonly budget: TimeBudget | undefined;
-  /** In this cast, which does not try them again, on a new connection either. */
-  private readonly refused = new Set<UploadForm | 'held refresh'>();
+  /** This cast does not try these again, on a new connection either. */
+  private readonly refused = new Set<UploadForm | 'held'>();
   /** The packets at which the tag has lost its place. Twice at the same one is no accident. */
   private restartedAt: number[] = [];
-  private compression = false;
-  private habits = new UnitHabits();
+  private device!: IdentifiedTag;
   private redraw: Redraw | null = null;
 
   constructor(
     link: RadioLink,
     prompt: string,
     private readonly signal: AbortSignal,
-    private readonly experience: Experience,
+    private readonly memory: DriverMemory,
   ) {
     this.channel = link.open(signal, this.note, prompt);
-    this.tag = new Conversation(this.channel, this.log, signal, () => experience.redraws.mayBeRunning());
+    this.tag = new Conversation(this.channel, this.log, signal);
     this.identifier = new Identifier(this.tag);
     this.budget = this.channel.systemSession && new TimeBudget(this.channel.systemSession);
   }
 
-  async detect(timeoutMs: number, search: Search): Promise<Device> {
+  async detect(timeoutMs: number, recognise: Recognise): Promise<Device> {
     const info = await within(timeoutMs, this.tag.firstAnswer(), this.signal).catch((error: unknown) => {
       throw error instanceof DeadlineError ? new CastFailure('no-device') : error;
     });
-    const { model, unitId, compression } = await this.identifier.identify(info, search);
-    const { habitsByUnit, redraws } = this.experience;
-    const unit = `${model.modelId} ${unitId}`;
-    this.compression = compression;
-    this.habits = habitsByUnit.get(unit) ?? new UnitHabits();
-    habitsByUnit.set(unit, this.habits);
-    this.note(`${model.modelId}, redraw expected in ${redraws.expectedMs(model)} ms`);
+    const { model, unitId } = (this.device = await this.identifier.identify(info, recognise));
+    const { allowedMs } = redrawTimes(model, this.memory.redraws.read(this.device));
+    this.note(`${model.modelId}, redraw allowed ${allowedMs} ms`);
     return { model, unitId };
   }
 
@@ -76,55 +72,63 @@ export class TagTransport implements CastTransport {
   }
 
   async draw(frame: Frame, onProgress: (progress: Progress) => void): Promise<void> {
-    const { commandTime, redraws } = this.experience;
-    const { model } = frame;
-    const untried = (await uploadsFor(frame, this.compression)).filter(({ form }) => !this.refused.has(form));
-    const upload = this.habits.likeliest(untried);
+    const { commandTime, redraws, refusedUploads } = this.memory;
+    const unit = `${frame.model.modelId} ${this.device.unitId}`;
+    const refusals = refusedUploads.get(unit) ?? [];
+    const untried = (await uploadsFor(frame, this.device.compression)).filter(({ form }) => !this.refused.has(form));
+    const upload = likeliest(untried, refusals);
     if (!upload) {
-      // Then the form was not the trouble.
-      this.habits.refusedForms = [];
+      // Every form was refused, so the form was not the trouble.
+      refusedUploads.delete(unit);
       throw new CastFailure('chunk-refused');
     }
     const commands = upload.commands();
-    const redrawMs = redraws.expectedMs(model);
-    const report = (phase: Progress['phase'], sent: number, waitMs = 0): void =>
+    const history = redraws.read(this.device);
+    const { allowedMs, expectedMs: redrawMs } = redrawTimes(frame.model, history);
+    const report = (phase: Progress['phase'], sent: number): void =>
       onProgress({
         phase,
-        // Counted evenly over the commands, so that they go at one rate however they compress.
+        // Bytes are counted evenly over the commands, so that they go at one rate however they compress.
         bytesSent: Math.round((frame.bytes.length * sent) / commands.length),
-        untilRedrawMs: waitMs + (commands.length - sent) * commandTime.ms,
+        untilRedrawMs: (commands.length - sent) * commandTime.ms,
         redrawMs,
         isRough: !commandTime.isMeasured && phase === 'transferring',
       });
-    const admit = (isUploaded: boolean): void =>
-      this.budget?.admit(
-        { uploadMs: commands.length * commandTime.ms, redrawMs },
-        { uploadMs: commands.length * commandTime.bestMs, redrawMs: Math.min(redrawMs, listedMs(model)) },
-        isUploaded,
-      );
+    /** Finds time for the rest of the cast, and gives the form of refresh that the unit and that time allow. */
+    const plan = (isUploaded: boolean): Redraw['form'] => {
+      const isPolled = this.refused.has('held') || (history.form ?? firstForm(allowedMs, !!this.budget)) === 'polled';
+      const expected = { uploadMs: commands.length * commandTime.ms, redrawMs };
+      const wanted: Work = { ...expected, isPolled };
+      const listedMs = frame.model.refreshSeconds * 1000;
+      const least = { uploadMs: commands.length * commandTime.bestMs, redrawMs: Math.min(redrawMs, listedMs) };
+      const admitted = this.budget?.admit([wanted, expected, least], isUploaded) ?? wanted;
+      return admitted.isPolled || this.refused.has('held') ? 'polled' : 'held';
+    };
 
-    await redraws.outwait(this.tag, (msLeft) => report('outwaiting', 0, msLeft));
     const isTaken = await this.upload(commands, (sent) => {
-      if (sent === 0) admit(false);
+      if (sent === 0) plan(false);
       report('transferring', sent);
     });
     if (!isTaken) {
       this.restartedAt = [];
       this.note(`${upload.form} upload refused`);
       this.refused.add(upload.form);
-      this.habits.refusedForms.push(upload.form);
+      refusedUploads.set(unit, [...refusals, upload.form]);
       return this.draw(frame, onProgress);
     }
-    admit(true);
-    await this.refresh(model, () => report('refreshing', commands.length));
+    do {
+      this.redraw = new Redraw(plan(true), allowedMs);
+      report('refreshing', commands.length);
+    } while (!(await this.refresh(this.redraw)));
   }
 
-  doubts(): Doubts | null {
-    return this.redraw && !this.redraw.watch.isRefused ? this.redraw.watch.doubts : null;
+  hasStartedRedraw(): boolean {
+    return this.redraw?.isRefused === false;
   }
 
   vouch(): void {
-    if (this.redraw) this.experience.redraws.learnFrom(this.redraw);
+    const { redraws } = this.memory;
+    if (this.redraw) redraws.write(this.device, afterApproval(redraws.read(this.device), this.redraw));
   }
 
   show(text: string): void {
@@ -136,12 +140,12 @@ export class TagTransport implements CastTransport {
   }
 
   close(ending: Ending): void {
-    this.channel.close(ending);
+    this.channel.close(ending, this.redraw?.drawingUntil ?? 0);
   }
 
   /** False if the tag keeps refusing it. */
   private async upload(commands: Uint8Array[], onSent: (count: number) => void): Promise<boolean> {
-    const { commandTime } = this.experience;
+    const { commandTime } = this.memory;
     commandTime.startUpload();
     try {
       for (let sent = 0; sent < commands.length;) {
@@ -156,23 +160,25 @@ export class TagTransport implements CastTransport {
       return true;
     } catch (error) {
       if (isFailure(error, 'chunk-refused')) return false;
-      const isHopeless = isFailure(error, 'time-limit') && this.budget?.isTooLong(commands.length * commandTime.ms);
-      throw isHopeless ? new CastFailure('too-long') : error;
+      const work = { uploadMs: commands.length * commandTime.ms, redrawMs: 0 };
+      throw isFailure(error, 'time-limit') && !this.budget?.fitsNewSession(work) ? new CastFailure('too-long') : error;
     }
   }
 
-  private async refresh(model: DeviceModel, onStart: () => void): Promise<void> {
-    const { habits } = this;
-    const { redraws } = this.experience;
-    const session = this.refused.has('held refresh') ? undefined : this.channel.systemSession;
-    const isHeld = !!session && redraws.isBetterHeld(model, habits, session.timeLeft().contactMs);
-    onStart();
-    this.redraw = { model, habits, isHeld, watch: redraws.watchFor(model) };
-    const verdict = await redraws.run(this.tag, this.redraw);
-    if (verdict === 'done') return;
-    if (verdict !== 'refresh-failed' || !isHeld) throw new CastFailure(verdict);
-    this.refused.add('held refresh');
-    this.budget?.makeRoomToPoll(redraws.expectedMs(model));
-    return this.refresh(model, onStart);
+  /** False if the held form was refused, so that the polled one should follow. */
+  private async refresh(redraw: Redraw): Promise<boolean> {
+    const { redraws } = this.memory;
+    const history = redraws.read(this.device);
+    try {
+      await redraw.run(this.tag);
+      redraws.write(this.device, afterDone(this.device.model, history, redraw));
+      return true;
+    } catch (error) {
+      if (isFailure(error, 'unconfirmed', 'redraw-weak-contact', 'time-limit'))
+        redraws.write(this.device, afterUnconfirmed(history, redraw));
+      if (!isFailure(error, 'refresh-refused') || redraw.form === 'polled') throw error;
+      this.refused.add('held');
+      return false;
+    }
   }
 }

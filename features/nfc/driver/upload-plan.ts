@@ -1,6 +1,6 @@
 import type { Frame } from '@/features/imaging/types';
 import { createPace } from '@/utils/pace';
-import { planUpload, type Upload } from '../protocol/upload';
+import { planUpload, type Upload, type UploadForm } from '../protocol/upload';
 
 const compressedPlans = new WeakMap<Frame, Promise<Upload[]>>();
 
@@ -12,4 +12,10 @@ export function uploadsFor(frame: Frame, compression = true): Promise<Upload[]> 
   const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, options, createPace());
   compressedPlans.set(frame, plan);
   return plan;
+}
+
+/** The first of `uploads` that a unit has never refused, or else the one that it refused longest ago. */
+export function likeliest(uploads: Upload[], refusals: UploadForm[]): Upload | undefined {
+  const rank = ({ form }: Upload): number => refusals.lastIndexOf(form);
+  return uploads.find((upload) => uploads.every((other) => rank(upload) <= rank(other)));
 }

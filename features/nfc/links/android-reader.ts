@@ -24,15 +24,18 @@ const READER_MODE = {
 export class AndroidReader {
   onTag: ((isIsoDep: boolean) => void) | null = null;
   note: Note | null = null;
+  /** Until then, the last tag seen may still be drawing an earlier cast. One that is announced anew has lost its power. */
+  drawingUntil = 0;
   private readonly queue = createQueue();
   private isRegistered = false;
   /** Switching NFC off and on disarms a registered reader. */
   private isArmed = false;
 
   constructor() {
-    NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag: TagEvent) =>
-      this.onTag?.(tag.techTypes?.includes('android.nfc.tech.IsoDep') ?? false),
-    );
+    NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag: TagEvent) => {
+      this.drawingUntil = 0;
+      this.onTag?.(tag.techTypes?.includes('android.nfc.tech.IsoDep') ?? false);
+    });
     NfcManager.setEventListener(NfcEvents.StateChanged, () => (this.isArmed = false));
   }
 
@@ -95,9 +98,13 @@ export class AndroidReader {
     }
   }
 
-  async exchange(command: Uint8Array, signal: AbortSignal): Promise<Uint8Array | 'silent'> {
+  async exchange(command: Uint8Array, signal: AbortSignal, heldMs = 0): Promise<Uint8Array | 'silent'> {
+    const send = () => NfcManager.isoDepHandler.transceive(Array.from(command));
     try {
-      return Uint8Array.from(await this.call(() => NfcManager.isoDepHandler.transceive(Array.from(command)), signal));
+      if (heldMs) await this.call(() => NfcManager.setTimeout(heldMs), signal);
+      const reply = this.call(send, signal, heldMs + CALL_LIMIT_MS);
+      if (heldMs) this.tidy(() => NfcManager.setTimeout(COMMAND_TIMEOUT_MS));
+      return Uint8Array.from(await reply);
     } catch (error) {
       if (!isRadioError(error)) throw error;
       // A lost tag, a timeout and a stale handle all look the same.
@@ -109,11 +116,14 @@ export class AndroidReader {
     this.tidy(() => NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 }));
   }
 
-  /** Calls run in order. One whose cast has ended is not made, or has its result dropped. */
-  private call<T>(native: () => Promise<T>, signal?: AbortSignal): Promise<T> {
-    return this.queue(async () => {
+  /** Calls run in order, as they do natively. One whose cast has ended is not made, or has its result dropped. */
+  private call<T>(native: () => Promise<T>, signal?: AbortSignal, limitMs = CALL_LIMIT_MS): Promise<T> {
+    function assertWanted(): void {
       if (signal?.aborted) throw new AbortedError();
-      return within(CALL_LIMIT_MS, native(), signal);
+    }
+    return this.queue(async () => {
+      assertWanted();
+      return within(limitMs, native()).finally(assertWanted);
     });
   }
 

@@ -62,11 +62,12 @@ export class IosSession {
     return true;
   }
 
-  async exchange(command: Uint8Array, expectedMs = 0): Promise<Uint8Array | Silence> {
+  /** The system fails a command that goes unanswered, and ends any other with the session. */
+  async exchange(command: Uint8Array): Promise<Uint8Array | Silence> {
     this.assertOpen();
     try {
       const reply = NfcManager.isoDepHandler.transceive(Array.from(command));
-      const bytes = Uint8Array.from(await within(expectedMs + CALL_LIMIT_MS, reply, this.signal));
+      const bytes = Uint8Array.from(await within(LIMITS.sessionMs, reply, this.signal));
       this.silence = null;
       return bytes;
     } catch (error) {

@@ -18,7 +18,7 @@ export function createPhoneLink(): RadioLink {
   return {
     isDemo: false,
     commandMs: 40,
-    searchHint: 'Case already on? Lock and unlock the phone, or lift it from the case and put it back.',
+    searchHint: 'Case on, but not found? Lock and unlock the phone, or lift it from the case and put it back.',
     availability: () => reader.availability(),
     openSettings: () => reader.openSettings(),
     open: (signal, note) => openChannel(reader, signal, note),
@@ -27,10 +27,10 @@ export function createPhoneLink(): RadioLink {
 }
 
 function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): RadioChannel {
-  let cycleWaits = [...CYCLE_WAITS_MS];
+  const drawingMs = (): number => Math.max(0, reader.drawingUntil - performance.now());
+  let cycleWaits = [CYCLE_WAITS_MS[0], CYCLE_WAITS_MS[1] + drawingMs()];
   let cycleAt: number | null = null;
   let hasConnected = false;
-  let wasAnnounced = false;
   /** Since the last try at connecting. */
   let announced: 'iso-dep' | 'other' | null = null;
   let wake = () => {};
@@ -39,7 +39,7 @@ function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): Ra
   reader.onTag = (isIsoDep) => {
     announced = isIsoDep ? 'iso-dep' : 'other';
     note(isIsoDep ? 'tag announced' : 'tag announced, without ISO-DEP');
-    [wasAnnounced, cycleWaits, cycleAt] = [true, [...WAITS_AFTER_TAG_MS], null];
+    [cycleWaits, cycleAt] = [[...WAITS_AFTER_TAG_MS], null];
     wake();
   };
 
@@ -62,23 +62,21 @@ function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): Ra
     async find() {
       if (hasConnected) {
         release();
-        // A tag that was reached unannounced may be drawing: cycling at once would cut its power.
-        if (!wasAnnounced) cycleWaits = cycleWaits.slice(-1);
         await awaitAnnouncement();
       }
       for (; ; await awaitAnnouncement()) {
         const isFresh = await reader.turnOn(signal);
         if (announced === 'other') throw new CastFailure('unsupported');
         // An old handle may reach a tag that the system found, and checks for so often that a redraw is at risk.
-        // After the last cycle, no old handle will reach anything.
-        if (!announced && (isFresh || cycleAt === Infinity)) continue;
+        // After the last cycle, no old handle will reach anything. A cycle also stops a redraw that was cancelled.
+        if (!announced && (isFresh || cycleAt === Infinity || drawingMs() > 0)) continue;
         announced = null;
         if (await reader.connect(signal)) break;
       }
       hasConnected = true;
     },
 
-    exchange: (command) => reader.exchange(command, signal),
+    exchange: (command, heldMs) => reader.exchange(command, signal, heldMs),
 
     async reconnect() {
       release();
@@ -86,7 +84,8 @@ function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): Ra
       return (await reader.connect(signal)) ? 'probe' : 'gone';
     },
 
-    close() {
+    close(_ending, drawingUntil) {
+      if (hasConnected && !announced) reader.drawingUntil = drawingUntil;
       reader.onTag = reader.note = null;
       reader.release();
     },

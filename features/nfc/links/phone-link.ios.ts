@@ -50,7 +50,7 @@ function openChannel(radio: SharedRadio, signal: AbortSignal, note: Note, prompt
   function renew(): void {
     if (signal.aborted) throw new AbortedError();
     note('starting over in a new session');
-    release({ succeeded: false, text: 'Keep holding. Starting again…' });
+    release({ succeeded: false, text: 'Keep still. Starting again…' });
   }
 
   async function begin(): Promise<void> {
@@ -92,7 +92,7 @@ function openChannel(radio: SharedRadio, signal: AbortSignal, note: Note, prompt
       else await (radio.session ? searchOn() : begin());
     },
 
-    exchange: async (command, expectedMs) => current().exchange(command, expectedMs),
+    exchange: async (command) => current().exchange(command),
 
     async reconnect() {
       isFreshlyConnected = await current().pollAgain(RECONNECT_MS);

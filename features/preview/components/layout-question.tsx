@@ -12,17 +12,19 @@ interface LayoutQuestionProps {
 
 export function LayoutQuestion({ device, onNo }: LayoutQuestionProps): ReactElement | null {
   if (!useDeviceStore((settings) => isInDoubt(settings, device))) return null;
+  const { name, reports } = device.model;
   return (
-    <View className="mt-1 flex-row flex-wrap items-center justify-end rounded-xl bg-raised pl-4 pr-1">
-      <Text kind="label" className="shrink grow py-2">
-        Does it look right?
+    <View className="mb-2 rounded-xl bg-raised px-1 pt-3">
+      <Text kind="label" className="px-3 text-center">
+        Is the picture the right way round?
       </Text>
-      <View className="flex-row">
-        <Button kind="plain" label="Yes" onPress={() => confirmDevice(device)} />
+      <View className="flex-row flex-wrap">
+        <Button kind="plain" label="Yes" onPress={() => confirmDevice(device)} className="grow" />
         <Button
           kind="plain"
-          label="No"
-          onPress={() => onNo({ reports: device.model.reports, unitId: device.unitId })}
+          label="It is flipped or scrambled"
+          onPress={() => onNo({ name, reports, unitId: device.unitId })}
+          className="max-w-full grow"
         />
       </View>
     </View>

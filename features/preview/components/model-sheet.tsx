@@ -8,7 +8,7 @@ import { InkDots } from '@/features/devices/components/ink-dots';
 import { describeInks } from '@/features/devices/inks';
 import { isDemoModel } from '@/features/devices/models';
 import { modelsOf } from '@/features/devices/settings';
-import { chooseAnyDevice, chooseModel, forgetPanel, useDeviceStore } from '@/features/devices/stores/device-store';
+import { chooseModel, forgetPanel, useDeviceStore } from '@/features/devices/stores/device-store';
 import type { DeviceModel, WantedDevice } from '@/features/devices/types';
 import { radio } from '@/features/nfc/radio';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
@@ -23,7 +23,8 @@ interface ModelSheetProps {
 }
 
 export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement {
-  const offered = modelsOf(useDeviceStore()).filter((model) => radio.isDemo || !isDemoModel(model));
+  const settings = useDeviceStore();
+  const offered = modelsOf(settings).filter((model) => radio.isDemo || !isDemoModel(model));
   const current = useNamedModel();
   const canCast = useCanCast();
   // The one in use comes first, so that the way to mend it needs no scrolling.
@@ -36,10 +37,14 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
   }
 
   if (unwanted) {
+    const count = settings.units.filter(
+      ({ modelId, unitId }) => modelId === unwanted.modelId && unitId !== null,
+    ).length;
+    const lost = count > 1 ? `all ${count} of your devices of this kind` : 'your 1 device of this kind';
     return (
       <QuestionSheet
         title={`Forget ${unwanted.name}?`}
-        detail="Its recent casts stay. To cast to it, you would set it up again."
+        detail={`The app forgets the set-up of ${lost}. Your recent casts stay.`}
         action="Forget"
         isDestructive
         onAction={() => forgetPanel(unwanted)}
@@ -61,7 +66,7 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
               <Button
                 icon="repeat"
                 label="Mirrored or upside down?"
-                onPress={() => setUp(model && { reports: model.reports })}
+                onPress={() => setUp(model && { name: model.name, reports: model.reports })}
                 className="mb-2 bg-raised"
               />
             )}
@@ -95,8 +100,7 @@ function ModelRow({ model, isChosen, onChosen }: ModelRowProps): ReactElement {
       aria-label={`${name}, ${detail}`}
       aria-checked={isChosen}
       onPress={() => {
-        if (model) chooseModel(model);
-        else chooseAnyDevice();
+        chooseModel(model);
         onChosen();
       }}
       className="flex-row items-center gap-3 py-1.5"

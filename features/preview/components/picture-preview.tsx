@@ -35,8 +35,8 @@ interface PicturePreviewProps {
   initialFraming: Framing;
   /** True while another picture opens, whose arrival would cut a cast of this one. */
   isGivingWay: boolean;
-  /** The ways on from a cast that is done. */
-  afterCast: WayOn[];
+  /** It is offered when a cast is done. */
+  afterCast: WayOn;
   onCast(recipe: Recipe, frame: Frame): void;
   onSetUp(device?: WantedDevice): void;
   onBack(): void;

@@ -1,12 +1,13 @@
 import { Text } from '@/components/ui/text';
-import { lastModel, targetModel, useCardedModelId, useDeviceStore } from '@/features/devices/stores/device-store';
+import { unitOf } from '@/features/devices/settings';
+import { lastModel, targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import type { ReactElement } from 'react';
 
 export function PreviewNote(): ReactElement | null {
   const model = useDeviceStore(targetModel);
   const last = useDeviceStore(lastModel);
-  const showsCard = useCardedModelId() === model.modelId;
+  const showsCard = useDeviceStore((settings) => unitOf(settings, model.modelId).showsTestCard);
   const isCaseInTheWay = useCanCast() && last?.isCase && last.modelId !== model.modelId;
   if (!showsCard && !isCaseInTheWay) return null;
   return (

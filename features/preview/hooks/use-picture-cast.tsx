@@ -3,14 +3,20 @@ import { CastSheet } from '@/features/cast/components/cast-sheet';
 import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
 import { caster } from '@/features/cast/stores/cast-store';
 import type { CastJob } from '@/features/cast/types';
-import { confirmDevice, noteConnected, ownersModels, targetModel } from '@/features/devices/stores/device-store';
+import {
+  confirmDevice,
+  noteConnected,
+  noteShown,
+  recogniseUnit,
+  targetModel,
+} from '@/features/devices/stores/device-store';
 import type { Device, WantedDevice } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
 import { useState, type ReactElement } from 'react';
 import { LayoutQuestion } from '../components/layout-question';
 
 interface Ways {
-  afterCast: WayOn[];
+  afterCast: WayOn;
   onSetUp(device: WantedDevice): void;
 }
 
@@ -29,12 +35,13 @@ export function usePictureCast({ afterCast, onSetUp }: Ways): PictureCast {
     start: ({ frameFor, onDone }) =>
       caster.start({
         previewedModel: targetModel,
-        models: ownersModels,
+        recognise: recogniseUnit,
         frameFor,
         onIdentified: noteConnected,
         onDone({ frame, device, isVouched }) {
           // An owner who has just said "It looks right" has answered.
           if (isVouched) confirmDevice(device);
+          noteShown(device, 'picture');
           setDrawn(device);
           onDone(frame);
         },

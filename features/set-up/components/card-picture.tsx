@@ -1,5 +1,6 @@
+import { whiteOf } from '@/features/devices/inks';
 import type { Layout, Rgb } from '@/features/devices/types';
-import { cardCells, seenAs, whiteOf } from '@/features/imaging/test-card';
+import { cardCells, seenAs } from '@/features/imaging/test-card';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

@@ -31,7 +31,10 @@ export function InksQuestion({ choices, isAskedAgain, onChoose }: InksQuestionPr
   return (
     <>
       {isAskedAgain ? (
-        <Prompt title="Try other inks" detail="The wrong inks can give stripes and noise, as well as wrong colors." />
+        <Prompt
+          title="Check its inks"
+          detail="The wrong inks can give stripes too. If you are sure of them, choose them again."
+        />
       ) : (
         <Prompt title="Which inks does it have?" detail="Its box or its last picture will tell you." />
       )}

@@ -12,6 +12,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
+  afterInks,
   afterMiss,
   cardJob,
   firstStep,
@@ -23,9 +24,6 @@ import {
 } from '../set-up-flow';
 import { CardPicture } from './card-picture';
 import { InksQuestion, Prompt, SightingQuestion } from './questions';
-
-const FIRST_CARD = { title: 'Cast this card', detail: 'It replaces the picture on the device. Then say what you see.' };
-const NEXT_CARD = { title: 'Cast it once more', detail: 'This time the app sends it another way.' };
 
 interface SetUpStepsProps {
   /** With none, it is for whichever answers. */
@@ -55,7 +53,7 @@ export function SetUpSteps({ device, onBack }: SetUpStepsProps): ReactElement {
   const sheet = (
     <CastSheet
       onward={{ label: 'Choose what it shows', onPress: () => caster.dismiss() }}
-      vouchLabel="It has redrawn"
+      vouchLabel="It has finished"
       onSetUp={(found) => goTo(firstStep(found))}
     />
   );
@@ -96,7 +94,7 @@ function StepContent({ step, onStep, onFinished }: StepProps<Step>): ReactElemen
         <InksQuestion
           choices={step.choices}
           isAskedAgain={step.failed.length > 0}
-          onChoose={(model) => onStep({ ...step, name: 'card', model })}
+          onChoose={(model) => onStep(afterInks(step, model))}
         />
       );
     case 'card':
@@ -115,9 +113,17 @@ function StepContent({ step, onStep, onFinished }: StepProps<Step>): ReactElemen
 
 function Card({ step }: { step: CardStep }): ReactElement {
   const target = useDeviceStore(targetModel);
+  const name = (step.model ?? step.wanted)?.name ?? 'device';
   return (
     <>
-      <Prompt {...(step.failed.length > 0 ? NEXT_CARD : FIRST_CARD)} />
+      {step.failed.length > 0 ? (
+        <Prompt title={`Cast it to your ${name} once more`} detail="This time the app sends it another way." />
+      ) : (
+        <Prompt
+          title={`Cast this card to your ${name}`}
+          detail="It replaces the picture there. Then say what you see."
+        />
+      )}
       <View aria-hidden className="grow items-center justify-center">
         <View className="rounded-xl border border-line bg-white p-6">
           <CardPicture palette={(step.model ?? target).palette} seen={ROWS} cell={18} />

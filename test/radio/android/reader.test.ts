@@ -173,8 +173,8 @@ describe('the reader', () => {
 
   test.each([
     [300, false, 'done'],
-    [300, true, 'moved-away'],
-    [1500, true, 'interrupted'],
+    [300, true, 'redraw-moved-away'],
+    [1500, true, 'redraw-interrupted'],
   ])('%i ms in the background, where that dropping the tag is %s, ends as %s', async (awayMs, drops, outcome) => {
     const rig = new Rig(SMALL, { dropsTagWithReader: drops, discoveryMs: 20 });
     rig.start();

@@ -150,7 +150,7 @@ describe('each failure is named, and Retry works after it', () => {
     const rig = new Rig();
     arrange(rig);
     expect(await rig.cast()).toMatch(code);
-    expect([rig.records, rig.session.failure.mayBeHalfDrawn]).toEqual([[], false]);
+    expect([rig.records, rig.words.includes('half drawn')]).toEqual([[], false]);
 
     const goodTag = tagOf(SMALL);
     rig.phone.clearFaults();
@@ -224,13 +224,18 @@ describe('a chunk', () => {
 describe('the unlock is not repeated', () => {
   test.each([
     ['unanswered', 'silence', 'moved-away'],
-    ['refused', REFUSAL, 'unsupported'],
-    ['short of power', LOW_POWER, 'low-power'],
+    ['refused', REFUSAL, 'locked'],
   ])('when it is %s', async (_, fault, outcome) => {
     const rig = new Rig();
     rig.phone.onCommand = (command) => (command[1] === UNLOCK ? fault : undefined);
     expect(await rig.cast()).toBe(outcome);
     expect(rig.sent(UNLOCK)).toHaveLength(1);
+  });
+
+  test('more than any command, when it is short of power', async () => {
+    const rig = new Rig();
+    rig.phone.onCommand = (command) => (command[1] === UNLOCK ? LOW_POWER : undefined);
+    expect([await rig.cast(), rig.sent(UNLOCK).length]).toEqual(['low-power', 4]);
   });
 
   test('on a new connection, when the tag left as it went out', async () => {
@@ -250,7 +255,7 @@ describe('the unlock is not repeated', () => {
 
 test.each([
   ['inactive', 'done'],
-  ['background', 'interrupted'],
+  ['background', 'redraw-interrupted'],
 ])('an app that turns %s ends as %s', async (appState, outcome) => {
   const rig = new Rig();
   rig.start();
@@ -275,7 +280,7 @@ test.each([-3_600_000, 3_600_000])(
     await undisturbed.cast();
     const rig = new Rig();
     rig.phone.onCall = () => jest.setSystemTime(Date.now() + jumpMs);
-    expect([await rig.cast(), rig.redrawMs]).toEqual(['done', undisturbed.redrawMs]);
+    expect([await rig.cast(), rig.histories]).toEqual(['done', undisturbed.histories]);
     const counts = ({ updates }: Rig) => updates.map(({ session }) => [session.secondsLeft, session.hold]);
     expect(counts(rig)).toEqual(counts(undisturbed));
   },

@@ -16,7 +16,7 @@ function dropsOut(rig: Rig, answer = 'low-power', polls = Infinity) {
 
 test("has the panel's records, and each command's header, status word and time, with runs folded", async () => {
   const rig = dropsOut(new Rig(SIGN));
-  expect(await rig.cast('noise')).toBe('unconfirmed');
+  expect(await rig.cast('noise')).toBe(isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
   const lines = detailsOf(rig).split('\n');
   expect(lines.filter((line) => !line.includes('#')).map((line) => line.replace(/^\d+ \+\d+ /, ''))).toEqual([
     'x1 00D10000 > A007F0072002580190 A10701120030FFFFFF B10108 B20114 B30100 D10701200000000000 9000 (takes the unlock)',
@@ -30,7 +30,7 @@ test("has the panel's records, and each command's header, status word and time, 
     `x1 F0DE0000 > ${isAndroid ? '00 9000' : 'no reply'}`,
   ]);
   expect(lines).toContainEqual(expect.stringMatching(`^\\d+ \\+${120 * rig.phone.commandMs} x120 `));
-  expect(detailsOf(rig)).toContain(`# ${SIGN}, redraw expected in 25000 ms`);
+  expect(detailsOf(rig)).toContain(`# ${SIGN}, redraw allowed 25000 ms`);
 });
 
 test('says what the phone did when no tag answered, in a few lines', async () => {
@@ -100,14 +100,14 @@ describe("holds nothing of the picture or the tag's identity", () => {
 
 describe('is enough to make a test of: a tag that answers from it fails in the same way', () => {
   test.each([
-    ['unconfirmed', (rig) => dropsOut(rig)],
-    ['moved-away', (rig) => dropsOut(rig, 'silence')],
-    ['unconfirmed', (rig) => dropsOut(rig, 'silence', 1)],
+    ['redraw-weak-contact', (rig) => dropsOut(rig)],
+    ['redraw-moved-away', (rig) => dropsOut(rig, 'silence')],
+    [isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit', (rig) => dropsOut(rig, 'silence', 1)],
     ['chunk-refused', (rig) => (rig.tag.packetsToRefuse = Infinity)],
-    ['unsupported', (rig) => (rig.tag.serial = 'OTHER')],
-    ['refresh-failed', (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? [0x68, 0xcb] : null))],
+    ['locked', (rig) => (rig.tag.serial = 'OTHER')],
+    ['refresh-refused', (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? [0x68, 0xcb] : null))],
   ])('%s', async (code, arrange) => {
-    const owners = new Rig(code === 'unconfirmed' ? 'badge-3.7-color4' : SIGN);
+    const owners = new Rig(/weak|limit/.test(code) ? 'badge-3.7-color4' : SIGN);
     arrange(owners);
     expect(await owners.cast('noise')).toBe(code);
 

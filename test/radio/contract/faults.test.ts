@@ -1,15 +1,16 @@
-import { advance, DEVICE_INFO, REFUSAL, Rig, shows, SMALL, tagOf } from '../rig';
+import { advance, ASK_BUSY, DEVICE_INFO, REFRESH, REFUSAL, Rig, shows, SMALL, tagOf } from '../rig';
 
 import * as fc from 'fast-check';
 
 const SEED = 20_270_106;
-const TAG_FAILURES = /^(no-device|moved-away|unsupported|low-power|chunk-refused|refresh-failed|unconfirmed)$/;
+const TAG_FAILURES =
+  /^(no-device|(redraw-)?moved-away|unsupported|undrawable|locked|low-power|(chunk|refresh)-refused|unconfirmed|redraw-weak-contact)$/;
 
 /** A short redraw, so that there are few polls to try a fault at. */
 function quickRig() {
   const rig = new Rig();
   rig.tag.refreshMs = 1200;
-  rig.redrawMs.set(SMALL, 1200);
+  rig.histories.set(SMALL, { lastMs: 1200, allowedMs: 1200, form: 'polled', isFormProven: true });
   return rig;
 }
 
@@ -37,7 +38,7 @@ describe('a fault at every step, then a good cast', () => {
       const rig = quickRig();
       rig.start(1);
       await advance(60_000, () => rig.phone.calls.length >= step);
-      const expected = way === 'cancel' && rig.outcome === 'refreshing' ? 'cancelled' : 'closed';
+      const expected = way === 'cancel' && rig.outcome === 'refreshing' ? 'redraw-cancelled' : 'closed';
       rig.caster[way]();
       expect([step, rig.outcome, rig.records.length]).toEqual([step, expected, 0]);
       await expectGoodCast(rig, step);
@@ -49,7 +50,9 @@ describe('a fault at every step, then a good cast', () => {
     for (const [step, { bytes }] of commands.entries()) {
       const rig = quickRig();
       rig.phone.onCommand = () => void (rig.phone.commands.length === step + 1 && rig.phone.place(null));
-      const expected = bytes[1] === DEVICE_INFO ? 'no-device' : 'moved-away';
+      const expected =
+        { [DEVICE_INFO]: 'no-device', [REFRESH]: 'redraw-moved-away', [ASK_BUSY]: 'redraw-moved-away' }[bytes[1]] ??
+        'moved-away';
       expect([step, await rig.cast(1), rig.records.length]).toEqual([step, expected, 0]);
       rig.phone.place(rig.tag);
       await expectGoodCast(rig, step);
@@ -121,7 +124,8 @@ describe('bad replies give a named failure, and the next cast works', () => {
         command[1] === DEVICE_INFO ? [...whole.slice(0, length), 0x90, 0] : whole;
       // A cut between records cannot be seen. Past the serial it loses only compression, so the frame goes raw.
       const isHarmless = length === serialEnd || length === uidEnd;
-      expect([length, await rig.cast()]).toEqual([length, isHarmless ? 'done' : 'unsupported']);
+      await rig.cast();
+      expect([length, rig.words.split('.')[0]]).toEqual([length, isHarmless ? 'Done' : 'Unsupported device']);
     }
   });
 });

@@ -58,17 +58,17 @@ test('a command that times out does not blow up the counts', async () => {
   expect(Math.max(...rig.updates.map(({ session }) => session.hold?.secondsLeft ?? 0))).toBeLessThan(40);
 });
 
-test('the sheet says that the screen will flash, and when the redraw is overdue', async () => {
+test('the sheet says that the device will flicker, and when the redraw is overdue', async () => {
   const rig = new Rig();
   rig.tag.refreshMs = 9000;
   rig.start('noise');
   await rig.reach('transferring');
-  expect(rig.words).toContain('The screen will flash');
+  expect(rig.words).toContain('Your device will flicker');
   await rig.reach('refreshing');
   await advance(5000);
-  expect(rig.words).toContain('The screen flashes');
+  expect(rig.words).toContain('Your device will flicker');
   await advance(2000);
-  expect(rig.words).toContain('longer than expected. Keep holding');
+  expect(rig.words).toContain('longer than usual. Keep still');
 });
 
 test('the count follows a phone that has become slower since earlier casts', async () => {

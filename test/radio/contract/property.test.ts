@@ -25,10 +25,24 @@ import * as fc from 'fast-check';
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 150);
 const SEED = 20_270_106;
 const ALLOWED = [DEVICE_INFO, UNLOCK, MARKER, RAW, COMPRESSED, REFRESH, ASK_BUSY];
-const BY_OWNER_OR_SYSTEM = ['closed', 'cancelled', 'interrupted', 'nfc-off'];
+const BY_OWNER_OR_SYSTEM = [
+  'closed',
+  'redraw-cancelled',
+  'interrupted',
+  'redraw-interrupted',
+  'redraw-time-limit',
+  'nfc-off',
+];
 const FAILURES = [
-  ...['no-device', 'moved-away', 'unsupported', 'low-power', 'chunk-refused', 'refresh-failed', 'unconfirmed'],
-  ...['cancelled', 'interrupted', ...(isAndroid ? ['nfc-off'] : [])],
+  ...['no-device', 'unsupported', 'low-power', 'chunk-refused', 'refresh-refused', 'unconfirmed'],
+  ...[
+    'redraw-weak-contact',
+    'redraw-moved-away',
+    'redraw-cancelled',
+    'redraw-interrupted',
+    'interrupted',
+    ...(isAndroid ? ['nfc-off'] : ['redraw-time-limit']),
+  ],
 ];
 
 const usually = (value, ...others) =>
@@ -69,6 +83,7 @@ const tags = fc.record({
     missesPresenceChecks: usually(true, false),
     acceptMs: usually(700, 1000, 2300),
     idleAtFirstMs: usually(0, 1000, 2900),
+    isAlwaysBusy: usually(false, true),
     glitches: fc.array(glitch, { maxLength: 3 }),
     heldRefresh: fc.constantFrom(
       { isEarly: false, draws: true, data: [] },
@@ -125,8 +140,9 @@ class Witness {
       this.broken.push('more than polls after the refresh');
     if (instruction !== REFRESH) return;
     this.refreshes++;
-    this.dueAt = performance.now() + (this.rig.redrawMs.get(this.rig.previewedId) ?? this.assumedMs) - 50;
-    this.limitAt = performance.now() + 2 * this.assumedMs + 10_000 - 50;
+    const allowedMs = this.rig.histories.get(this.rig.previewedId)?.allowedMs ?? this.assumedMs;
+    this.dueAt = performance.now() + allowedMs - 50;
+    this.limitAt = performance.now() + 2 * allowedMs + 10_000 - 50;
   }
 
   onUnlock(isAnswered: boolean): void {
@@ -158,16 +174,12 @@ class Witness {
 
   private judgeEnding(session): void {
     const { rig, broken } = this;
-    if (session?.failure && !FAILURES.includes(rig.outcome)) broken.push(rig.outcome);
-    if (session?.failure && isRedrawing(this.last) && rig.tag.isDrawing && !rig.words.includes('half drawn'))
+    if (session?.failure && ![...FAILURES, 'moved-away', 'locked'].includes(rig.outcome)) broken.push(rig.outcome);
+    if (session?.failure && isRedrawing(this.last) && rig.tag.isDrawing && !/half drawn|not confirmed/.test(rig.words))
       broken.push('no warning');
     const isAnswering = performance.now() - this.answeredAt < 3000;
     const seemsFinished = performance.now() >= Math.max(this.dueAt, this.busyAt + 3000);
-    const isExcused =
-      seemsFinished ||
-      BY_OWNER_OR_SYSTEM.includes(rig.outcome) ||
-      session?.failure?.doubts?.wasCut ||
-      performance.now() >= this.limitAt;
+    const isExcused = seemsFinished || BY_OWNER_OR_SYSTEM.includes(rig.outcome) || performance.now() >= this.limitAt;
     // The close has not crossed the bridge yet, so the tag is as the app left it.
     if (rig.tag.isDrawing && isAnswering && !isExcused) broken.push(`let go of a drawing panel as ${rig.outcome}`);
   }
@@ -189,7 +201,7 @@ async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habi
   let [faults, losesReply, refreshFault] = [[], false, null];
   phone.onCommand = (command) => {
     witness.onCommand(command);
-    if (command[1] === UNLOCK) witness.onUnlock(false);
+    if (command[1] === UNLOCK && faults[0] !== LOW_POWER) witness.onUnlock(false);
     return refreshFault && command[1] === REFRESH ? refreshFault : faults.shift();
   };
   phone.onReply = (command, reply) => {
@@ -237,7 +249,7 @@ async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habi
     packetsToRefuse: 0,
     refreshMs: Math.max(2500, tagOf(modelId).refreshMs / 2.5),
   });
-  rig.redrawMs.clear();
+  rig.histories.clear();
   for (const name of ['restore', 'foreground', 'touch', 'cast']) actions[name]();
   if (switches.announces === 'once' || switches.dropsTagWithReader === false) {
     // Such a phone can miss a case that is already on, so the owner follows the hint.

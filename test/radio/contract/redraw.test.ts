@@ -22,15 +22,14 @@ describe('a redraw', () => {
   }
 
   async function expectFailure(rig: Rig, code: string) {
-    expect([await rig.cast(), rig.records.length, rig.redrawMs.size]).toEqual([code, 0, 0]);
-    expect(rig.words).toContain('The picture may be half drawn');
-    expect(rig.session.failure.doubts).not.toBeNull();
+    expect([await rig.cast(), rig.records.length, rig.learnedMs]).toEqual([code, 0, null]);
+    expect(rig.words).toMatch(code === 'unconfirmed' ? /did not say that it had finished/ : /may be half drawn/);
     expectOnlyPollsAfterRefresh(rig);
   }
 
   /** The case is listed at 20 s. An iPhone cuts the contact a little before that. */
-  async function expectHeldAndUnconfirmed(rig: Rig) {
-    await expectFailure(rig, 'unconfirmed');
+  async function expectHeldAndUnconfirmed(rig: Rig, code = 'unconfirmed') {
+    await expectFailure(rig, isAndroid ? code : 'redraw-time-limit');
     expect(performance.now() - refreshAt(rig)).toBeGreaterThanOrEqual(isAndroid ? 20_000 : 19_000);
     expect(performance.now() - refreshAt(rig)).toBeLessThan(20_200);
   }
@@ -57,7 +56,7 @@ describe('a redraw', () => {
     test('for good is held to the expected time, and the picture is whole', async () => {
       const rig = polledRig({ idleAtFirstMs: Infinity });
       await expectHeldAndUnconfirmed(rig);
-      expect([shows(rig.tag, 1), rig.words.includes('power')]).toEqual([true, false]);
+      expect([shows(rig.tag, 1), rig.words.includes('close enough')]).toEqual([true, false]);
     });
   });
 
@@ -66,9 +65,8 @@ describe('a redraw', () => {
       const rig = polledRig();
       rig.tag.refreshMs = 2000;
       await expectHeldAndUnconfirmed(rig);
-      expect(rig.words).not.toContain('time limit');
       rig.caster.vouch();
-      expect(rig.redrawMs.get(CASE)).toBeCloseTo(2280, -2);
+      expect(rig.learnedMs).toBeCloseTo(2280, -2);
       expect([await rig.cast(2), shows(rig.tag, 2)]).toEqual(['done', true]);
     });
 
@@ -76,9 +74,9 @@ describe('a redraw', () => {
 
     test('is not learned once the panel has been busy again', async () => {
       const rig = polledRig({ glitches: [glitch('idle', 5), glitch('low-power', Infinity, { afterMs: 9000 })] });
-      await expectHeldAndUnconfirmed(rig);
+      await expectHeldAndUnconfirmed(rig, 'redraw-weak-contact');
       rig.caster.vouch();
-      expect([rig.outcome, rig.redrawMs.size]).toEqual(['done', 0]);
+      expect([rig.outcome, rig.learnedMs]).toEqual(['done', null]);
     });
   });
 
@@ -92,20 +90,20 @@ describe('a redraw', () => {
   });
 
   describe.each([
-    ['silence', 'moved-away'],
-    ['low-power', 'unconfirmed'],
+    ['silence', 'redraw-moved-away'],
+    ['low-power', isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit'],
   ])('a poll that meets %s', (answer, code) => {
     test('and then busy again means that all is well', () => expectDone(polledRig({ glitches: [glitch(answer, 1)] })));
 
-    test('and then only idle is unconfirmed, if the panel lost power', async () => {
+    test('and then only busy is unconfirmed, if the panel lost power', async () => {
       const rig = polledRig({ glitches: [glitch(answer, 1, { losesPower: true })] });
-      await expectFailure(rig, 'unconfirmed');
+      await expectFailure(rig, isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
       expect(shows(rig.tag, 1)).toBe(false);
     });
 
     test('and then only idle is unconfirmed, if the panel finished', async () => {
       const rig = polledRig({ glitches: [glitch(answer, 1, { afterMs: 14_901 })] });
-      await expectFailure(rig, 'unconfirmed');
+      await expectFailure(rig, isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
       expect(shows(rig.tag, 1)).toBe(true);
     });
 
@@ -118,24 +116,24 @@ describe('a redraw', () => {
 
   test('a slow panel is not let go for a stray idle on each side of an unanswered poll', async () => {
     const rig = polledRig({ glitches: [glitch('idle', 1), glitch('silence', 1), glitch('idle', 1)] });
-    rig.redrawMs.set(CASE, 5000);
+    rig.allowRedraw(5000);
     await expectDone(rig);
   });
 
   test('too little power is borne for as long as it lasts', () =>
     expectDone(polledRig({ glitches: [glitch('low-power', 80)] })));
 
-  test('and to the end, the picture is whole, and the owner hears where to hold the phone', async () => {
+  test('and to the end, the picture is whole', async () => {
     const rig = polledRig({ glitches: [glitch('low-power', Infinity)] });
-    await expectHeldAndUnconfirmed(rig);
-    expect([shows(rig.tag, 1), rig.words]).toEqual([true, expect.stringMatching(/too little power. Hold the phone's/)]);
+    await expectHeldAndUnconfirmed(rig, 'redraw-weak-contact');
+    expect(shows(rig.tag, 1)).toBe(true);
   });
 
   test('a tag that is taken away has moved away after 3 s', async () => {
     const rig = polledRig();
     let removedAt = 0;
     setTimeout(() => (rig.phone.place(null), (removedAt = performance.now())), 5000);
-    await expectFailure(rig, 'moved-away');
+    await expectFailure(rig, 'redraw-moved-away');
     expect(performance.now() - removedAt).toBeGreaterThanOrEqual(3000);
     expect(performance.now() - removedAt).toBeLessThan(3500);
   });
@@ -148,59 +146,54 @@ describe('a redraw', () => {
     await advance(2000);
     rig.tag.losePower();
     await advance(3300);
-    expect(rig.outcome).toBe('moved-away');
+    expect(rig.outcome).toBe(state === 'refreshing' ? 'redraw-moved-away' : 'moved-away');
   });
 
   describe('the refresh itself', () => {
-    test.each([
-      ['is lost', 'silence'],
-      ['says low power', LOW_POWER],
-    ])('is not sent again when its reply %s, and polls confirm its redraw', async (_, reply) => {
+    test('is not sent again when its reply is lost, and polls confirm its redraw', async () => {
       const rig = polledRig();
-      rig.phone.onReply = (command) => (command[1] === REFRESH ? reply : undefined);
+      rig.phone.onReply = (command) => (command[1] === REFRESH ? 'silence' : undefined);
       await expectDone(rig);
     });
 
-    test.each([['silence'], [LOW_POWER], [OK]])('that meets %j and starts nothing is not a refusal', async (fault) => {
+    test.each([
+      ['silence', 'redraw-weak-contact'],
+      [OK, 'unconfirmed'],
+    ])('that meets %j and starts nothing is held while the tag says busy', async (fault, code) => {
       const rig = polledRig();
       rig.phone.onCommand = (command) => (command[1] === REFRESH ? fault : undefined);
-      await expectHeldAndUnconfirmed(rig);
+      await expectFailure(rig, isAndroid ? code : 'redraw-time-limit');
+      expect(performance.now() - refreshAt(rig)).toBeCloseTo(isAndroid ? 50_000 : 19_500, -3);
     });
 
     test.each([[[0x68, 0xcb]], [REFUSAL]])('that is refused with %j in every form has drawn nothing', async (fault) => {
       const rig = polledRig();
       rig.phone.onCommand = (command) => (command[1] === REFRESH ? fault : undefined);
-      expect([await rig.cast(), rig.sent(REFRESH).length]).toEqual(['refresh-failed', isAndroid ? 1 : 2]);
+      expect([await rig.cast(), rig.sent(REFRESH).length]).toEqual(['refresh-refused', isAndroid ? 1 : 2]);
       expect(rig.words).not.toContain('half drawn');
       rig.caster.vouch();
-      expect([rig.outcome, rig.records]).toEqual(['refresh-failed', []]);
-    });
-
-    test('that is refused, though the panel draws, is polled to its end', async () => {
-      const rig = polledRig({ idleAtFirstMs: 3000 });
-      rig.phone.onReply = (command) => (command[1] === REFRESH ? REFUSAL : undefined);
-      await expectDone(rig);
+      expect([rig.outcome, rig.records]).toEqual(['refresh-refused', []]);
     });
   });
 
   test('a panel whose polls make no sense is held until it must have finished', async () => {
     const rig = polledRig();
     rig.phone.onCommand = (command) => (command[1] === ASK_BUSY ? [0x6d, 0] : undefined);
-    await expectFailure(rig, 'unconfirmed');
+    await expectFailure(rig, isAndroid ? 'unconfirmed' : 'redraw-time-limit');
     expect(shows(rig.tag, 1)).toBe(true);
   });
 
   test('a redraw that never ends is given up at its time limit', async () => {
     const rig = polledRig();
     rig.tag.refreshMs = 600_000;
-    await expectFailure(rig, 'unconfirmed');
+    await expectFailure(rig, isAndroid ? 'unconfirmed' : 'redraw-time-limit');
     expect(performance.now() - refreshAt(rig)).toBeCloseTo(isAndroid ? 50_000 : 19_500, -3);
   });
 
   test('a confirmed cast teaches its redraw time', async () => {
     const rig = polledRig();
     await expectDone(rig);
-    expect(rig.redrawMs.get(CASE)).toBeCloseTo(performance.now() - refreshAt(rig), -1);
+    expect(rig.learnedMs).toBeCloseTo(performance.now() - refreshAt(rig), -1);
   });
 
   test('"It looks right" keeps one record, and only once a refresh was sent', async () => {
@@ -208,20 +201,20 @@ describe('a redraw', () => {
     rig.tag.packetsToRefuse = 12;
     expect(await rig.cast()).toBe('chunk-refused');
     rig.caster.vouch();
-    expect(await rig.retry()).toBe('unconfirmed');
+    expect(await rig.retry()).toBe(isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
     expect(rig.records).toEqual([]);
     rig.caster.vouch();
     rig.caster.vouch();
-    expect([rig.outcome, rig.records.length, rig.redrawMs.size]).toEqual(['done', 1, 0]);
+    expect([rig.outcome, rig.records.length, rig.learnedMs]).toEqual(['done', 1, null]);
     expect(await rig.retry()).toBe('done');
   });
 });
 
 describe('whatever ends a redraw early', () => {
   test.each([
-    ['Cancel', 'cancelled', ({ caster }) => caster.cancel()],
-    ['leaving the app', 'interrupted', ({ caster }) => caster.onAppState('background')],
-    ['taking the tag away', 'moved-away', ({ phone }) => phone.place(null)],
+    ['Cancel', 'redraw-cancelled', ({ caster }) => caster.cancel()],
+    ['leaving the app', 'redraw-interrupted', ({ caster }) => caster.onAppState('background')],
+    ['taking the tag away', 'redraw-moved-away', ({ phone }) => phone.place(null)],
   ])('%s says that the picture may be half drawn, and casting again works', async (_, code, end) => {
     const rig = new Rig();
     rig.start();
@@ -230,7 +223,7 @@ describe('whatever ends a redraw early', () => {
     end(rig);
     expect(await rig.ending()).toBe(code);
     expect(rig.words).toContain('The picture may be half drawn');
-    expect([rig.records, rig.session.failure.doubts]).toEqual([[], { lackedPower: false, wasCut: false }]);
+    expect(rig.records).toEqual([]);
 
     rig.caster.onAppState('active');
     rig.phone.place(rig.tag);
@@ -246,5 +239,23 @@ describe('whatever ends a redraw early', () => {
     expect(rig.states).not.toContain('failed');
     expect(rig.outcome).toBe('closed');
     await rig.expectCleanClose();
+  });
+});
+
+describe('turning the phone a quarter', () => {
+  const lift = (rig) => setTimeout(() => rig.phone.place(null), 9000);
+  const weakenRefresh = (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? LOW_POWER : null));
+  const weakenPolls = (rig) => {
+    rig.allowRedraw(5000);
+    rig.tag.habits.glitches = [{ answer: 'low-power', afterMs: 0, polls: Infinity }];
+  };
+
+  test.each([lift, weakenRefresh, weakenPolls])('is advised after %p, unless the device is a case', async (disturb) => {
+    for (const modelId of [SIGN, CASE]) {
+      const rig = new Rig(modelId);
+      disturb(rig);
+      expect(await rig.cast()).not.toBe('done');
+      expect([modelId, rig.words.includes('Turn the phone a quarter')]).toEqual([modelId, modelId === SIGN]);
+    }
   });
 });

@@ -6,7 +6,7 @@ import { ownersModels, targetModel } from '@/features/devices/stores/device-stor
 import { panels, unlistedPanels } from '@/features/nfc/stand-in/panels';
 import { afterMiss, cardJob, firstStep } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
-import { CASE, DEVICE_INFO, Rig, SMALL, tagOf } from '../rig';
+import { CASE, isAndroid, Rig, SMALL, tagOf } from '../rig';
 
 const UNLISTED = unlistedPanels['unlisted-color4'];
 const second = (panel) => ({ ...panel, uid: '01020304' });
@@ -16,7 +16,7 @@ beforeEach(freshInstall);
 async function meetAndSetUp(unit) {
   const { rig } = rigFor(unit);
   await castPicture(rig);
-  return setUp(unit, rig.session.failure?.refused.device);
+  return setUp(unit, rig.session.failure?.tag.device);
 }
 
 /** The preview was for another unit, and follows this one as it connects. */
@@ -51,11 +51,13 @@ test('hanging one upright leaves the other as the table has it', async () => {
   for (const unit of [panels[SMALL], upright]) await expectPreviewFollows(unit);
 });
 
-test('a second unit of a set-up panel starts from that set-up, and keeps it when the first is mended again', async () => {
+test('a second unit of a set-up panel starts from the latest answer, and keeps it when the first is mended again', async () => {
   await meetAndSetUp(UNLISTED);
   await expectPreviewOnScreen(second(UNLISTED));
   expect(await meetAndSetUp({ ...UNLISTED, fromRight: true })).toEqual(['Mirrored']);
   await expectPreviewOnScreen(second(UNLISTED));
+  await restart();
+  await expectPreviewOnScreen({ ...UNLISTED, fromRight: true, uid: '05060708' });
 });
 
 test('they may even differ in their inks', async () => {
@@ -72,13 +74,16 @@ test('a unit whose UID is drawn afresh at each touch keeps its correction', asyn
   await expectPreviewOnScreen({ ...mirrored, uid: '08445566' });
 });
 
-describe('another device that answers a test card is told apart, and asked only what it is', () => {
+describe('another device that answers a test card is named, and sent no card', () => {
   async function expectTurnedAway(rig: Rig, other, cast) {
     rig.phone.place(other);
     rig.phone.commands.length = 0;
     cast();
-    expect([await rig.ending(), rig.words]).toEqual(['wrong-device', expect.stringContaining('not the one')]);
-    expect([...new Set(rig.phone.commands.map(({ bytes }) => bytes[1]))]).toEqual([DEVICE_INFO]);
+    expect([await rig.ending(), rig.words]).toEqual([
+      'wrong-device',
+      expect.stringMatching(/(Case|Sign).*not the one/),
+    ]);
+    expect([rig.session.failure.tag.device.unitId.endsWith(other.uid), other.screen]).toEqual([true, null]);
     rig.phone.place(rig.tag);
     expect(await rig.retry()).toBe('done');
   }
@@ -98,4 +103,21 @@ describe('another device that answers a test card is told apart, and asked only 
     const nextCard = cardJob(afterMiss(answer, 'stripes'), () => {});
     await expectTurnedAway(rig, Object.assign(tagOf(SMALL), id), () => rig.caster.start(nextCard));
   });
+});
+
+test('each keeps its own redraw time and form of refresh, after a restart too', async () => {
+  const castTo = async (unit, habits = {}) => {
+    const { rig, tag } = rigFor(unit);
+    Object.assign(tag.habits, habits);
+    await castPicture(rig);
+    const { redrawSeconds } = rig.updates.findLast(({ session }) => session.hold).session.hold;
+    return [rig.outcome, ...rig.refreshForms, redrawSeconds];
+  };
+  const [quick, stuck] = [panels[CASE], second({ ...panels[CASE], drawsInMs: 17_500 })];
+  await castTo(quick);
+  await castTo(stuck, { isAlwaysBusy: true });
+  await castTo(stuck, { isAlwaysBusy: true });
+  await restart();
+  expect(await castTo(stuck, { isAlwaysBusy: true })).toEqual(['done', 'held', 18]);
+  expect(await castTo(quick)).toEqual(['done', isAndroid ? 'polled' : 'held', 12]);
 });

@@ -52,7 +52,7 @@ describe('the one session', () => {
   test('a build without the entitlement is told so at once', async () => {
     const rig = new Rig(SMALL, { hasEntitlement: false });
     expect([await rig.cast(), rig.phone.requests.length]).toEqual(['nfc-forbidden', 1]);
-    expect(rig.words).toContain('entitlement');
+    expect(rig.words).toContain('may not use NFC');
     expect(rig.session.failure.details).toContain('SecurityViolation');
   });
 
@@ -83,10 +83,10 @@ describe("the system's sheet", () => {
     await rig.cast('noise');
     await advance(10);
     const [{ texts, closedBy }] = rig.phone.sheets;
-    expect(texts[0]).toMatch(PROMPT);
-    expect(texts).toContainEqual(expect.stringMatching(/will flash\nAdjusted for Sign 4.2″ · [1-9]\d% · \d s$/));
-    expect(texts).toContain('Keep holding 25 s · the screen will flash\nRefreshing');
-    const counts = texts.flatMap((text) => /^Keep holding (\d+) s/.exec(text)?.[1] ?? []).map(Number);
+    expect(texts[0]).toMatch(new RegExp(`^${PROMPT}\n.*top edge.*Case already on`));
+    expect(texts).toContainEqual(expect.stringMatching(/is normal\nAdjusted for Sign 4.2″ · [1-9]\d% · \d s$/));
+    expect(texts).toContain('Keep still for 25 s. Flickering is normal\nRefreshing');
+    const counts = texts.flatMap((text) => /^Keep still for (\d+) s/.exec(text)?.[1] ?? []).map(Number);
     expect([...new Set(counts)]).toEqual(Array.from({ length: counts[0] }, (_, at) => counts[0] - at));
     expect(counts[0]).toBeGreaterThanOrEqual(29);
     expect(texts.length).toBeLessThan(40);
@@ -99,9 +99,9 @@ describe("the system's sheet", () => {
     ['no-device', (rig) => rig.phone.place(null)],
     ['unsupported', (rig) => rig.phone.place(foreignTag)],
     ['low-power', (rig) => (rig.tag.hasWeakField = true)],
-    ['refresh-failed', (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? [0x69, 0x86] : null))],
-    ['unconfirmed', (rig) => (rig.tag.habits.glitches = [{ answer: 'silence', polls: 1, afterMs: 4901 }])],
-    ['moved-away', (rig) => setTimeout(() => rig.phone.place(null), 3000)],
+    ['refresh-refused', (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? [0x69, 0x86] : null))],
+    ['redraw-weak-contact', (rig) => (rig.tag.habits.glitches = [{ answer: 'silence', polls: 1, afterMs: 4901 }])],
+    ['redraw-moved-away', (rig) => setTimeout(() => rig.phone.place(null), 3000)],
   ])('closes with the error for %s, and Retry works', async (code, breakIt) => {
     const rig = new Rig();
     breakIt(rig);
@@ -117,7 +117,7 @@ describe("the system's sheet", () => {
   describe.each([
     ['waiting', 'closed'],
     ['transferring', 'closed'],
-    ['refreshing', 'cancelled'],
+    ['refreshing', 'redraw-cancelled'],
   ])('its Cancel while %s ends as %s', (state, outcome) => {
     test.each([
       [200, 2500],
@@ -131,7 +131,7 @@ describe("the system's sheet", () => {
       await advance(60_000, () => rig.outcome === state && rig.phone.hasSession);
       rig.phone.tapCancel(code, eventAfterMs);
       expect([await rig.ending(), rig.records]).toEqual([outcome, []]);
-      expect(rig.states.includes('failed')).toBe(outcome === 'cancelled');
+      expect(rig.states.includes('failed')).toBe(outcome === 'redraw-cancelled');
       expect(await rig.cast()).toBe('done');
     });
   });

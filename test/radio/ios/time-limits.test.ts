@@ -53,8 +53,8 @@ describe.each([true, false])('where polling again restarting the 20 s of contact
   });
 });
 
-test('a cast that a fresh contact can hold whole gets one, in case a pending refresh does not survive', async () => {
-  const rig = new Rig(SMALL, { pendingRefreshSurvives: false });
+test('a polled redraw that would outlast the contact gets a new one', async () => {
+  const rig = new Rig(SMALL);
   expect([await rig.cast(1, dithersFor(16_000, 1)), rig.phone.sheets.length]).toEqual(['done', 2]);
 });
 
@@ -67,7 +67,7 @@ test("Cancel on the system's sheet during a long dither opens no new session", a
 test('an upload that no session can hold says so, and a plainer picture still casts', async () => {
   const rig = new Rig(LARGE, { commandMs: 60 });
   expect([await rig.cast('noise'), rig.tag.screen]).toEqual(['too-long', null]);
-  expect(rig.words).toContain('more time than iPhone allows');
+  expect(rig.words).toContain('Choose a plainer picture');
   expect(await rig.cast('half noise')).toBe('done');
 });
 
@@ -84,7 +84,7 @@ test('a redraw that no session can hold is refused before anything is sent', asy
 
 test('one very slow redraw does not bar the device for good', async () => {
   const rig = new Rig(SIGN);
-  rig.redrawMs.set(SIGN, 58_000);
+  rig.allowRedraw(58_000);
   expect([await rig.cast(), rig.phone.sheets.length]).toEqual(['done', 1]);
 });
 
