@@ -1,5 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { panelSize } from '@/features/imaging/crop';
+import { panelSize, zoomed } from '@/features/imaging/crop';
 import { frameFromPixels } from '@/features/imaging/frame-from-pixels';
 import { recipeFor } from '@/features/imaging/framing';
 import { flattenOnto } from '@/features/imaging/margin';
@@ -14,16 +14,19 @@ export function sourceOf({ width, height, data }: Pixels): PixelSource {
   return { width, height, read: async (edits) => followPlan({ width, height, data: data.slice() }, edits) };
 }
 
-/** A picture as the app first shows it, or in another look. */
+/** A picture as the app first shows it, or in another look, or zoomed in on its middle. */
 export async function opened(
   picture: Pixels,
   model: DeviceModel,
-  look?: Look,
+  { look, zoom = 1 }: { look?: Look; zoom?: number } = {},
 ): Promise<{ recipe: Recipe; crop: Pixels; frame: Frame }> {
   const source = sourceOf(picture);
   const opening = await chooseOpening(source, [model]);
-  const recipe = recipeFor({ ...opening, look: look ?? opening.look }, source, panelSize(model));
-  const crop = await readCrop(source, recipe, panelSize(model));
+  const panel = panelSize(model);
+  const first = recipeFor({ ...opening, look: look ?? opening.look }, source, panel);
+  const middle = { x: panel.width / 2, y: panel.height / 2 };
+  const recipe = zoom === 1 ? first : { ...first, ...zoomed(first, zoom, middle, source, panel) };
+  const crop = await readCrop(source, recipe, panel);
   await flattenOnto(crop, recipe.margin);
   return { recipe, crop, frame: await frameFromPixels(crop, recipe, model) };
 }

@@ -8,6 +8,7 @@ import {
   LOW_POWER,
   OK,
   RAW,
+  REFRESH,
   REFUSAL,
   Rig,
   shows,
