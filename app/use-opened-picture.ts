@@ -3,8 +3,9 @@ import { deviceModels } from '@/features/devices/models';
 import { ownersModels } from '@/features/devices/stores/device-store';
 import { framingOfRecord, type Framing } from '@/features/imaging/framing';
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
-import { asMadeForPanel, chooseOpening } from '@/features/imaging/survey/opening';
+import { chooseOpening } from '@/features/imaging/survey/opening';
 import type { Picture } from '@/features/imaging/types';
+import { savesSettled } from '@/features/preview/utils/save-to-album';
 import { openRecord, recordsSettled } from '@/features/recents/stores/recents-store';
 import type { CastSource } from '@/features/recents/types';
 import { useResult, type Result } from '@/hooks/use-result';
@@ -33,16 +34,16 @@ async function survey(previewed: Previewed, picture: Picture, signal: AbortSigna
   const opening = await chooseOpening(pixelSourceOf(picture), models, createPace(signal));
   return {
     picture,
-    framing: isArtwork ? asMadeForPanel(opening) : opening,
+    framing: isArtwork ? { look: 'as-is', fit: 'centred', margin: opening.margin } : opening,
     source: isArtwork
       ? { sourceType: 'artwork', sourceRef: previewed.artwork.id }
       : { sourceType: previewed.sourceType, sourceRef: null },
   };
 }
 
-/** The last record may still be copying the picture when the owner leaves. */
+/** A record or a save may still be reading the picture when the owner leaves. */
 function release({ uri }: Picture): void {
-  void recordsSettled().then(() => deleteTemporary(uri));
+  void Promise.all([recordsSettled(), savesSettled()]).then(() => deleteTemporary(uri));
 }
 
 /** The one owner of a temporary picture: it deletes the file once its screen has closed or moved on to another. */

@@ -40,8 +40,8 @@ for (const [lens, ends] of Object.entries({ back: ['red', 'yellow'], front: ['ye
     assert.deepEqual(endsOf(fromPng(await owner.page.getByTestId('viewfinder').screenshot())), ends);
     await owner.tap('Take photo');
     await owner.pixels('preview-effect');
-    if (await owner.button('Show the whole picture').isVisible()) await owner.tap('Show the whole picture');
-    await owner.choose('As is');
+    if (await owner.button('Fit the whole picture').isVisible()) await owner.tap('Fit the whole picture');
+    await owner.choose('Drawing');
     assert.deepEqual(endsOf(await owner.pixels('preview-effect')), ends);
     await owner.tap('Back');
     await owner.button('Take photo').click({ trial: true });

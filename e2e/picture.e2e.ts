@@ -86,6 +86,28 @@ describe('on one page', () => {
     );
   });
 
+  test('a double click zooms to that spot and back, and the picture can be dragged from outside its frame', async () => {
+    await previewOn('Sign 4.2″', 'awkward/card.png');
+    const { x, y } = await owner.frameCentre();
+    const showsOnly = (ink: number[]) =>
+      eventually(async () => assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), Array(4).fill(ink)));
+    await owner.page.mouse.dblclick(x + 120, y - 90, { delay: 40 });
+    await showsOnly(CARD[1]);
+    await owner.drag({ x: x - 170, y: y - 160 }, 340, 0);
+    await owner.drag({ x: x - 170, y: y - 160 }, 340, 0);
+    await showsOnly(CARD[0]);
+    await owner.page.mouse.dblclick(x, y, { delay: 40 });
+    await eventually(async () => assert.deepEqual(cornersOf(await owner.pixels('preview-effect')), CARD));
+  });
+
+  test('a JPEG with no extension opens, and a PDF is named as no picture', async () => {
+    await owner.pick({ name: 'ticket.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7\n') });
+    await owner.sees('not a picture that the app can read');
+    const buffer = readFileSync('test/fixtures/awkward/card-exif-2.jpg');
+    const previewed = await owner.preview({ name: 'photo', mimeType: '', buffer });
+    assert.equal(colorsIn(previewed).length, 4);
+  });
+
   test('awkward files give the right picture, or a clear message', async () => {
     await previewOn('Sign 4.2″', 'awkward/card.png');
     await owner.tap('Back');
@@ -138,4 +160,11 @@ test('the wheel goes on out to the whole picture, and the picture stays the larg
       all.map((part) => ({ id: part.dataset.testid, area: part.offsetWidth * part.offsetHeight })),
     );
   assert.equal(areas.sort((a, b) => b.area - a.area)[0].id, 'crop-viewport');
+});
+
+test('the thumbnail of an adjusted cast has its dots mixed, and none dropped', async () => {
+  const owner = await app.open('/?case=sign-2.9-color4');
+  await owner.preview();
+  await owner.cast();
+  assert.ok(colorsIn(await owner.pixels('adjusted-thumbnail')).length > 20);
 });

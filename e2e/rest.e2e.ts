@@ -96,6 +96,8 @@ test('the whole journey sends only body-less GETs for our own content', async ()
   await owner.cast();
   await owner.tap('Close');
   await owner.tap('Back');
+  await owner.button('Take photo').waitFor();
+  await owner.tap('Back');
   await owner.tap('Koi Pond');
   await owner.cast();
   await owner.tap('Close');

@@ -38,7 +38,7 @@ describe('every screen', { concurrency: true }, () => {
       await look('chunk-refused', 'did not get through');
       await owner.tap('Close');
       await owner.tab('Original');
-      await owner.tap('Show the whole picture');
+      await owner.tap('Fit the whole picture');
       await owner.tap('Save to album');
       await look('original-saved', 'Saved to album');
       await owner.tap(/ · /);

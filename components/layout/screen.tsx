@@ -9,6 +9,7 @@ import { Toasts } from '../ui/toasts';
 
 interface ScreenProps {
   title: string;
+  subtitle?: ReactNode;
   /** Given on a pushed screen, which has no tabs beneath it. */
   onBack?(): void;
   action?: ReactNode;
@@ -19,7 +20,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, action, sheet, hasFooter, children }: ScreenProps): ReactElement {
+export function Screen({ title, subtitle, onBack, action, sheet, hasFooter, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [header, onHeaderLayout] = useMeasuredSize();
@@ -38,13 +39,14 @@ export function Screen({ title, onBack, action, sheet, hasFooter, children }: Sc
           onLayout={onHeaderLayout}
           className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2 px-5 py-1"
         >
-          <View className="max-w-full grow flex-row items-center">
+          <View className="max-w-full grow basis-40 flex-row items-center">
             {onBack && (
               <Button kind="plain" icon="chevron-left" iconOnly label="Back" onPress={onBack} className="-ml-4" />
             )}
-            <Text kind={onBack ? 'heading' : 'title'} className="shrink">
-              {title}
-            </Text>
+            <View className="shrink">
+              <Text kind={onBack ? 'heading' : 'title'}>{title}</Text>
+              {subtitle}
+            </View>
           </View>
           {action}
         </View>

@@ -25,6 +25,8 @@ interface ButtonProps {
   onPress?(): void;
   kind?: 'primary' | 'danger' | 'secondary' | 'plain';
   icon?: IconName;
+  /** It is shown in place of the label, which is then only spoken. */
+  shortLabel?: string;
   /** The label is then only spoken. */
   iconOnly?: boolean;
   disabled?: boolean;
@@ -35,7 +37,18 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, kind = 'secondary', icon, iconOnly, disabled, busy, repeats, className } = props;
+  const {
+    label,
+    shortLabel = label,
+    onPress,
+    kind = 'secondary',
+    icon,
+    iconOnly,
+    disabled,
+    busy,
+    repeats,
+    className,
+  } = props;
   const tone = kind === 'primary' || kind === 'danger' ? 'inverse' : 'body';
   const color = useColors()[tone];
   return (
@@ -50,7 +63,7 @@ export function Button(props: ButtonProps): ReactElement {
       {busy ? <ActivityIndicator size="small" color={color} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
       {!iconOnly && (
         <Text kind={tone === 'inverse' ? 'body' : 'label'} tone={tone} className="shrink text-center font-medium">
-          {label}
+          {shortLabel}
         </Text>
       )}
     </Pressable>

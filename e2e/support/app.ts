@@ -150,7 +150,7 @@ export class Owner {
     await this.touch(this.page.getByRole('complementary').getByRole(role, { name, exact: true }));
   }
 
-  async pixels(testId: 'preview-effect' | 'case-screen') {
+  async pixels(testId: 'preview-effect' | 'case-screen' | 'adjusted-thumbnail') {
     const base64 = await this.page
       .getByTestId(testId)
       .locator('img')

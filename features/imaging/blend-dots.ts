@@ -1,10 +1,10 @@
 import { inBands, type Pace } from '@/utils/pace';
 import { OPAQUE, pixelsOf } from './pixels';
-import { fromLinear, linearOfByte } from './srgb';
+import { levelsOfLight, linearOfByte } from './srgb';
 import type { InkPicture, Pixels, Size } from './types';
 
 const STEPS = 255;
-const LEVELS = Array.from({ length: STEPS + 1 }, (_, step) => Math.round(fromLinear(step / STEPS) * 255));
+const LEVELS = levelsOfLight(STEPS);
 
 /** A dither at a smaller size, its dots mixed in linear light as the eye mixes them. Image scalers darken them. */
 export async function blendDots(picture: InkPicture, size: Size, pace?: Pace): Promise<Pixels> {

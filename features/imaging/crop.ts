@@ -1,15 +1,11 @@
 // Worklets, so that gestures use the same geometry on the UI thread. A worklet must be declared before its callers.
 import type { DeviceModel } from '@/features/devices/types';
 import type { Crop } from './recipe';
-import type { Rect, Size } from './types';
+import type { Point, Rect, Size } from './types';
 
-/** The zoom that shows all of a picture, whatever the viewport's shape and the turn. */
-export const WHOLE = 0;
-/** Likewise, with margin on all four sides, for a code whose file has none. */
-export const BORDERED = -1;
 /** This leaves a QR code of 29 modules the four that it needs on each side. */
 const INSIDE_BORDER = 29 / 37;
-export const FILLING_CROP: Crop = { x: 0.5, y: 0.5, scale: 1, rotation: 0 };
+export const FILLING_CROP: Crop = { fit: 'cropped', x: 0.5, y: 0.5, scale: 1, rotation: 0 };
 
 function clamp(value: number, least: number, most: number): number {
   'worklet';
@@ -31,10 +27,14 @@ export function fits(picture: Size, viewport: Size, rotation: number): { filling
 }
 
 /** From the whole picture up to 8, but a tiny picture always keeps some 16 pixels in view. */
-function boundedScale({ scale, rotation }: Crop, picture: Size, viewport: Size): number {
+function boundedScale({ fit, scale, rotation }: Crop, picture: Size, viewport: Size): number {
   'worklet';
   const { filling, whole } = fits(picture, viewport, rotation);
-  return clamp(scale, filling / whole, clamp(Math.min(picture.width, picture.height) / 16, 1, 8));
+  return clamp(
+    fit === 'cropped' ? scale : 0,
+    filling / whole,
+    clamp(Math.min(picture.width, picture.height) / 16, 1, 8),
+  );
 }
 
 /** Along one side: inside the picture if there is room, and otherwise centred on it. */
@@ -47,7 +47,7 @@ function spanStart(centre: number, length: number, limit: number): number {
 export function visibleRect(crop: Crop, picture: Size, viewport: Size): Rect {
   'worklet';
   const shape = beforeTurning(viewport, crop.rotation);
-  const scale = boundedScale(crop, picture, viewport) * (crop.scale === BORDERED ? INSIDE_BORDER : 1);
+  const scale = boundedScale(crop, picture, viewport) * (crop.fit === 'bordered' ? INSIDE_BORDER : 1);
   const fit = fits(picture, viewport, crop.rotation).filling / scale;
   const width = Math.min(picture.width / Math.min(1, scale), shape.width * fit);
   const height = Math.min(picture.height / Math.min(1, scale), shape.height * fit);
@@ -70,17 +70,15 @@ export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
   };
 }
 
-/** The crop with the centre and zoom that are really on show. */
-function settled(crop: Crop, picture: Size, viewport: Size): Crop {
+/** The crop with the centre and zoom that are really on show. One that takes in all of the picture and more is whole. */
+export function settled(crop: Crop, picture: Size, viewport: Size): Crop {
   'worklet';
+  if (crop.fit !== 'cropped') return crop;
   const { left, top, width, height } = visibleRect(crop, picture, viewport);
   const scale = boundedScale(crop, picture, viewport);
-  return {
-    ...crop,
-    x: (left + width / 2) / picture.width,
-    y: (top + height / 2) / picture.height,
-    scale: crop.scale < scale ? Math.min(WHOLE, crop.scale) : scale,
-  };
+  const isWhole = scale < 1 && width > picture.width - 1e-6 && height > picture.height - 1e-6;
+  const [x, y] = [(left + width / 2) / picture.width, (top + height / 2) / picture.height];
+  return { ...crop, x, y, fit: isWhole ? 'whole' : 'cropped', scale: isWhole ? 1 : scale };
 }
 
 /** Points of `viewport` for each pixel of the picture. */
@@ -89,38 +87,43 @@ export function magnification(crop: Crop, picture: Size, viewport: Size): number
   return beforeTurning(viewport, crop.rotation).width / visibleRect(crop, picture, viewport).width;
 }
 
-/** Moves the picture by a distance in the viewport. The result may reach past an edge. */
+/** The crop with the picture moved by some of its own pixels, along the viewport's axes. It may reach past an edge. */
+function moved(crop: Crop, dx: number, dy: number, picture: Size): Crop {
+  'worklet';
+  const along = [dx, dy, -dx, -dy];
+  const [across, down] = [along[crop.rotation], along[(crop.rotation + 1) % 4]];
+  return { ...crop, x: crop.x - across / picture.width, y: crop.y - down / picture.height };
+}
+
+/** What is on show, as a crop that has been moved by a distance in the viewport. */
 function shifted(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
+  const { left, top, width, height } = visibleRect(crop, picture, viewport);
   const points = magnification(crop, picture, viewport);
-  const along = [dx, dy, -dx, -dy];
-  return {
-    ...crop,
-    x: crop.x - along[crop.rotation] / points / picture.width,
-    y: crop.y - along[(crop.rotation + 1) % 4] / points / picture.height,
-  };
+  const centre = { x: (left + width / 2) / picture.width, y: (top + height / 2) / picture.height };
+  return moved({ ...crop, ...centre }, dx / points, dy / points, picture);
 }
 
 export function dragged(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
-  return settled(shifted(settled(crop, picture, viewport), dx, dy, picture, viewport), picture, viewport);
+  return crop.fit === 'cropped' ? settled(shifted(crop, dx, dy, picture, viewport), picture, viewport) : crop;
+}
+
+/** Zooms in, and brings a point of the viewport to its middle. */
+export function zoomedTo(crop: Crop, factor: number, spot: Point, picture: Size, viewport: Size): Crop {
+  'worklet';
+  const centred = shifted(crop, viewport.width / 2 - spot.x, viewport.height / 2 - spot.y, picture, viewport);
+  return { ...centred, fit: 'cropped', scale: boundedScale(crop, picture, viewport) * factor };
 }
 
 /** Zooms about a point of the viewport, which stays under the fingers. */
-export function zoomed(
-  crop: Crop,
-  factor: number,
-  focus: { x: number; y: number },
-  picture: Size,
-  viewport: Size,
-): Crop {
+export function zoomed(crop: Crop, factor: number, focus: Point, picture: Size, viewport: Size): Crop {
   'worklet';
-  if (crop.scale <= WHOLE && factor <= 1) return crop;
-  const dx = focus.x - viewport.width / 2;
-  const dy = focus.y - viewport.height / 2;
-  const centred = shifted(settled(crop, picture, viewport), -dx, -dy, picture, viewport);
-  const scale = boundedScale(crop, picture, viewport) * factor;
-  return settled(shifted({ ...centred, scale }, dx, dy, picture, viewport), picture, viewport);
+  if (crop.fit !== 'cropped' && factor <= 1) return crop;
+  const centred = zoomedTo(crop, factor, focus, picture, viewport);
+  const [dx, dy] = [focus.x - viewport.width / 2, focus.y - viewport.height / 2];
+  const points = magnification(centred, picture, viewport);
+  return settled(moved(centred, dx / points, dy / points, picture), picture, viewport);
 }
 
 export function turned(crop: Crop): Crop {

@@ -28,6 +28,7 @@ export async function frameFromPixels(
       inks = { ...model, colorMode: 'bw_gray', palette: model.palette.slice(0, 2) };
     pixels = await photoLook(crop, tone, inks, pace);
   }
-  const placed = withMargin(pixels, panelSize(model), margin);
+  // Text has no grey to carry on.
+  const placed = withMargin(pixels, panelSize(model), look === 'text' && margin === 'grey' ? 'white' : margin);
   return makeFrame(await dither(placed, inks, pace), model, pace);
 }

@@ -26,8 +26,13 @@ export async function writeOriginal(frames: FrameSource, recipe: Recipe, model: 
   const visible = visibleRect(recipe, picture, panel);
   const sharpest = Math.max(1, beforeTurning(visible, recipe.rotation).width / panel.width);
   const hasMargin = Math.max(visible.width - picture.width, visible.height - picture.height) >= 0.5;
-  if (!hasMargin && !(await frames.showsThrough(recipe, model))) {
-    const filling = { ...recipe, scale: Math.max(1, recipe.scale) };
+  // The phone enlarges smoothly, which would blur pixel art.
+  if (sharpest > 1 && !hasMargin && !(await frames.showsThrough(recipe, model))) {
+    const filling: Recipe = {
+      ...recipe,
+      fit: 'cropped',
+      scale: recipe.fit === 'cropped' ? Math.max(1, recipe.scale) : 1,
+    };
     return (await applyEdits(picture.uri, planCrop(picture, filling, scaled(panel, sharpest)))).uri;
   }
 

@@ -26,15 +26,6 @@ export function lumaOf(word: number): number {
   return ((word & 255) * 54 + ((word >> 8) & 255) * 183 + ((word >> 16) & 255) * 19) >> 8;
 }
 
-/** Whether no colour channel differs by more than `levels`. */
-export function isWithin(a: number, b: number, levels: number): boolean {
-  const red = (a & 255) - (b & 255);
-  const green = ((a >> 8) & 255) - ((b >> 8) & 255);
-  const blue = ((a >> 16) & 255) - ((b >> 16) & 255);
-  const most = levels * levels;
-  return green * green <= most && red * red <= most && blue * blue <= most;
-}
-
 /** A pixel laid over a grey of the level `behind`. */
 export function flattened(word: number, behind: number): number {
   const opacity = (word >>> 24) / 255;
@@ -51,4 +42,12 @@ export function filledWords(count: number, word: number): Int32Array {
   for (let filled = 1; filled < count; filled *= 2)
     words.set(words.subarray(0, Math.min(filled, count - filled)), filled);
   return words;
+}
+
+/** How unlike two colours look. Two greys are a little further apart than their levels. */
+export function distance(a: number, b: number): number {
+  const red = (a & 255) - (b & 255);
+  const green = ((a >> 8) & 255) - ((b >> 8) & 255);
+  const blue = ((a >> 16) & 255) - ((b >> 16) & 255);
+  return ((red < 0 ? -red : red) * 3 + (green < 0 ? -green : green) * 4 + (blue < 0 ? -blue : blue) * 3) >> 3;
 }

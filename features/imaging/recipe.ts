@@ -4,6 +4,8 @@ export const looks = ['photo', 'brighter', 'text', 'as-is'] as const;
 export type Look = (typeof looks)[number];
 
 const cropSchema = v.object({
+  /** `bordered` is the whole picture with margin on all sides. Both it and `whole` keep the crop that Fill returns to. */
+  fit: v.picklist(['cropped', 'whole', 'bordered']),
   /** The centre, as fractions of the picture. */
   x: v.number(),
   y: v.number(),

@@ -8,3 +8,7 @@ export function fromLinear(light: number): number {
 }
 
 export const linearOfByte: readonly number[] = Array.from({ length: 256 }, (_, level) => toLinear(level / 255));
+
+/** The sRGB level for each of `steps` even steps of light, and for none. */
+export const levelsOfLight = (steps: number): number[] =>
+  Array.from({ length: steps + 1 }, (_, step) => Math.round(fromLinear(step / steps) * 255));

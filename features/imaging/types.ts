@@ -1,6 +1,11 @@
 import type { DeviceModel, Rgb } from '@/features/devices/types';
 import type { Pace } from '@/utils/pace';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;

@@ -6,13 +6,16 @@ export const album = {
   status: 'undetermined',
   /** The owner's answer to the prompt. */
   answer: 'granted',
+  /** How long the system takes to say whether the app may add pictures. */
+  promptMs: 0,
   reset(): void {
-    Object.assign(album, { saved: [], status: 'undetermined', answer: 'granted' });
+    Object.assign(album, { saved: [], status: 'undetermined', answer: 'granted', promptMs: 0 });
   },
 };
 
 export async function getPermissionsAsync(writeOnly = false) {
   if (!writeOnly) throw new Error('The app declares no permission to read the album');
+  if (album.promptMs) await new Promise((resolve) => setTimeout(resolve, album.promptMs));
   return { status: album.status };
 }
 

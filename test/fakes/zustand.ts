@@ -2,6 +2,8 @@
 const zustand = jest.requireActual('zustand');
 const stores = [];
 
+export const { createStore, useStore } = jest.requireActual('zustand');
+
 export function create(initializer) {
   const store = zustand.create(initializer);
   stores.push(store);

@@ -17,6 +17,7 @@ const side = fc.oneof(
 );
 const pictures = fc.record({ width: side, height: side });
 const crops = fc.record({
+  fit: fc.constantFrom('cropped', 'cropped', 'whole'),
   x: between(-1, 2),
   y: between(-1, 2),
   scale: fc.oneof(fc.constant(1), between(0, 10)),
@@ -49,7 +50,7 @@ describe('crop', () => {
         const rect = visibleRect(crop, picture, viewport);
         const [across, down] = [rect.width - picture.width, rect.height - picture.height];
         expect(Math.min(across, down)).toBeLessThan(EPSILON);
-        if (crop.scale >= 1) expectInside(rect, picture, EPSILON);
+        if (crop.fit === 'cropped' && crop.scale >= 1) expectInside(rect, picture, EPSILON);
         if (across > 0) expect(rect.left).toBeCloseTo(-across / 2);
         if (down > 0) expect(rect.top).toBeCloseTo(-down / 2);
         const onShow = turnedSize(rect, crop.rotation);
@@ -133,7 +134,7 @@ describe('planCrop', () => {
   test('it ends at the target size, less any margin, turned as asked', () => {
     check(pictures, crops, targets, (picture, crop, target) => {
       const { steps, size } = follow(picture, crop, target);
-      if (crop.scale >= 1) expect(size).toEqual(target);
+      if (crop.fit === 'cropped' && crop.scale >= 1) expect(size).toEqual(target);
       expect(Math.min(target.width - size.width, target.height - size.height)).toBe(0);
       expect(steps.reduce((degrees, step) => degrees + (step.rotate ?? 0), 0)).toBe(crop.rotation * 90);
     });

@@ -6,7 +6,6 @@ import {
   leaveAndReturn,
   photoOf,
   press,
-  previewedPixels,
   records,
   RED,
   redPhoto,
@@ -82,9 +81,7 @@ test.each(['back', 'front'])('a shot with the %s camera is what the viewfinder s
   await press('Camera');
   if (lens === 'front') await press('Use the front camera');
   await press('Take photo');
-  await layOutPreview();
-  await press('Show the whole picture');
-  expect(cornersOf(await previewedPixels())).toEqual([RED, YELLOW, RED, YELLOW]);
+  expect(cornersOf(await layOutPreview())).toEqual([RED, YELLOW, RED, YELLOW]);
 });
 
 test('a failed shot says so, and the next one works', async () => {

@@ -46,7 +46,7 @@ test('artwork opens As is, even if it is a photo', async () => {
   backend.answer(KOI, () => readFileSync('test/fixtures/photos/coffee.png'));
   await startAndSettle();
   await opensKoi();
-  expect(screen.getByLabelText('As is')).toBeChecked();
+  expect(screen.getByLabelText('Drawing')).toBeChecked();
 });
 
 describe('a bad image', () => {

@@ -78,7 +78,7 @@ test('a saved dither opens As is, though its sign has been hung upright since', 
     model,
   );
   await openPreview(photoOf(296, 128, (x, y) => model.palette[dots[y * 296 + x]]));
-  expect(screen.getByLabelText('As is')).toBeChecked();
+  expect(screen.getByLabelText('Drawing')).toBeChecked();
 });
 
 const jpeg = encode(paint(80, 60, (x, y) => [x * 3, y * 4, 0])).data;

@@ -2,7 +2,7 @@ import './phone-nfc';
 
 import { deviceModels, findModel } from '@/features/devices/models';
 import { ownersModels, restoreDeviceSettings } from '@/features/devices/stores/device-store';
-import { FILLING_CROP, panelSize, turned, WHOLE } from '@/features/imaging/crop';
+import { FILLING_CROP, panelSize, turned } from '@/features/imaging/crop';
 import { makeFrame } from '@/features/imaging/frame';
 import { FrameSource } from '@/features/imaging/frame-source';
 import { framingOfRecord, recipeFor } from '@/features/imaging/framing';
@@ -34,7 +34,7 @@ import { picker } from '../fakes/image-picker';
 import { album } from '../fakes/media-library';
 import { forgetMemory } from '../fakes/zustand';
 import { restoreFixture } from '../support/stored-fixture';
-import { colorAt, coverFit, fromPng, paint, readPicture, toPng } from '../support/raster';
+import { colorAt, colorsIn, coverFit, fromPng, paint, readPicture, toPng } from '../support/raster';
 
 jest.useFakeTimers({ advanceTimers: true });
 
@@ -135,7 +135,7 @@ describe('from a photo to a frame', () => {
     let recipe = { ...FILLING, scale: 2 };
     const seen = new Set([hex((await frames.frame(recipe, sign)).bytes)]);
     const decodes = jest.spyOn(ImageManipulator, 'manipulate');
-    const changes = [{ x: 0.4 }, { y: 0.4 }, { rotation: 1 }, { scale: WHOLE }, { margin: 'black' }, { look: 'text' }];
+    const changes = [{ x: 0.4 }, { y: 0.4 }, { rotation: 1 }, { fit: 'whole' }, { margin: 'black' }, { look: 'text' }];
     for (const change of changes) {
       decodes.mockClear();
       recipe = { ...recipe, ...change };
@@ -256,17 +256,25 @@ describe('saving to the album', () => {
   });
 
   test.each([
-    ['beside a whole picture', quarters(1500, 1500), WHOLE, [1155, 866]],
-    ['behind a transparent one', paint(800, 600, (x) => [255, 255, 255, x < 100 ? 0 : 255]), 1, [800, 600]],
-  ])('saves the original with its margin %s', async (_, pixels, scale, size) => {
+    ['beside a whole picture', quarters(1500, 1500), 'whole', [1155, 866]],
+    ['behind a transparent one', paint(800, 600, (x) => [255, 255, 255, x < 100 ? 0 : 255]), 'cropped', [800, 600]],
+  ])('saves the original with its margin %s', async (_, pixels, fit, size) => {
     const picture = await openPng(pixels);
-    const recipe = { ...FILLING, scale, margin: 'black' };
+    const recipe = { ...FILLING, fit, margin: 'black' };
     await saveToAlbum({ view: 'original', frames: new FrameSource(picture), recipe, model: sign });
     const saved = fromPng(album.saved[0]);
     expect([saved.width, saved.height]).toEqual(size);
     expect(colorAt(saved, 50, saved.height - 50)).toEqual([0, 0, 0, 255]);
     expect(colorAt(saved, 750, 50)).toEqual([255, 255, 255, 255]);
     expect(temporaryFiles()).toEqual([picture.uri]);
+  });
+
+  test('saves pixel art that fills the frame with sharp pixels', async () => {
+    const picture = await openPng(
+      paint(16, 12, (x, y) => (((x >> 1) + (y >> 1)) % 2 ? [200, 40, 90] : [20, 160, 220])),
+    );
+    await saveToAlbum({ view: 'original', frames: new FrameSource(picture), recipe: FILLING, model: sign });
+    expect(colorsIn(fromPng(album.saved[0]))).toHaveLength(2);
   });
 
   test('saves nothing without permission', async () => {
@@ -327,7 +335,7 @@ describe('recent casts', () => {
     return reopened;
   }
 
-  test('each record of format 1 opens with its own framing, As is', async () => {
+  test('each record of format 1 opens with its own framing, as Drawing', async () => {
     const filling = { x: 0.5, y: 0.5, scale: 1, rotation: 0, look: 'as-is', margin: 'white' };
     expect((await reopenedFrom('format-1')).map(({ recipe }) => recipe)).toMatchObject([
       filling,

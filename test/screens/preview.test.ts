@@ -6,18 +6,20 @@ import {
   hasRecords,
   layOutPreview,
   openPreview,
+  photoOf,
   press,
   previewedPixels,
   RED,
   redPhoto,
   restartApp,
+  seesLater,
   startAppForSign,
   WHITE,
   YELLOW,
 } from './owner';
 
 import { defaultModel } from '@/features/devices/models';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
@@ -49,7 +51,7 @@ test('a refused album permission leads to the system settings', async () => {
 
 test('a pinch zooms on the point between the fingers, a drag moves the picture, and the cast follows', async () => {
   await openPreview(cardPhoto);
-  const topRight = { focalX: 270, focalY: 22 };
+  const topRight = { focalX: 280, focalY: 150 };
   await gesture('crop-pinch', { ...topRight, scale: 1 }, { ...topRight, scale: 4 });
   await showsCorners([RED, RED, RED, RED]);
   await gesture('crop-drag', { translationX: 0, translationY: 0 }, { translationX: 900, translationY: -675 });
@@ -64,11 +66,51 @@ test('a pinch zooms on the point between the fingers, a drag moves the picture, 
 test('Cast Now sends what is on screen, though the end of a pinch has not arrived', async () => {
   await openPreview(cardPhoto);
   await act(async () =>
-    getByGestureTestId('crop-pinch').handlers.onChange({ focalX: 270, focalY: 22, scaleChange: 4 }),
+    getByGestureTestId('crop-pinch').handlers.onChange({ focalX: 280, focalY: 150, scaleChange: 4 }),
   );
   const tag = placeDevice('sign-4.2-color4');
   await cast();
   expect(colorsIn(drawnOn(tag))).toEqual([String(RED)]);
+});
+
+test('a double tap zooms to that spot, and another goes back', async () => {
+  await openPreview(cardPhoto);
+  const doubleTap = () => gesture('crop-double-tap', {}, { x: 60, y: 310 });
+  await doubleTap();
+  await showsCorners([YELLOW, YELLOW, YELLOW, YELLOW]);
+  await doubleTap();
+  await showsCorners([BLACK, RED, YELLOW, WHITE]);
+});
+
+test.each([
+  ['Text', 'Cast Now'],
+  ['Cast Now', 'Text'],
+])('after %s and %s in one instant, the device shows what Preview does', async (...labels) => {
+  await openPreview(photoOf(400, 300, (x, y) => [x / 2, y / 2, 100]));
+  const tag = placeDevice('sign-4.2-color4');
+  const buttons = labels.map((label) => screen.getByLabelText(label));
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  await seesLater('Done');
+  await press('Close');
+  expect(Buffer.compare(drawnOn(tag).data, (await previewedPixels()).data)).toBe(0);
+});
+
+test('Save and then Back at once still saves', async () => {
+  await openPreview(photoOf(1000, 600, (x, y) => [x / 4, y / 3, 100]));
+  await press('Original');
+  const buttons = ['Save to album', 'Back'].map((label) => screen.getByLabelText(label));
+  album.promptMs = 3000;
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  await seesLater('Saved to album');
+  expect(album.saved).toHaveLength(1);
+});
+
+test('Text hints at zooming in, and Smart Invert leaves the picture alone', async () => {
+  await openPreview(cardPhoto);
+  await press('Text');
+  expect(screen.getByText(/^Small print\?/)).toBeOnTheScreen();
+  const [stage] = screen.UNSAFE_getAllByProps({ accessibilityIgnoresInvertColors: true });
+  expect(within(stage).getByTestId('crop-viewport')).toBeOnTheScreen();
 });
 
 test('a screen reader can zoom and move the picture', async () => {
@@ -84,6 +126,7 @@ test('a screen reader can zoom and move the picture', async () => {
 
 test('a quarter turn goes clockwise', async () => {
   await openPreview(cardPhoto);
+  await press('Fill the screen');
   await press('Rotate a quarter turn');
   await showsCorners([YELLOW, BLACK, WHITE, RED]);
 });
@@ -101,6 +144,7 @@ test('the list offers no demo model, and the choice holds after a restart', asyn
 
 test('a preview that fails on a full disk says so, and Retry makes it', async () => {
   await openPreview(cardPhoto);
+  await press('Fill the screen');
   disk.room = 0;
   await press('Rotate a quarter turn');
   await screen.findByText(/The preview could not be made/);

@@ -220,7 +220,7 @@ describe('an unlisted panel', () => {
     expect(screen.queryByText(/test card/)).toBeNull();
     await press('Back');
     await openPreview({ ...fromPng(album.saved[0]), bytes: album.saved[0] });
-    expect(screen.getByLabelText('As is')).toBeChecked();
+    expect(screen.getByLabelText('Drawing')).toBeChecked();
   });
 
   test('serves on a full disk, and its owner hears that it was not kept', async () => {

@@ -1,4 +1,5 @@
 // Phones hold data like these fixtures. If a change breaks these tests, write a migration and leave the fixtures alone.
+import { findModel } from '@/features/devices/models';
 import {
   isInDoubt,
   ownersModels,
@@ -7,6 +8,8 @@ import {
   targetModel,
   useDeviceStore,
 } from '@/features/devices/stores/device-store';
+import { panelSize, shownRect } from '@/features/imaging/crop';
+import { framingOfRecord, recipeFor } from '@/features/imaging/framing';
 import { deleteRecord, openRecord, restoreRecents, useRecentsStore } from '@/features/recents/stores/recents-store';
 import { hostMessages } from '@/services/notify';
 import { AccessibilityInfo } from 'react-native';
@@ -153,4 +156,24 @@ test('format 3 opens whole, with each of its units, and no file changes', async 
     { isMirrored: false, isAsked: false },
   ]);
   expect([told, changed]).toEqual([[], []]);
+});
+
+test('the scales that meant "whole" and "bordered" in format 3 open as those fits', async () => {
+  restoreFixture('format-3');
+  const [first, second] = dataIn('recents/4.json');
+  const withScale = (record, scale) => ({ ...record, cropJson: { ...record.cropJson, scale } });
+  store('recents/4.json', 2, [withScale(first, 0), withScale(second, -1)]);
+  expect((await launch()).records.map(({ cropJson }) => cropJson.fit)).toEqual(['whole', 'bordered']);
+});
+
+test('a cast to the photo frame from when it had 304 columns opens with all that it showed', async () => {
+  restoreFixture('format-3');
+  const [first] = dataIn('recents/4.json');
+  const cropJson = { ...first.cropJson, x: 0.4, scale: 2, shape: 304 / 400 };
+  store('recents/4.json', 2, [{ ...first, modelId: 'frame-color6', cropJson }]);
+  const [record] = (await launch()).records;
+  const [picture, panel] = [await openRecord(record), panelSize(findModel(record.modelId))];
+  const then = shownRect(record.cropJson, picture, { width: 304, height: 400 });
+  const now = shownRect(recipeFor(framingOfRecord(record.cropJson), picture, panel), picture, panel);
+  expect([panel.width, now.left, now.width]).toEqual([300, expect.closeTo(then.left), expect.closeTo(then.width)]);
 });

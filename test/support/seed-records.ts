@@ -5,7 +5,16 @@ import { disk, putInCache } from '../fakes/file-system';
 import { paint, toPng } from './raster';
 
 const model = findModel('sign-2.9-bw');
-const recipe = { x: 0.5, y: 0.5, scale: 1, rotation: 0, shape: 296 / 128, look: 'as-is', margin: 'white' };
+const recipe = {
+  x: 0.5,
+  y: 0.5,
+  scale: 1,
+  rotation: 0,
+  fit: 'cropped',
+  shape: 296 / 128,
+  look: 'as-is',
+  margin: 'white',
+};
 const frame = makeFrame(new Uint8Array(296 * 128), model);
 
 /** A small picture of its own for each `grey`. */

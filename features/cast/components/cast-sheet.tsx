@@ -63,6 +63,8 @@ function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }
             picture={adjusted.shown}
             size={fitInside(adjusted.shown, { width: 96, height: 72 })}
             label="The adjusted picture"
+            testID="adjusted-thumbnail"
+            isThumbnail
           />
           <Text kind="label" className="shrink">
             {adjustmentNote(session)}

@@ -1,9 +1,5 @@
-import { PixelRatio, type ViewStyle } from 'react-native';
-import type { Size } from '../types';
+import type { ViewStyle } from 'react-native';
 
 /** Phones only scale images smoothly, which darkens a dither, so it is drawn with exactly the view's pixels. */
-export function pixelsToDraw(_dots: Size, { width, height }: Size): Size {
-  return { width: PixelRatio.getPixelSizeForLayoutSize(width), height: PixelRatio.getPixelSizeForLayoutSize(height) };
-}
-
+export const ENLARGES_CRISPLY = false;
 export const crispStyle: ViewStyle = {};

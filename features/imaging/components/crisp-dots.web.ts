@@ -1,7 +1,3 @@
-import type { Size } from '../types';
-
-export function pixelsToDraw(dots: Size): Size {
-  return dots;
-}
-
+/** A browser can enlarge without smoothing, so a picture may keep its own dots. */
+export const ENLARGES_CRISPLY = true;
 export const crispStyle = { imageRendering: 'pixelated' };

@@ -7,12 +7,14 @@ import { PixelRatio, View } from 'react-native';
 import { blendDots } from '../blend-dots';
 import { encodeColorPng, encodeInkPng } from '../png/encode';
 import type { InkPicture, Size } from '../types';
-import { crispStyle, pixelsToDraw } from './crisp-dots';
+import { crispStyle, ENLARGES_CRISPLY } from './crisp-dots';
 
 interface InkImageProps {
   picture: InkPicture;
   size: Size;
   label: string;
+  /** It is far smaller than the panel, so its dots are mixed. A browser would drop most of them. */
+  isThumbnail?: boolean;
   testID?: string;
   onError?(): void;
 }
@@ -33,9 +35,12 @@ async function draw(picture: InkPicture, pixels: Size, signal: AbortSignal): Pro
 }
 
 /** Square dots in the inks' own colours. It shows nothing rather than an earlier picture. */
-export function InkImage({ picture, size: wanted, label, testID, onError }: InkImageProps): ReactElement {
+export function InkImage({ picture, size: wanted, label, isThumbnail, testID, onError }: InkImageProps): ReactElement {
   const size = onWholePixels(wanted);
-  const { width, height } = pixelsToDraw(picture, size);
+  const [width, height] =
+    ENLARGES_CRISPLY && !isThumbnail
+      ? [picture.width, picture.height]
+      : [size.width, size.height].map((side) => PixelRatio.getPixelSizeForLayoutSize(side));
   const { value: uri, failure } = useResult(
     useCallback((signal) => draw(picture, { width, height }, signal), [picture, width, height]),
     deleteTemporary,
@@ -46,7 +51,7 @@ export function InkImage({ picture, size: wanted, label, testID, onError }: InkI
   }, [failure]);
 
   return (
-    <View style={[size, crispStyle]}>
+    <View collapsable={false} accessibilityIgnoresInvertColors style={[size, crispStyle]}>
       {uri && (
         <View testID={testID}>
           <Image

@@ -1,7 +1,7 @@
 // What a photo's colours become on a panel's inks. docs/pictures.md gives the reasons.
 import type { InkSet } from '@/features/devices/inks';
 import { OPAQUE } from '../pixels';
-import { fromLinear, linearOfByte } from '../srgb';
+import { levelsOfLight, linearOfByte } from '../srgb';
 
 /**
  * Blue that can only be grey is lightened, or a noon sky would be night. On a grey panel it gets less, since only its
@@ -14,7 +14,7 @@ const NAVY = 70;
 const [NO_DOTS, ENOUGH_DOTS] = [0.015, 0.045];
 
 const STEPS = 2048;
-const LEVELS = Array.from({ length: STEPS + 1 }, (_, step) => Math.round(fromLinear(step / STEPS) * 255));
+const LEVELS = levelsOfLight(STEPS);
 
 type Recolor = (red: number, green: number, blue: number) => number;
 

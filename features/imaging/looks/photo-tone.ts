@@ -1,4 +1,5 @@
 import { wordsOf } from '../pixels';
+import { sampleOf } from '../tones';
 import type { Pixels } from '../types';
 
 /** Each look raises a picture's mean level by a gain and then by a gamma. Each goes only as far as its aim. */
@@ -8,6 +9,10 @@ const LIFTS = {
 };
 /** The share of a picture that the gain may take to full brightness. */
 const CLIPPED = 0.01;
+/** A lamp is burnt out already, and covers at most this share. Its glow covers as much again. */
+const LAMP = { level: 230, mostShare: 0.08 };
+/** Without its lamp, a dim photo has nothing brighter than this. */
+const DIM_LEVEL = 150;
 const SAMPLES = 1500;
 /** The most colour that a grey photo shows, from compression or a scanner's tint. */
 const GREY_CHROMA = 10;
@@ -29,12 +34,9 @@ function topOf(counts: number[], share: number): number {
 }
 
 function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: number[] } {
-  const words = wordsOf(data);
   const [peaks, chromas] = [0, 1].map(() => new Array<number>(256).fill(0));
   let sum = 0;
-  // Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns.
-  for (let taken = 0, count = words.length; taken < SAMPLES; taken++) {
-    const word = words[((taken * 0.6180339887 * count) | 0) % count];
+  for (const word of sampleOf(wordsOf(data), SAMPLES)) {
     const r = word & 255;
     const g = (word >> 8) & 255;
     const b = (word >> 16) & 255;
@@ -49,8 +51,15 @@ function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: num
 /** A dim photo leaves too few dots to draw its shapes. A well-lit one is left as it is, since dark inks print light. */
 export function measureTone(pixels: Pixels, look: PhotoLook): Tone {
   const { gainAim, mostGain, gammaAim, leastGamma, mostGamma } = LIFTS[look];
-  const { mean, peaks, chromas } = sample(pixels);
-  const gain = Math.max(1, Math.min(mostGain, gainAim / mean, 255 / topOf(peaks, CLIPPED)));
+  const { mean: wholeMean, peaks, chromas } = sample(pixels);
+  const lampShare = peaks.slice(LAMP.level).reduce((sum, count) => sum + count) / SAMPLES;
+  const topWithoutLamp = topOf(peaks, CLIPPED + lampShare * 2);
+  const hasLamp = lampShare <= LAMP.mostShare && topWithoutLamp <= DIM_LEVEL;
+  const mean = hasLamp ? Math.max(0, wholeMean - lampShare) / (1 - lampShare) : wholeMean;
+  const gain = Math.max(
+    1,
+    Math.min(mostGain, gainAim / mean, 255 / (hasLamp ? topWithoutLamp : topOf(peaks, CLIPPED))),
+  );
   const gamma = Math.max(leastGamma, Math.min(mostGamma, Math.log(gammaAim) / Math.log(Math.min(0.99, mean * gain))));
   const gained = peaks.map((_, peak) => Math.min(1, (peak * gain) / 255));
   return {

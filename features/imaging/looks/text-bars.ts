@@ -1,44 +1,61 @@
-// A bar's edge that falls inside a dot takes a share of the dots along it. Rounded, thin bars no longer scan.
-import type { Cells } from './text-cells';
-import type { TextInks } from './text-inks';
+// A barcode's edge that falls inside a dot takes that share of the dots along it. Rounded to whole dots, thin bars do not scan.
+import { distance, lumaOf } from '../pixels';
+import { BLACK, WHITE } from './text-inks';
+import { VISIBLE } from './text-regions';
 
-/** Bars are at least twice this long, and three or more of their edges lie within this of a cell. */
-const REACH = 9;
-const SAME_LIGHTNESS = 16;
+/** Bars run on evenly for this far, and have this many edges with no wider space between. No lettering does. */
+const [LENGTH, LEAST_EDGES, WIDEST] = [16, 20, 20];
+/** The light on each side of a barcode is part of it. */
+const QUIET_ZONE = 8;
 /** For four dots along a bar. */
 const THRESHOLDS = [0.17, 0.6, 0.4, 0.83];
 
-/** Draws a cell if it lies in a barcode, and says whether it did. `corner` is its first pixel. */
-export function drawBars(cells: Cells, cell: number, corner: number, inks: TextInks, out: Int32Array): boolean {
-  const { columns, shades, darkest, lightest } = cells;
-  const width = columns * 2;
-  const middle = (darkest[cell] + lightest[cell]) / 2;
-  const isUpright = crossesBars(shades, corner, 1, width, middle);
-  if (!isUpright && !crossesBars(shades, corner, width, 1, middle)) return false;
-
-  // A run of thin bars is all grey, so black and white are looked for further off.
-  const further = isUpright ? 2 : width;
-  const dark = Math.min(darkest[cell - further], darkest[cell + further], darkest[cell]);
-  const light = Math.max(lightest[cell - further], lightest[cell + further], lightest[cell]);
-  for (const at of [corner, corner + 1, corner + width, corner + width + 1]) {
-    const threshold = dark + (light - dark) * THRESHOLDS[(isUpright ? at / width : at % width) & 3];
-    out[at] = shades[at] > threshold ? inks.light(light) : inks.dark(dark);
-  }
-  return true;
+export function drawBarcodes(words: Int32Array, width: number, out: Int32Array): void {
+  const height = words.length / width;
+  for (let y = 0; y + LENGTH < height; y += LENGTH / 2) findAcross(words, out, y * width, 1, (y + 1) * width, width);
+  for (let x = 0; x + LENGTH < width; x += LENGTH / 2) findAcross(words, out, x, width, words.length + x, 1);
 }
 
-/** Whether steps of `across` from `centre` cross bars that run in steps of `along`. */
-function crossesBars(shades: Int32Array, centre: number, across: number, along: number, middle: number): boolean {
-  const reach = REACH * along;
-  const most = (SAME_LIGHTNESS << 24) * (SAME_LIGHTNESS << 24);
-  let edges = 0;
-  for (let at = centre - REACH * across, end = centre + REACH * across; at < end; at += across) {
-    const shade = shades[at];
-    const before = shade - shades[at - reach];
-    const after = shade - shades[at + reach];
-    // Past the picture's ends these are not numbers, which fails too.
-    if (!(before * before <= most && after * after <= most)) return false;
-    if (shade > middle !== shades[at + across] > middle) edges += 1;
+/** Walks one line in steps of `across`, looking for bars that run on in steps of `along`. */
+function findAcross(
+  words: Int32Array,
+  out: Int32Array,
+  start: number,
+  across: number,
+  end: number,
+  along: number,
+): void {
+  let [first, last, edges, lastRise] = [0, 0, 0, 0];
+  for (let at = start + across; at <= end; at += across) {
+    const word = words[at];
+    if (word === words[at - across] && at < end) continue;
+    const rise = lumaOf(word) - lumaOf(words[at - across]);
+    if (rise < VISIBLE && rise > -VISIBLE && at < end) continue;
+    const isEven =
+      at < end &&
+      distance(word, words[at + LENGTH * along]) < VISIBLE &&
+      distance(word, words[at + (LENGTH / 2) * along]) < VISIBLE;
+    if (!isEven || at - last > WIDEST * across) {
+      const [from, to] = [Math.max(start, first - QUIET_ZONE * across), Math.min(end, last + QUIET_ZONE * across)];
+      if (edges >= LEAST_EDGES) draw(words, out, { from, first, last, to, across, along });
+      edges = 0;
+    }
+    if (!isEven || (edges > 0 && rise * lastRise > 0)) continue;
+    if (edges++ === 0) first = at;
+    last = at;
+    lastRise = rise;
   }
-  return edges >= 3;
+}
+
+/** The bars lie from `first` to `last`, and with their quiet zones from `from` to `to`. */
+type Bars = Record<'from' | 'first' | 'last' | 'to' | 'across' | 'along', number>;
+
+function draw(words: Int32Array, out: Int32Array, { from, first, last, to, across, along }: Bars): void {
+  const levels = Array.from({ length: (to - from) / across }, (_, place) => lumaOf(words[from + place * across]));
+  const [dark, light] = [Math.min(...levels), Math.max(...levels)];
+  levels.forEach((level, place) => {
+    const [at, share] = [from + place * across, (level - dark) / (light - dark)];
+    if ((at < first - across || at > last + across) && share < THRESHOLDS[3]) return;
+    for (let dot = 0; dot <= LENGTH; dot++) out[at + dot * along] = share > THRESHOLDS[dot & 3] ? WHITE : BLACK;
+  });
 }

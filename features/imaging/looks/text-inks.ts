@@ -1,5 +1,5 @@
 import type { InkSet } from '@/features/devices/inks';
-import { lumaOf, wordOf } from '../pixels';
+import { wordOf } from '../pixels';
 
 export const BLACK = wordOf([0, 0, 0]);
 export const WHITE = wordOf([255, 255, 255]);
@@ -12,16 +12,12 @@ const HUES = [
   [85, 165],
 ];
 const LEAST_SATURATION = 0.55;
-/** How far a surface's luma may be from its ink's. */
-const SOLID_TOLERANCE = 70;
 
 /** Each takes a colour, whatever is in its top byte, and gives an ink's word. */
 export interface TextInks {
   /** For what must stand out from a light ground. */
   dark(color: number): number;
   light(color: number): number;
-  /** The colour ink that a surface is close to, or 0. */
-  solid(color: number): number;
   isLight(ink: number): boolean;
 }
 
@@ -52,10 +48,6 @@ export function textInksOf({ colorMode, palette }: InkSet): TextInks {
       return ink === 0 || ink === yellow ? BLACK : ink;
     },
     light: (color) => (inkOf(color, BLACK) === yellow ? yellow : WHITE),
-    solid(color) {
-      const ink = inkOf(color, WHITE) && inkOf(color, BLACK);
-      return ink !== 0 && Math.abs(lumaOf(ink) - lumaOf(color)) <= SOLID_TOLERANCE ? ink : 0;
-    },
     isLight: (ink) => ink === WHITE || ink === yellow,
   };
 }

@@ -1,6 +1,6 @@
 import { inflate } from 'pako';
 import { wordsOf } from '../pixels';
-import { fromLinear, toLinear } from '../srgb';
+import { levelsOfLight, toLinear } from '../srgb';
 import { viewOf, type PngParts } from './chunks';
 
 const CICP_P3 = 12;
@@ -23,13 +23,13 @@ export function isDisplayP3({ cICP, iCCP }: PngParts['chunks']): boolean {
 
 const INPUT_STEPS = 4096;
 const OUTPUT_STEPS = 8192;
-let tables: { light: number[]; level: Uint8Array } | undefined;
+let tables: { light: number[]; level: number[] } | undefined;
 
 /** Converts a row of 8-bit or 16-bit Display P3 and alpha, which has a buffer of its own, into `rgba`. */
 export function convertP3Row(row: Uint8Array, depth: number, rgba: Uint8Array): void {
   tables ??= {
     light: Array.from({ length: INPUT_STEPS }, (_, step) => toLinear(step / (INPUT_STEPS - 1)) * OUTPUT_STEPS),
-    level: Uint8Array.from({ length: OUTPUT_STEPS + 1 }, (_, step) => fromLinear(step / OUTPUT_STEPS) * 255 + 0.5),
+    level: levelsOfLight(OUTPUT_STEPS),
   };
   const { light, level } = tables;
   const top = OUTPUT_STEPS;

@@ -5,8 +5,11 @@ import type { Pixels, PixelSource, Size } from '../types';
 import { planCrop } from './edit-plan';
 import { enlargeSharply, readSmallDrawing } from './small-drawing';
 
+/** Below this, doubling some pixels and not others would change a barcode's widths. */
+const LEAST_SHARP_ZOOM = 1.5;
+
 /** The part of a picture that `viewport` shows, at its scale and without any margin. */
 export async function readCrop(source: PixelSource, crop: Crop, viewport: Size, pace?: Pace): Promise<Pixels> {
-  const drawing = magnification(crop, source, viewport) > 1 && (await readSmallDrawing(source, pace));
+  const drawing = magnification(crop, source, viewport) >= LEAST_SHARP_ZOOM && (await readSmallDrawing(source, pace));
   return drawing ? enlargeSharply(drawing, crop, viewport, pace) : source.read(planCrop(source, crop, viewport), pace);
 }

@@ -9,6 +9,10 @@ import { cutSize } from './edit-plan';
 const MOST_PIXELS = 320 * 240;
 /** The share of a drawing's pixels that repeat the one to their left or above. Few of a photo's do. */
 const LEAST_REPEATED = 0.6;
+/** The share of its steps in tone that carry on from the step before. More are soft edges, which would become terraces. */
+const MOST_SLOPES = 0.3;
+/** A smaller step may be a scaler's ringing. */
+const LEAST_STEP = 16;
 
 /** All of a picture, if it is such a drawing. */
 export async function readSmallDrawing(source: PixelSource, pace?: Pace): Promise<Pixels | undefined> {
@@ -17,9 +21,15 @@ export async function readSmallDrawing(source: PixelSource, pace?: Pace): Promis
   if (count > MOST_PIXELS) return undefined;
   const pixels = await source.read([], pace);
   const words = wordsOf(pixels.data);
-  let repeated = 0;
-  for (let at = 0; at < count; at++) if (words[at] === words[at - 1] || words[at] === words[at - width]) repeated += 1;
-  return repeated >= count * LEAST_REPEATED ? pixels : undefined;
+  let [repeated, steps, slopes] = [0, 0, 0];
+  for (let at = 1, lastRise = 0; at < count; at++) {
+    if (words[at] === words[at - 1] || words[at] === words[at - width]) repeated += 1;
+    const rise = Math.trunc((((words[at] >> 8) & 255) - ((words[at - 1] >> 8) & 255)) / LEAST_STEP);
+    if (rise !== 0) steps += 1;
+    if (rise * lastRise > 0) slopes += 1;
+    lastRise = rise;
+  }
+  return repeated >= count * LEAST_REPEATED && slopes <= steps * MOST_SLOPES ? pixels : undefined;
 }
 
 /** What `viewport` shows of a drawing, each pixel taking its nearest. */

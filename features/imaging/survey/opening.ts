@@ -7,18 +7,23 @@ import { flattenOnto } from '../margin';
 import { wordOf, wordsOf } from '../pixels';
 import { readCrop } from '../source/read-crop';
 import type { Pixels, PixelSource, Size } from '../types';
+import { twoTonesOf } from '../tones';
+import { findCodes } from './codes';
 import { contentsOf } from './contents';
-import { groundFor, hasPlainGround, marginFor } from './rim';
-import { measureRows } from './rows';
+import { groundFor, hasPlainGround, marginFor, marginForCode } from './rim';
+import { measureRows, sumOf } from './rows';
+import { findContents } from './screenshot';
 
 /** Every measure is of a copy with about this many pixels. */
 const SURVEY_PIXELS = 48_000;
 /** The lines that make a picture mostly writing. A photo may have a few as its caption. */
 const [FEW_LINES, MANY_LINES] = [3, 6];
+/** A soft code is shaded as a photo is, but more regular than any photo of bars or railings. */
+const SURELY_ALIGNED = 0.76;
 /** A drawn scene that Photo would raise by this gain is too dim to show As is. */
 const DIM_GAIN = 1.15;
-/** Height over width. No phone's screen is this tall. */
-const SCROLLING = 2.6;
+/** Height over width: the range of phones' screens, the tallest that cameras shoot, and a height that no screen has. */
+const [SHORTEST_SCREEN, TALLEST_SCREEN, TALLEST_PHOTO, SCROLLING] = [1.65, 2.35, 1.9, 2.6];
 
 /** A scrolling screenshot keeps the width of an ordinary one, or its words would blur together. */
 export function surveySize({ width, height }: Size): Size {
@@ -36,13 +41,8 @@ export async function chooseOpening(
   models: readonly DeviceModel[],
   pace?: Pace,
 ): Promise<Opening> {
-  const opening = await openingOf(await readCrop(source, FILLING_CROP, surveySize(source), pace), pace);
-  return (await isSavedDither(source, models, pace)) ? asMadeForPanel(opening) : opening;
-}
-
-/** For artwork and saved dithers. */
-export function asMadeForPanel({ margin }: Opening): Opening {
-  return { look: 'as-is', fit: 'centred', margin };
+  const small = await readCrop(source, FILLING_CROP, surveySize(source), pace);
+  return openingOf(small, await isSavedDither(source, models, pace), pace);
 }
 
 /** Reduced, its dots would pass for a photograph's grain. */
@@ -54,26 +54,47 @@ async function isSavedDither(source: PixelSource, models: readonly DeviceModel[]
 }
 
 /** `small` is all of a picture at its survey size. */
-export async function openingOf(small: Pixels, pace?: Pace): Promise<Opening> {
-  const ground = groundFor(small);
-  await flattenOnto(small, ground ?? 'white', pace);
-  const contents = contentsOf(await measureRows(small, pace));
-  const { isDrawn, hasPage, isBlank, isTwoToned, lines, hasCaption, codeShare, codeRow } = contents;
-  const hasCode = codeShare > 0;
-  const isOnGround = isDrawn && !isBlank && hasPlainGround(small);
-  const isBareCode = codeShare > 1 / 2 && isTwoToned && !isOnGround;
-  if (isBareCode) return { look: 'text', fit: 'bordered', margin: ground ?? 'white' };
+export async function openingOf(small: Pixels, isDither: boolean, pace?: Pace): Promise<Opening> {
+  const behind = groundFor(small);
+  await flattenOnto(small, behind ?? 'white', pace);
+  const measures = await measureRows(small, pace);
+  const { isDrawn, hasPage, isBlank, isTwoToned, hasBothTones, lines, hasCaption } = contentsOf(measures);
+  const codes = findCodes(small, measures.rows);
+  await pace?.();
 
-  const margin = ground ?? marginFor(small, codeRow);
+  const tallness = small.height / small.width;
+  const hasCode = codes.length > 0;
   const hasWords = hasCaption || lines >= (isDrawn ? 1 : 2);
-  const isText =
-    lines >= (isDrawn || hasPage ? FEW_LINES : MANY_LINES) ||
-    (isDrawn && hasCode && (isOnGround || hasWords || isTwoToned)) ||
-    (isDrawn && hasWords && isTwoToned);
-  const look = isText ? 'text' : isDrawn ? 'as-is' : 'photo';
-  if (hasWords && small.height > small.width * SCROLLING) return { look, fit: 'top', margin };
-  if (hasWords || hasCode || isOnGround || ground) return { look, fit: 'whole', margin };
-  if (!isDrawn) return { look, fit: 'high', margin };
-  const isDim = !isBlank && measureTone(small, 'photo').gain > DIM_GAIN;
-  return { look: isDim ? 'photo' : look, fit: 'centred', margin };
+  const isOnPlainGround = isDrawn && !isBlank && hasPlainGround(small);
+  const sureCodes = codes.filter(({ aligned }) => isDrawn || hasBothTones || aligned >= SURELY_ALIGNED);
+  const isMostlyCode =
+    sumOf(sureCodes, (code) => code.height) > 1 / 2 && twoTonesOf(wordsOf(small.data)).otherShare < 0.1;
+  const lacksBorder = codes.some(({ width }) => width > 0.93) || !hasPlainGround(small);
+  const isWriting =
+    lines >= (isDrawn || hasPage || tallness > TALLEST_PHOTO ? FEW_LINES : MANY_LINES) ||
+    (isDrawn && hasCode && (hasWords || hasPage || isTwoToned)) ||
+    (isDrawn && hasWords && (isTwoToned || (hasPage && lines > 1)));
+  const ownLook = isWriting ? 'text' : isDrawn ? 'as-is' : 'photo';
+  const isScreenshot = isWriting && tallness >= SHORTEST_SCREEN && tallness <= TALLEST_SCREEN;
+
+  // The first rule that holds decides. Only the last three cut anything but bare margins.
+  const rules: [holds: boolean, look: Opening['look'], fit: Opening['fit']][] = [
+    [isMostlyCode && lacksBorder, 'text', 'bordered'],
+    [isMostlyCode, 'text', 'whole'],
+    [isDither, 'as-is', 'whole'],
+    [hasWords && tallness > SCROLLING, ownLook, 'top'],
+    [isWriting || hasWords || hasCode, ownLook, 'whole'],
+    [behind !== undefined || isOnPlainGround || (isDrawn && isTwoToned && !isBlank), ownLook, 'whole'],
+    [isDrawn && !isBlank && measureTone(small, 'photo').gain > DIM_GAIN, 'photo', 'centred'],
+    [isDrawn, 'as-is', 'centred'],
+    [true, 'photo', 'high'],
+  ];
+  const [, look, fit] = rules.find(([holds]) => holds)!;
+  const margin = behind ?? (isMostlyCode ? marginForCode(small) : marginFor(small, codes[0]?.row));
+  return {
+    look,
+    fit,
+    margin,
+    contents: isScreenshot && fit === 'whole' && !isDither ? findContents(small, hasCode) : [],
+  };
 }

@@ -1,6 +1,7 @@
 // Where a picture meets its margin: its four sides, or the outline of what is opaque.
-import { isWithin, lumaOf, rgbOf, wordsOf } from '../pixels';
+import { distance, lumaOf, rgbOf, wordsOf } from '../pixels';
 import type { Margin } from '../recipe';
+import { twoTonesOf } from '../tones';
 import type { Pixels } from '../types';
 
 /** Less than this share of a picture is a stray row or corner. */
@@ -26,15 +27,25 @@ function sidesOf({ width, height, data }: Pixels): number[][] {
 }
 
 /** It carries on the picture's rim, unless that would cut short the white beside a code. */
-export function marginFor(pixels: Pixels, codeRow: number): Margin {
+export function marginFor(pixels: Pixels, codeRow?: number): Margin {
   const isDark = (word: number): boolean => lumaOf(word) < 110;
-  if (codeRow >= 0 && !isDark(wordsOf(pixels.data)[codeRow * pixels.width])) return 'white';
+  if (codeRow !== undefined && !isDark(wordsOf(pixels.data)[codeRow * pixels.width])) return 'white';
   return shareOf(sidesOf(pixels).flat(), isDark) > 1 / 2 ? 'black' : 'white';
+}
+
+/** It carries on a code's own border. With none, the rim is mostly the code's marks, so it takes the other tone. */
+export function marginForCode(pixels: Pixels): Margin {
+  const { darkest, lightest } = twoTonesOf(wordsOf(pixels.data));
+  const [top, bottom, ...sides] = sidesOf(pixels);
+  const isDark = (word: number): boolean => lumaOf(word) * 2 < lumaOf(darkest) + lumaOf(lightest);
+  const darkShare = shareOf([top, bottom, ...sides].flat(), isDark);
+  const hasBorder = darkShare < 0.1 || darkShare > 0.9;
+  return (hasBorder ? darkShare > 0.9 : shareOf([...top.slice(0, 3), ...sides[0]], isDark) < 0.4) ? 'black' : 'white';
 }
 
 /** Three sides are enough, since a figure may stand on the fourth. */
 export function hasPlainGround(pixels: Pixels): boolean {
-  const isPlain = (side: number[]) => shareOf(side, (word) => isWithin(word, side[side.length >> 1], NOISE)) >= 0.98;
+  const isPlain = (side: number[]) => shareOf(side, (word) => distance(word, side[side.length >> 1]) <= NOISE) >= 0.98;
   return sidesOf(pixels).filter(isPlain).length >= 3;
 }
 

@@ -13,14 +13,25 @@ export interface Strokes {
   length: number;
 }
 
+/** Where a row crosses the level midway between its darkest and its lightest. */
+export interface Flips {
+  count: number;
+  /** Those that the row above has in the same place. */
+  aligned: number;
+  first: number;
+  last: number;
+  /** The dark pixels between the first and the last. */
+  dark: number;
+}
+
 export interface Row {
   faint: Strokes;
   stark: Strokes;
   /** Pixels that differ a little both across and down, as shading and grain do and a drawn gradient does not. */
   shaded: number;
-  /** Pixels at an edge, and those of them whose edge runs along an axis. */
+  /** Pixels at an edge. */
   sharp: number;
-  square: number;
+  flips: Flips;
 }
 
 export interface Measures {
@@ -38,7 +49,12 @@ export async function measureRows({ width, height, data }: Pixels, pace?: Pace):
   await inBands(height, width * 2, pace, (firstRow, endRow) => {
     for (let y = firstRow; y < endRow; y++) {
       const row = levelsOf(words.subarray(y * width, (y + 1) * width));
-      rows.push({ faint: strokesIn(row, EDGE), stark: strokesIn(row, STARK), ...textureOf(row, above, flats) });
+      rows.push({
+        faint: strokesIn(row, EDGE),
+        stark: strokesIn(row, STARK),
+        flips: flipsIn(row, above),
+        ...textureOf(row, above, flats),
+      });
       above = row;
     }
   });
@@ -77,8 +93,8 @@ function strokesIn(row: Uint8Array, least: number): Strokes {
   return { edges, close, length };
 }
 
-function textureOf(row: Uint8Array, above: Uint8Array, flats: number[]): Omit<Row, 'faint' | 'stark'> {
-  let [shaded, sharp, square] = [0, 0, 0];
+function textureOf(row: Uint8Array, above: Uint8Array, flats: number[]): Pick<Row, 'shaded' | 'sharp'> {
+  let [shaded, sharp] = [0, 0];
   for (let x = 1, width = row.length; x < width; x++) {
     const level = row[x];
     let across = level - row[x - 1];
@@ -86,12 +102,37 @@ function textureOf(row: Uint8Array, above: Uint8Array, flats: number[]): Omit<Ro
     if (across < 0) across = -across;
     if (down < 0) down = -down;
     const most = across > down ? across : down;
-    const least = across + down - most;
     if (most === 0) flats[level >> 4] += 1;
-    else if (most >= EDGE) {
-      sharp += 1;
-      if (least * 4 <= most) square += 1;
-    } else if (least > 0) shaded += 1;
+    else if (most >= EDGE) sharp += 1;
+    else if (across > 0 && down > 0) shaded += 1;
   }
-  return { shaded, sharp, square };
+  return { shaded, sharp };
+}
+
+function flipsIn(row: Uint8Array, above: Uint8Array): Flips {
+  const [darkest, lightest] = [Math.min(...row), Math.max(...row)];
+  const middle = (darkest + lightest) / 2;
+  const flips = { count: 0, aligned: 0, first: 0, last: 0, dark: 0 };
+  for (let x = 1, width = lightest - darkest < EDGE ? 0 : row.length, wasDark = row[0] < middle; x < width; x++) {
+    if (row[x] < middle === wasDark) continue;
+    if (above[x - 1] < middle === wasDark && above[x] < middle !== wasDark) flips.aligned++;
+    if (flips.count++ === 0) flips.first = x;
+    else if (wasDark) flips.dark += x - flips.last;
+    flips.last = x;
+    wasDark = !wasDark;
+  }
+  return flips;
+}
+
+export const sumOf = <T>(items: T[], valueOf: (item: T) => number): number =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
+/** Runs of rows whose counts are all `least` or more, each as its first row and the one after its last. */
+export function bandsIn(counts: number[], least: number, leastHeight: number): [number, number][] {
+  const bands: [number, number][] = [];
+  for (let first = 0, end = 0; first < counts.length; first = end + 1) {
+    for (end = first; counts[end] >= least;) end++;
+    if (end - first >= leastHeight) bands.push([first, end]);
+  }
+  return bands;
 }

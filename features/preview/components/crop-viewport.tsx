@@ -2,19 +2,20 @@ import { InkImage } from '@/features/imaging/components/ink-image';
 import { dragged, magnification, visibleRect, zoomed } from '@/features/imaging/crop';
 import { MARGIN_LEVELS } from '@/features/imaging/margin';
 import { cropKey } from '@/features/imaging/recipe';
-import type { Frame, Picture, Size } from '@/features/imaging/types';
+import type { Frame, Picture, Rect } from '@/features/imaging/types';
+import { useColors } from '@/hooks/use-colors';
 import { Image } from 'expo-image';
 import { useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useCropGestures } from '../hooks/use-crop-gestures';
 import type { FramingEditor } from '../hooks/use-framing';
 import { useOriginal } from '../hooks/use-original';
-import { useWheelZoom } from '../hooks/use-wheel-zoom';
 
-/** Phones give a pinch's focus within the view, and browsers within the window. */
-const IS_FOCUS_IN_WINDOW = Platform.OS === 'web';
+/** The dimming is a border round the frame, wide enough to reach the stage's edges. */
+const DIMMED_WIDTH = 1000;
+const BEZEL = 2;
 
 const STEP_ACTIONS = {
   zoomIn: { label: 'Zoom in', factor: 1.25, dx: 0, dy: 0 },
@@ -27,54 +28,32 @@ const STEP_ACTIONS = {
 
 interface CropViewportProps {
   picture: Picture;
-  size: Size;
+  /** Where on the stage the device's picture lies. */
+  frame: Rect;
   editor: FramingEditor;
   /** The dither of the editor's recipe, to show over the original. */
   effect: Frame | undefined;
   onEffectError(): void;
 }
 
-export function CropViewport({ picture, size, editor, effect, onEffectError }: CropViewportProps): ReactElement {
+/** Fills its parent. The original lies under the frame and shows dimmed all round it, so that there is more to drag to. */
+export function CropViewport({ picture, frame, editor, effect, onEffectError }: CropViewportProps): ReactElement {
   const { recipe, live: liveCrop, reframe } = editor;
   const original = useOriginal(picture);
+  const colors = useColors();
   const ground = MARGIN_LEVELS[recipe.margin];
-  const viewportRef = useRef<View>(null);
-  const pinchOrigin = useSharedValue({ x: 0, y: 0 });
+  const stage = useRef<View>(null);
+  const size = { width: frame.width, height: frame.height };
   const source = { width: picture.width, height: picture.height };
   const effectCrop = cropKey(recipe);
-
-  const zoom = (factor: number, focus: { x: number; y: number }) => {
-    'worklet';
-    liveCrop.set(zoomed(liveCrop.get(), factor, focus, source, size));
-  };
-  const drag = (dx: number, dy: number) => {
-    'worklet';
-    liveCrop.set(dragged(liveCrop.get(), dx, dy, source, size));
-  };
-  const end = () => {
-    'worklet';
-    scheduleOnRN(reframe, liveCrop.get());
-  };
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pan()
-      .withTestId('crop-drag')
-      .averageTouches(true)
-      .minDistance(2)
-      .onChange((event) => drag(event.changeX, event.changeY))
-      .onEnd(end),
-    Gesture.Pinch()
-      .withTestId('crop-pinch')
-      .onTouchesDown(({ changedTouches: [touch] }) => {
-        if (IS_FOCUS_IN_WINDOW && touch)
-          pinchOrigin.set({ x: touch.absoluteX - touch.x, y: touch.absoluteY - touch.y });
-      })
-      .onChange((event) => {
-        const origin = pinchOrigin.get();
-        zoom(event.scaleChange, { x: event.focalX - origin.x, y: event.focalY - origin.y });
-      })
-      .onEnd(end),
-  );
-  useWheelZoom(viewportRef, zoom, end);
+  const gesture = useCropGestures(stage, frame, source, editor);
+  const around = (width: number) => ({
+    left: frame.left - width,
+    top: frame.top - width,
+    width: frame.width + width * 2,
+    height: frame.height + width * 2,
+    borderWidth: width,
+  });
 
   function step(name: string): void {
     const { factor, dx, dy } = STEP_ACTIONS[name as keyof typeof STEP_ACTIONS];
@@ -101,27 +80,19 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
     return { opacity: cropKey(liveCrop.get()) === effectCrop ? 1 : 0 };
   });
 
+  const centred = {
+    left: frame.left + (size.width - layout.width) / 2,
+    top: frame.top + (size.height - layout.height) / 2,
+  };
+
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        ref={viewportRef}
-        testID="crop-viewport"
-        collapsable={false}
-        accessible
-        role="img"
-        aria-label={`${effect ? 'Preview effect' : 'Original'}. Drag to move the picture, and pinch to zoom.`}
-        accessibilityActions={Object.entries(STEP_ACTIONS).map(([name, { label }]) => ({ name, label }))}
-        onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
-        style={[styles.viewport, size, { backgroundColor: `rgb(${ground}, ${ground}, ${ground})` }]}
-      >
-        <Animated.View
-          style={[
-            styles.layer,
-            layout,
-            { left: (size.width - layout.width) / 2, top: (size.height - layout.height) / 2 },
-            placement,
-          ]}
-        >
+      <View ref={stage} collapsable={false} accessibilityIgnoresInvertColors style={styles.stage}>
+        <View
+          testID="crop-margin"
+          style={[styles.layer, frame, { backgroundColor: `rgb(${ground}, ${ground}, ${ground})` }]}
+        />
+        <Animated.View style={[styles.layer, layout, centred, placement]}>
           <Image
             source={{ uri: original }}
             style={layout}
@@ -131,17 +102,31 @@ export function CropViewport({ picture, size, editor, effect, onEffectError }: C
             accessibilityLabel=""
           />
         </Animated.View>
-        <Animated.View style={[styles.layer, size, onlyOverItsCrop]}>
-          {effect && (
-            <InkImage testID="preview-effect" picture={effect.shown} size={size} label="" onError={onEffectError} />
-          )}
-        </Animated.View>
+        <View style={[styles.layer, around(DIMMED_WIDTH), { borderColor: colors.page, opacity: 0.7 }]} />
+        <View style={[styles.layer, around(BEZEL), { borderColor: colors.muted }]} />
+        <View
+          testID="crop-viewport"
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={`${effect ? 'Preview effect' : 'Original'}. Drag to move the picture, and pinch to zoom.`}
+          accessibilityActions={Object.entries(STEP_ACTIONS).map(([name, { label }]) => ({ name, label }))}
+          onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
+          style={[styles.frame, frame]}
+        >
+          <Animated.View style={[styles.layer, size, onlyOverItsCrop]}>
+            {effect && (
+              <InkImage testID="preview-effect" picture={effect.shown} size={size} label="" onError={onEffectError} />
+            )}
+          </Animated.View>
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
+  stage: { flex: 1, overflow: 'hidden' },
+  frame: { position: 'absolute' },
   layer: { position: 'absolute', pointerEvents: 'none' },
 });

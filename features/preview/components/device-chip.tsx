@@ -13,10 +13,10 @@ export function DeviceChip({ onPress }: { onPress(): void }): ReactElement {
       aria-label={label}
       accessibilityHint="Choose the model to preview"
       onPress={onPress}
-      className="flex-1 flex-row items-center gap-2 rounded-xl bg-card px-3 py-1"
+      // It reaches up over the title, to be large enough for a thumb.
+      className="-mt-7 flex-row items-end gap-1 pt-7"
     >
-      <Icon name="smartphone" size={16} tone="muted" />
-      <Text kind="label" className="flex-1">
+      <Text kind="caption" tone="muted" className="shrink">
         {label}
       </Text>
       <Icon name="chevron-down" size={16} tone="muted" />

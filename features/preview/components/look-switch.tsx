@@ -4,7 +4,7 @@ import { looks, type Look } from '@/features/imaging/recipe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-const LABELS: Record<Look, string> = { photo: 'Photo', brighter: 'Brighter', text: 'Text', 'as-is': 'As is' };
+const LABELS: Record<Look, string> = { photo: 'Photo', brighter: 'Brighter', text: 'Text', 'as-is': 'Drawing' };
 
 export function LookSwitch({ value, onChange }: { value: Look; onChange(look: Look): void }): ReactElement {
   return (

@@ -47,7 +47,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   const model = useDeviceStore(targetModel);
   const frames = useMemo(() => new FrameSource(picture), [picture]);
   const cast = usePictureCast({ afterCast, onSetUp });
-  const editor = useFraming(picture, initialFraming, model, cast.sheet !== null);
+  const editor = useFraming(picture, initialFraming, model);
   const previewed = usePreviewedFrame(frames, editor.recipe, model);
   const [view, setView] = useState<PreviewView>('effect');
   const [openSheet, setOpenSheet] = useState<'models' | 'album-denied' | null>(null);
@@ -67,7 +67,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   }
 
   const footer = (
-    <View className="w-full max-w-column self-center px-5 py-2.5">
+    <View className="w-full max-w-column self-center px-5 py-2">
       {isGivingWay ? (
         <Button kind="primary" label="Opening the picture" busy />
       ) : (
@@ -84,11 +84,17 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
   return (
     <Screen
       title="Preview"
+      subtitle={<DeviceChip onPress={() => setOpenSheet('models')} />}
       hasFooter
       onBack={onBack}
       action={
         <SaveButton
-          shown={() => ({ view, frames, recipe: editor.capture()(model), model })}
+          shown={() => ({
+            view,
+            frames,
+            recipe: { ...editor.recipe, ...editor.live.get(), look: editor.recipe.look },
+            model,
+          })}
           onDenied={() => setOpenSheet('album-denied')}
         />
       }
@@ -109,12 +115,9 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
               <Button kind="plain" label="Retry" onPress={previewed.retry} />
             </Banner>
           )}
+          <PreviewNote look={editor.recipe.look} />
           <LookSwitch value={editor.recipe.look} onChange={showLook} />
-          <PreviewNote />
           <ViewSwitch<PreviewView> options={VIEWS} value={view} onChange={setView} />
-          <View className="flex-row pt-2">
-            <DeviceChip onPress={() => setOpenSheet('models')} />
-          </View>
         </View>
         {/* The button stays in reach. The explanation that replaces it is long, so that scrolls. */}
         {!canCast && footer}

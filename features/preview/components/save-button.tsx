@@ -17,7 +17,7 @@ export function SaveButton({ shown, onDenied }: { shown(): Shown; onDenied(): vo
     else notify.problem('The picture was not saved. Check that storage is not full, then try again.');
   }
 
-  return <Button icon="download" label="Save to album" busy={isSaving} onPress={save} />;
+  return <Button label="Save to album" shortLabel="Save" busy={isSaving} onPress={save} />;
 }
 
 export function AlbumDeniedSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -1,4 +1,4 @@
-import { FILLING_CROP, fitInside } from '@/features/imaging/crop';
+import { FILLING_CROP } from '@/features/imaging/crop';
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
 import { enlargeSharply, readSmallDrawing } from '@/features/imaging/source/small-drawing';
 import { encodeColorPng } from '@/features/imaging/png/encode';
@@ -8,14 +8,16 @@ import { deleteTemporary, writeTemporary } from '@/services/files';
 import { createPace } from '@/utils/pace';
 import { useCallback } from 'react';
 
-/** From this size, a screen's own smoothing hardly shows. */
-const SHARP_SIZE = { width: 512, height: 512 };
+/** With this many pixels, a screen's own smoothing hardly shows. */
+const SHARP_PIXELS = 512 * 512;
 
 async function writeSharpCopy(picture: Picture, signal: AbortSignal): Promise<string | undefined> {
   const pace = createPace(signal);
   const drawing = await readSmallDrawing(pixelSourceOf(picture), pace);
   if (!drawing) return undefined;
-  const large = await enlargeSharply(drawing, FILLING_CROP, fitInside(picture, SHARP_SIZE), pace);
+  const factor = Math.round(Math.sqrt(SHARP_PIXELS / picture.width / picture.height));
+  const size = { width: picture.width * factor, height: picture.height * factor };
+  const large = await enlargeSharply(drawing, FILLING_CROP, size, pace);
   return writeTemporary(await encodeColorPng(large, pace));
 }
 

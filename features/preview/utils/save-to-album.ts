@@ -7,6 +7,9 @@ import { addToAlbum } from '@/services/add-to-album';
 import { deleteTemporary, writeTemporary } from '@/services/files';
 import { albumPermission } from '@/services/permissions';
 import { createPace } from '@/utils/pace';
+import { createQueue } from '@/utils/queue';
+
+const queue = createQueue();
 
 export type PreviewView = 'original' | 'effect';
 
@@ -18,7 +21,16 @@ export interface Shown {
 }
 
 /** Saves what is on show: the dither at the model's resolution, or the crop. */
-export async function saveToAlbum(shown: Shown): Promise<'saved' | 'denied'> {
+export function saveToAlbum(shown: Shown): Promise<'saved' | 'denied'> {
+  return queue(() => save(shown));
+}
+
+/** Resolves once no save needs its picture's file any more. */
+export function savesSettled(): Promise<void> {
+  return queue(async () => {});
+}
+
+async function save(shown: Shown): Promise<'saved' | 'denied'> {
   if ((await albumPermission({ ask: true })) !== 'granted') return 'denied';
   const uri = await writeShown(shown);
   await addToAlbum(uri).finally(() => deleteTemporary(uri));

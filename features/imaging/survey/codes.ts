@@ -1,0 +1,50 @@
+// A code is a band of rows that flip often between two tones, mostly at the same places as the row above.
+import { wordsOf } from '../pixels';
+import { twoTonesOf } from '../tones';
+import type { Pixels } from '../types';
+import { bandsIn, sumOf, type Row } from './rows';
+
+/** In rows. */
+const LEAST_HEIGHT = 16;
+/** In a row: the sparsest of any code, and the mean of the smallest. */
+const [LEAST_FLIPS, MEAN_FLIPS] = [3, 5.5];
+const LEAST_ALIGNED = 0.62;
+/** A logo may cover this much of a code. */
+const MOST_OTHER_COLORS = 0.1;
+/** Even a soft code is mostly near one tone or the other, and a photo of railings is not. */
+const MOST_MIDDLE_TONES = 0.38;
+
+export interface Code {
+  /** Its middle row. */
+  row: number;
+  /** Its width and height, as shares of the picture's. */
+  width: number;
+  height: number;
+  /** The share of its flips that the row above has too. */
+  aligned: number;
+}
+
+export function findCodes({ width, height, data }: Pixels, rows: Row[]): Code[] {
+  const words = wordsOf(data);
+  return bandsIn(
+    rows.map(({ flips }) => flips.count),
+    LEAST_FLIPS,
+    LEAST_HEIGHT,
+  ).flatMap(([first, end]) => {
+    const band = rows.slice(first, end).map(({ flips }) => flips);
+    const count = sumOf(band, (flips) => flips.count);
+    const [left, right] = [sumOf(band, (flips) => flips.first), sumOf(band, (flips) => flips.last)].map((sum) =>
+      Math.round(sum / band.length),
+    );
+    const darkShare = sumOf(band, (flips) => flips.dark) / band.length / (right - left);
+    const aligned = sumOf(band, (flips) => flips.aligned) / count;
+    const area = Int32Array.from(
+      { length: (right - left) * band.length },
+      (_, at) => words[(first + (at % band.length)) * width + left + Math.floor(at / band.length)],
+    );
+    if (count < band.length * MEAN_FLIPS || aligned < LEAST_ALIGNED || Math.abs(darkShare - 0.5) > 0.2) return [];
+    const { otherShare, middleShare } = twoTonesOf(area);
+    if (otherShare > MOST_OTHER_COLORS || middleShare > MOST_MIDDLE_TONES) return [];
+    return { row: (first + end) >> 1, width: (right - left) / width, height: band.length / height, aligned };
+  });
+}

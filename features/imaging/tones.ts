@@ -1,0 +1,38 @@
+import { distance, lumaOf, rgbOf, wordOf } from './pixels';
+
+const SAMPLES = 600;
+/** This share of a picture may be specks or a stray rim. */
+const STRAY = 0.01;
+/** How far a colour may stray from a mix of the two tones, as a share of the distance between them, and at the least. */
+const [NOISE_SHARE, LEAST_NOISE] = [0.08, 12];
+
+/** Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns. */
+export function sampleOf(words: Int32Array, count: number): number[] {
+  return Array.from({ length: count }, (_, taken) => words[((taken * 0.6180339887 * words.length) | 0) % words.length]);
+}
+
+export interface TwoTones {
+  darkest: number;
+  lightest: number;
+  /** The share of its colours that are no mix of the two. A code or a grey photo has none. */
+  otherShare: number;
+  /** The share that lies in the middle third between them. */
+  middleShare: number;
+}
+
+export function twoTonesOf(words: Int32Array): TwoTones {
+  const colors = sampleOf(words, SAMPLES);
+  const keys = Int32Array.from(colors, (color, at) => lumaOf(color) * SAMPLES + at).sort();
+  const [darkest, lightest] = [STRAY, 1 - STRAY].map((share) => colors[keys[SAMPLES * share] % SAMPLES]);
+  const [[r0, g0, b0], [r1, g1, b1]] = [rgbOf(darkest), rgbOf(lightest)];
+  const [least, range] = [lumaOf(darkest), lumaOf(lightest) - lumaOf(darkest) || 1];
+  const noise = Math.max(LEAST_NOISE, distance(darkest, lightest) * NOISE_SHARE);
+  const tones = { darkest, lightest, otherShare: 0, middleShare: 0 };
+  for (const color of colors) {
+    const share = Math.max(0, Math.min(1, (lumaOf(color) - least) / range));
+    const mix = wordOf([r0 + (r1 - r0) * share, g0 + (g1 - g0) * share, b0 + (b1 - b0) * share]);
+    if (distance(color, mix) > noise) tones.otherShare += 1 / SAMPLES;
+    if (share > 1 / 3 && share < 2 / 3) tones.middleShare += 1 / SAMPLES;
+  }
+  return tones;
+}
