@@ -6,16 +6,16 @@ let app: Awaited<ReturnType<typeof launch>>;
 before(async () => void (app = await launch()));
 after(() => app.close());
 
-async function coversNoControl(owner: Owner) {
+async function coversNoControl(owner: Owner, inside = '') {
   await owner.settled();
-  const covered = await owner.page.getByRole('alert').evaluate((message) => {
+  const covered = await owner.page.getByRole('alert').evaluate((message, scope) => {
     const { top, bottom } = message.getBoundingClientRect();
-    return [...document.querySelectorAll('[role=button]')].flatMap((control) => {
+    return [...document.querySelectorAll(`${scope}[role=button]`)].flatMap((control) => {
       const box = control.getBoundingClientRect();
       const isOther = control.checkVisibility({ visibilityProperty: true }) && !message.contains(control);
       return isOther && box.top < bottom && box.bottom > top ? control.ariaLabel : [];
     });
-  });
+  }, inside);
   assert.deepEqual(covered, []);
 }
 
@@ -146,6 +146,10 @@ test('a real double click on See all deletes nothing, and on a bin one cast, whi
     await owner.sees('Cast deleted', 1000);
   });
   await hasRows(1);
+  await owner.tap('Clear all');
+  await owner.button('Delete all').waitFor();
+  await coversNoControl(owner, '[role=dialog] ');
+  await owner.tap('Cancel');
   await owner.tap(/^Cast to/);
   await owner.button('Save to album').waitFor();
   await coversNoControl(owner);

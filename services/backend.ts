@@ -2,7 +2,6 @@ import { MAX_FEED_BYTES, MAX_IMAGE_BYTES } from '@/constants/limits';
 import { joined } from '@/utils/joined';
 import { within } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
-import { buf as crc32 } from 'crc-32';
 import { Platform } from 'react-native';
 
 /** An image may take any time, as long as it keeps arriving. */
@@ -26,20 +25,8 @@ export function backendUrl(): string | null {
   return configured || (Platform.OS === 'web' ? window.location.origin : null);
 }
 
-/** Null if it still has `knownTag`. Its tag is the backend's, or else a checksum. */
-export async function downloadFeed(
-  name: string,
-  knownTag: string | undefined,
-  signal: AbortSignal,
-): Promise<{ tag: string; json: unknown } | null> {
-  // A browser's own cache asks this way.
-  const headers = knownTag && Platform.OS !== 'web' ? { 'If-None-Match': knownTag } : undefined;
-  const response = await get(`${backendUrl()}/${name}`, { headers }, signal);
-  const givenTag = response.headers.get('ETag');
-  if (response.status === 304 || (response.ok && givenTag === knownTag)) return null;
-  const bytes = await bodyOf(response, MAX_FEED_BYTES, signal);
-  const tag = givenTag ?? `"${bytes.length}/${crc32(bytes)}"`;
-  return tag === knownTag ? null : { tag, json: JSON.parse(new TextDecoder().decode(bytes)) };
+export async function downloadFeed(name: string, signal: AbortSignal): Promise<Uint8Array> {
+  return bodyOf(await get(`${backendUrl()}/${name}`, {}, signal), MAX_FEED_BYTES, signal);
 }
 
 export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {

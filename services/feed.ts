@@ -1,5 +1,6 @@
 import { MAX_FEED_ITEMS } from '@/constants/limits';
 import { within } from '@/utils/timing';
+import { buf as crc32 } from 'crc-32';
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { downloadFeed } from './backend';
@@ -16,8 +17,8 @@ export interface FeedState<T> {
   /** How the last refresh ended. */
   status: 'loading' | 'fresh' | 'failed';
   isRefreshing: boolean;
-  /** Names the list on show, once it is cached too. */
-  tag?: string;
+  /** It identifies the cached list, so that an unchanged reply is not parsed, drawn or saved again. */
+  checksum: number | null;
 }
 
 export interface Feed<T> {
@@ -30,34 +31,34 @@ export interface Feed<T> {
 }
 
 /** A list from the backend, cached with its images. A bad reply never replaces a good list. */
-export function createFeed<T extends { id: string }>(
-  name: string,
-  itemSchema: v.GenericSchema<unknown, T>,
-  imagesOf: (item: T) => string[],
-): Feed<T> {
-  const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading', isRefreshing: false }));
+export function createFeed<T extends { id: string }>(name: string, itemSchema: v.GenericSchema<unknown, T>): Feed<T> {
+  const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading', isRefreshing: false, checksum: null }));
   const images = createImageCache(`${name}-images`);
   const cache = openDocument({
     files: cachedFiles,
     folder: name,
-    schema: v.nullable(v.object({ feedCachedAt: v.string(), tag: v.optional(v.string()), items: v.array(itemSchema) })),
+    schema: v.nullable(
+      v.object({ feedCachedAt: v.string(), checksum: v.optional(v.number()), items: v.array(itemSchema) }),
+    ),
     empty: null,
   });
   let underWay: { calledOff: AbortController; done: Promise<void> } | null = null;
 
   /** Null if it has not changed. */
-  async function fetchList(signal: AbortSignal): Promise<{ tag: string; items: T[] } | null> {
-    const download = (stopped: AbortSignal) => within(FEED_MS, downloadFeed(name, useFeed.getState().tag, stopped));
-    const reply = await inTurn('feed', download, signal);
-    if (!reply) return null;
-    const entries = v.parse(v.pipe(v.array(v.unknown()), v.maxLength(MAX_FEED_ITEMS)), reply.json);
+  async function fetchList(signal: AbortSignal): Promise<{ checksum: number; items: T[] } | null> {
+    const download = (stopped: AbortSignal) => within(FEED_MS, downloadFeed(name, stopped));
+    const bytes = await inTurn('feed', download, signal);
+    const checksum = crc32(bytes);
+    if (checksum === useFeed.getState().checksum) return null;
+    const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
+    const entries = v.parse(v.pipe(v.array(v.unknown()), v.maxLength(MAX_FEED_ITEMS)), json);
     const items = new Map<string, T>();
     for (const entry of entries) {
       const { success, output } = v.safeParse(itemSchema, entry);
       if (success && !items.has(output.id)) items.set(output.id, output);
     }
     if (entries.length > 0 && items.size === 0) throw new Error(`No usable item in ${name}`);
-    return { tag: reply.tag, items: [...items.values()] };
+    return { checksum, items: [...items.values()] };
   }
 
   async function refresh(signal: AbortSignal): Promise<void> {
@@ -66,12 +67,10 @@ export function createFeed<T extends { id: string }>(
     underWay = null;
     if (list === 'failed') return useFeed.setState({ status: 'failed', isRefreshing: false });
     if (!list) return useFeed.setState({ status: 'fresh', isRefreshing: false });
-    const dropped = new Set(useFeed.getState().items?.flatMap(imagesOf));
-    for (const url of list.items.flatMap(imagesOf)) dropped.delete(url);
     useFeed.setState({ ...list, status: 'fresh', isRefreshing: false });
     const saving = cache.update(() => ({ feedCachedAt: new Date().toISOString(), ...list }));
-    // Without its tag, a list that could not be saved is fetched and saved again.
-    await Promise.all([saving, images.forget([...dropped])]).catch(() => useFeed.setState({ tag: undefined }));
+    // Without its checksum, a list that could not be saved is saved at the next refresh.
+    await saving.catch(() => useFeed.setState({ checksum: null }));
   }
 
   return {
@@ -79,7 +78,7 @@ export function createFeed<T extends { id: string }>(
     images,
     async restore() {
       const cached = await cache.load();
-      if (cached) useFeed.setState({ items: cached.items, tag: cached.tag });
+      if (cached) useFeed.setState({ items: cached.items, checksum: cached.checksum ?? null });
     },
     refresh() {
       if (!underWay) {

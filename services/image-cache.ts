@@ -1,5 +1,4 @@
 import { MAX_CACHE_BYTES } from '@/constants/limits';
-import { createPace } from '@/utils/pace';
 import { createQueue } from '@/utils/queue';
 import { isWholeImage } from '@/utils/whole-image';
 import { v5 } from 'uuid';
@@ -19,7 +18,6 @@ export interface ImageCache {
   has(url: string): Promise<boolean>;
   /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
   distrust(url: string): void;
-  forget(urls: string[]): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -77,10 +75,6 @@ export function createImageCache(folder: string): ImageCache {
     freshCopy: (url, signal) => obtain(url, 'opened', signal).then(writeTemporary),
     has: (url) => cachedFiles.exists(pathOf(url)),
     distrust: (url) => void distrusted.add(url),
-    async forget(urls) {
-      const pace = createPace();
-      for (const url of urls) await changes(() => cachedFiles.remove(pathOf(url))).then(pace);
-    },
     clear: () => changes(() => removeAllBut(cachedFiles, folder, () => false)),
   };
 }

@@ -54,7 +54,7 @@ export function Screen({ title, subtitle, onBack, action, sheet, hasFooter, chil
       </View>
       {sheet}
       {isFocused &&
-        (hasFooter ? (
+        (hasFooter || sheet ? (
           <Toasts edge="top" offset={top + (header?.height ?? 0)} />
         ) : (
           <Toasts edge="bottom" offset={bottomInset + 12} />

@@ -1,10 +1,13 @@
 import { useResult } from '@/hooks/use-result';
+import { isDiskFull } from '@/services/disk-full';
 import type { Purpose } from '@/services/download-queue';
 import type { Feed } from '@/services/feed';
 import { Image } from 'expo-image';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
+import { Text } from './text';
+import { TrueColors } from './true-colors';
 
 interface CachedImageProps<T> {
   feed: Feed<T>;
@@ -31,8 +34,13 @@ export function CachedImage<T>({ feed, url, purpose = 'thumbnail', className }: 
   }
 
   return (
-    <View aria-hidden className={`items-center justify-center overflow-hidden bg-card ${className}`}>
+    <TrueColors aria-hidden className={`items-center justify-center gap-1 overflow-hidden bg-card ${className}`}>
       {failure && <Icon name="image" size={28} tone="line" />}
+      {isDiskFull(failure?.cause) && (
+        <Text kind="caption" tone="muted" className="px-1 text-center">
+          Storage is full
+        </Text>
+      )}
       {uri ? (
         <Image
           source={{ uri }}
@@ -42,6 +50,6 @@ export function CachedImage<T>({ feed, url, purpose = 'thumbnail', className }: 
           onError={onError}
         />
       ) : null}
-    </View>
+    </TrueColors>
   );
 }

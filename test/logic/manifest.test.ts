@@ -51,6 +51,10 @@ describe('Android', () => {
     );
   });
 
+  test("a right-to-left language does not mirror the test card's choices", () => {
+    expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+  });
+
   test('a phone without NFC can install it', () => {
     expect(manifest['uses-feature']).toBeUndefined();
     expect(libraryManifests()).not.toMatch(/<uses-feature(?![^>]*required="false")[^>]*nfc/);

@@ -157,6 +157,20 @@ test('casting artwork records its id, and the app asks only for its own content'
   expect(backend.requests.filter((request) => !ours.test(request))).toEqual([]);
 });
 
+test('after Clear artwork cache, Home shows the artwork again, and it opens', async () => {
+  await startApp();
+  await thumbnailOf('Koi Pond');
+  await press('Settings');
+  await press('Clear artwork cache');
+  await screen.findByText('Artwork cache cleared');
+  await press('Home');
+  await advance(500);
+  expect(screen.queryByText(/^No artwork yet/)).toBeNull();
+  await thumbnailOf('Koi Pond');
+  await press('Koi Pond');
+  expect((await layOutPreview()).width).toBe(240);
+});
+
 test('Settings clears the artwork cache', async () => {
   await startApp();
   await thumbnailOf('Koi Pond');

@@ -11,7 +11,7 @@ import {
   restartApp,
 } from './owner';
 
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { disk, Paths } from '../fakes/file-system';
 import { seedRecords } from '../support/seed-records';
 import { placeDevice } from './phone-nfc';
@@ -93,6 +93,15 @@ test('one Undo brings back all that was just deleted, picture and all', async ()
   await press('Undo');
   await hasRecords(2);
   expect(keptPictures()).toEqual(kept);
+});
+
+test('Undo puts a cast back in its place, though the clock was set back', async () => {
+  jest.setSystemTime(new Date(2020, 0, 1));
+  await act(() => seedRecords(2));
+  const before = records().map(({ id }) => id);
+  await press(/^Delete the cast/);
+  await press('Undo');
+  await waitFor(() => expect(records().map(({ id }) => id)).toEqual(before));
 });
 
 test('the files go once the offer to undo has passed', async () => {

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { SIDE_MARGIN, TABLET_WIDTH } from '@/constants/layout';
 import { useLiveFeed, type LiveFeed } from '@/hooks/use-live-feed';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { artworkFeed } from '../stores/artwork-store';
@@ -16,6 +17,8 @@ const GAP = 12;
 export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item: ArtworkItem): void }): ReactElement {
   const { items, status, isOffline, pull, retry } = useLiveFeed(artworkFeed);
   const ordered = useMemo(() => [...(items ?? [])].sort((a, b) => a.order - b.order), [items]);
+  // Opening an artwork saves it, so the tiles look again on each return to this screen.
+  const isCutOff = useIsFocused() && (isOffline || status === 'failed');
   const [size, onLayout] = useMeasuredSize();
   const columns = size && size.width >= TABLET_WIDTH ? Math.floor(size.width / 190) : 2;
 
@@ -49,7 +52,7 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
         ListEmptyComponent={<NoArtwork status={items ? 'fresh' : status} retry={retry} />}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, paddingHorizontal: GAP / 2 }}>
-            <ArtworkTile item={item} isCutOff={isOffline || status === 'failed'} onPress={() => onOpen(item)} />
+            <ArtworkTile item={item} isCutOff={isCutOff} onPress={() => onOpen(item)} />
           </View>
         )}
       />

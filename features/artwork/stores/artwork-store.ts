@@ -13,20 +13,12 @@ function bundledFeed(): Feed<ArtworkItem> {
     [thumbUrl, fullUrl].every((url) => url.startsWith('artwork/')),
   );
   return {
-    useFeed: create(() => ({ items, status: 'fresh', isRefreshing: false })),
-    images: {
-      ...bundledImages,
-      has: async () => true,
-      distrust: nothingToDo,
-      forget: nothingToDo,
-      clear: nothingToDo,
-    },
+    useFeed: create(() => ({ items, status: 'fresh', isRefreshing: false, checksum: null })),
+    images: { ...bundledImages, has: async () => true, distrust: nothingToDo, clear: nothingToDo },
     restore: nothingToDo,
     refresh: nothingToDo,
     clearCache: nothingToDo,
   };
 }
 
-export const artworkFeed: Feed<ArtworkItem> = backendUrl()
-  ? createFeed('artwork', artworkSchema, (item) => [item.thumbUrl, item.fullUrl])
-  : bundledFeed();
+export const artworkFeed: Feed<ArtworkItem> = backendUrl() ? createFeed('artwork', artworkSchema) : bundledFeed();

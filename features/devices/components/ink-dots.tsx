@@ -1,10 +1,11 @@
+import { TrueColors } from '@/components/ui/true-colors';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Rgb } from '../types';
 
 export function InkDots({ palette }: { palette: readonly Rgb[] }): ReactElement {
   return (
-    <View className="flex-row gap-1">
+    <TrueColors className="flex-row gap-1">
       {palette.map((ink) => (
         <View
           key={ink.join()}
@@ -12,6 +13,6 @@ export function InkDots({ palette }: { palette: readonly Rgb[] }): ReactElement 
           style={{ backgroundColor: `rgb(${ink.join()})` }}
         />
       ))}
-    </View>
+    </TrueColors>
   );
 }

@@ -1,3 +1,4 @@
+import { TrueColors } from '@/components/ui/true-colors';
 import { useResult } from '@/hooks/use-result';
 import { deleteTemporary, writeTemporary } from '@/services/files';
 import { createPace } from '@/utils/pace';
@@ -51,7 +52,7 @@ export function InkImage({ picture, size: wanted, label, isThumbnail, testID, on
   }, [failure]);
 
   return (
-    <View collapsable={false} accessibilityIgnoresInvertColors style={[size, crispStyle]}>
+    <TrueColors style={[size, crispStyle]}>
       {uri && (
         <View testID={testID}>
           <Image
@@ -66,6 +67,6 @@ export function InkImage({ picture, size: wanted, label, isThumbnail, testID, on
           />
         </View>
       )}
-    </View>
+    </TrueColors>
   );
 }

@@ -1,3 +1,4 @@
+import { TrueColors } from '@/components/ui/true-colors';
 import { findModel } from '@/features/devices/models';
 import { unlistedName } from '@/features/devices/unlisted';
 import { fitInside } from '@/features/imaging/crop';
@@ -16,15 +17,17 @@ export function describeRecord({ modelId, createdAt }: CastRecord): { model: str
 /** In the shape of the panel that it was cast to. */
 export function RecordThumb({ record, bounds }: { record: CastRecord; bounds: Size }): ReactElement {
   return (
-    <Image
-      source={{ uri: keptFiles.uriOf(record.thumbPath) }}
-      cachePolicy="none"
-      accessibilityLabel=""
-      style={{
-        ...fitInside({ width: record.cropJson.shape, height: 1 }, bounds),
-        borderRadius: 6,
-        backgroundColor: 'white',
-      }}
-    />
+    <TrueColors>
+      <Image
+        source={{ uri: keptFiles.uriOf(record.thumbPath) }}
+        cachePolicy="none"
+        accessibilityLabel=""
+        style={{
+          ...fitInside({ width: record.cropJson.shape, height: 1 }, bounds),
+          borderRadius: 6,
+          backgroundColor: 'white',
+        }}
+      />
+    </TrueColors>
   );
 }

@@ -118,10 +118,8 @@ export function undoDeletions(): Promise<void> {
   return change(async ({ undoable }) => {
     for (const record of undoable.filter((each) => counted.includes(each))) {
       await unmark(record);
-      useRecentsStore.setState((now) => ({
-        records: [record, ...now.records].sort((a, b) => b.createdAt.localeCompare(a.createdAt)),
-        undoable: now.undoable.filter((each) => each !== record),
-      }));
+      const records = await loadRecords();
+      useRecentsStore.setState((now) => ({ records, undoable: now.undoable.filter((each) => each !== record) }));
     }
   });
 }

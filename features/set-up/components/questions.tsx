@@ -1,6 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { TrueColors } from '@/components/ui/true-colors';
 import { InkDots } from '@/features/devices/components/ink-dots';
 import { describeInks } from '@/features/devices/inks';
 import type { DeviceModel, Layout } from '@/features/devices/types';
@@ -69,9 +70,9 @@ export function SightingQuestion({ model, onSeen, onStripes, onWrongInks }: Sigh
       <View className="flex-row flex-wrap gap-2">
         {SIGHTINGS.map(({ label, seen }) => (
           <Pressable key={label} aria-label={label} onPress={() => onSeen(seen)} className="grow basis-1/5">
-            <View className="aspect-square items-center justify-center rounded-xl border border-line bg-white">
+            <TrueColors className="aspect-square items-center justify-center rounded-xl border border-line bg-white">
               <CardPicture palette={model.palette} seen={seen} cell={6} />
-            </View>
+            </TrueColors>
           </Pressable>
         ))}
       </View>

@@ -1,5 +1,6 @@
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
+import { TrueColors } from '@/components/ui/true-colors';
 import { CastButton } from '@/features/cast/components/cast-button';
 import { CastSheet } from '@/features/cast/components/cast-sheet';
 import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
@@ -125,9 +126,9 @@ function Card({ step }: { step: CardStep }): ReactElement {
         />
       )}
       <View aria-hidden className="grow items-center justify-center">
-        <View className="rounded-xl border border-line bg-white p-6">
+        <TrueColors className="rounded-xl border border-line bg-white p-6">
           <CardPicture palette={(step.model ?? target).palette} seen={ROWS} cell={18} />
-        </View>
+        </TrueColors>
       </View>
     </>
   );

@@ -1,4 +1,4 @@
 import { createFeed, type Feed } from '@/services/feed';
 import { productSchema, type Product } from '../types';
 
-export const productFeed: Feed<Product> = createFeed('products', productSchema, (product) => [product.imageUrl]);
+export const productFeed: Feed<Product> = createFeed('products', productSchema);
