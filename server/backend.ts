@@ -25,16 +25,16 @@ export async function createBackend({
   const origin = (url: string): string => publicUrl?.replace(/\/+$/, '') || new URL(url).origin;
 
   async function serveFeed<T extends { id: string }>(feed: FeedFile<T>): Promise<void> {
-    const editionFor = publishFeed(contentFolder, feed);
-    await editionFor(origin('http://localhost')).catch(logBroken);
-    app.get(`/${feed.name}`, cors({ allowMethods: ['GET'], exposeHeaders: ['ETag'] }), compress(), async (context) => {
+    const published = publishFeed(contentFolder, feed);
+    await published(origin('http://localhost')).catch(logBroken);
+    app.get(`/${feed.name}`, cors({ allowMethods: ['GET'] }), compress(), async (context) => {
       if (delayFeedsMs) await sleep(delayFeedsMs);
       if (failFeeds) return context.text('Set to fail', 503, { 'Cache-Control': 'no-store' });
-      const { json, tag } = await editionFor(origin(context.req.url));
-      // A CDN may keep it for a minute; an app asks each time, and mostly gets a 304.
-      const headers = { 'Cache-Control': 'public, max-age=0, s-maxage=60', ETag: `W/${tag}`, Vary: 'Accept-Encoding' };
+      const { json, hash } = await published(origin(context.req.url));
+      // A CDN may keep it for a minute; any other cache must ask each time, and mostly gets a 304.
+      const headers = { 'Cache-Control': 'public, max-age=0, s-maxage=60', ETag: `W/${hash}`, Vary: 'Accept-Encoding' };
       // Hono's `etag` would copy the whole body before it answers 304.
-      if (context.req.header('If-None-Match')?.includes(tag)) return context.body(null, 304, headers);
+      if (context.req.header('If-None-Match')?.includes(hash)) return context.body(null, 304, headers);
       return context.body(json, 200, { ...headers, 'Content-Type': 'application/json' });
     });
   }
