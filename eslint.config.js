@@ -1,9 +1,17 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const screenFeatures = ['preview', 'set-up', 'camera', 'artwork', 'recents', 'shop', 'settings', 'demo-case'].map(
-  (name) => `./features/${name}`,
-);
+const screenFeatures = [
+  'preview',
+  'set-up',
+  'camera',
+  'artwork',
+  'recents',
+  'shop',
+  'settings',
+  'welcome',
+  'demo-case',
+].map((name) => `./features/${name}`);
 
 // A folder imports only from the layers after its own.
 const layers = [

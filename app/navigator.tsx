@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 import type { Routes } from './routes';
 import { CameraScreen } from './screens/camera-screen';
+import { DeviceGuideScreen } from './screens/device-guide-screen';
 import { HomeScreen } from './screens/home-screen';
 import { PreviewScreen } from './screens/preview-screen';
 import { ProductScreen } from './screens/product-screen';
@@ -45,6 +46,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="SetUp" component={SetUpScreen} />
+        <Stack.Screen name="DeviceGuide" component={DeviceGuideScreen} />
         <Stack.Screen name="Recents" component={RecentsScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
       </Stack.Navigator>

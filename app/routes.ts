@@ -14,6 +14,7 @@ export type Routes = {
   Preview: Previewed;
   /** With no device, it is for whichever answers. */
   SetUp: { device?: WantedDevice };
+  DeviceGuide: undefined;
   Recents: undefined;
   Product: { id: string };
 };

@@ -12,8 +12,8 @@ describe('every screen', { concurrency: true }, () => {
       const { open, look, problems } = tourAt(app, setup, 'main');
       let owner = await open('/?case=sign-2.9-color4');
       await look('home', 'Koi Pond');
-      await owner.tap('See all');
-      await look('recents-empty', 'Nothing cast yet');
+      await owner.tap('Will my device work?');
+      await look('device-guide', 'Very likely');
       await owner.tap('Back');
       await owner.tap('Camera');
       await look('camera-denied', 'Camera permission is denied');

@@ -1,7 +1,10 @@
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { ArtworkGrid } from '@/features/artwork/components/artwork-grid';
+import { useDeviceStore } from '@/features/devices/stores/device-store';
 import { RecentsStrip } from '@/features/recents/components/recents-strip';
+import { useRecentsStore } from '@/features/recents/stores/recents-store';
+import { WelcomeCard } from '@/features/welcome/components/welcome-card';
 import { photoPickedMeanwhile, pickPhoto } from '@/services/pick-photo';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
@@ -12,6 +15,9 @@ import { usePhotoOpener } from '../use-photo-opener';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { isOpening, open } = usePhotoOpener('album');
+  const hasRecents = useRecentsStore(({ records }) => records.length > 0);
+  // A redraw's time outlasts "Clear all".
+  const hasTimedRedraw = useDeviceStore(({ units }) => units.some(({ redraw }) => redraw.lastMs !== null));
 
   useEffect(() => void photoPickedMeanwhile().then((photo) => photo && open(photo)), [open]);
 
@@ -30,10 +36,13 @@ export function HomeScreen(): ReactElement {
       <ArtworkGrid
         onOpen={(artwork) => navigation.navigate('Preview', { artwork })}
         header={
-          <RecentsStrip
-            onOpen={(record) => navigation.navigate('Preview', { record })}
-            onSeeAll={() => navigation.navigate('Recents')}
-          />
+          <>
+            {!hasRecents && !hasTimedRedraw && <WelcomeCard onDeviceGuide={() => navigation.navigate('DeviceGuide')} />}
+            <RecentsStrip
+              onOpen={(record) => navigation.navigate('Preview', { record })}
+              onSeeAll={() => navigation.navigate('Recents')}
+            />
+          </>
         }
       />
     </Screen>

@@ -19,6 +19,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'case-3.7-color4',
       name: 'Case 3.7″',
+      soldAs: '3.7″ color phone cases, such as the Reinkstone C1',
+      evidence: 'inferred',
       widthPx: 240,
       heightPx: 416,
       ...fourInks,
@@ -31,6 +33,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'case-4.0-color4',
       name: 'Case 4.0″',
+      soldAs: '4.0″ color phone cases',
+      evidence: 'inferred',
       widthPx: 528,
       heightPx: 768,
       ...fourInks,
@@ -43,6 +47,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'sign-4.2-color4',
       name: 'Sign 4.2″',
+      soldAs: 'Santek EZ Sign 4.2″, color',
+      evidence: 'several-reports',
       widthPx: 400,
       heightPx: 300,
       ...fourInks,
@@ -53,6 +59,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'sign-2.9-color4',
       name: 'Sign 2.9″',
+      soldAs: 'Santek EZ Sign 2.9″, color, and Waveshare 2.9″ G',
+      evidence: 'several-reports',
       widthPx: 296,
       heightPx: 128,
       ...fourInks,
@@ -63,6 +71,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'sign-4.2-bw',
       name: 'Sign 4.2″ Mono',
+      soldAs: 'Santek EZ Sign 4.2″, black and white',
+      evidence: 'several-reports',
       widthPx: 400,
       heightPx: 300,
       ...twoGreys,
@@ -73,6 +83,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'sign-2.9-bw',
       name: 'Sign 2.9″ Mono',
+      soldAs: 'Santek EZ Sign 2.9″, black and white',
+      evidence: 'several-reports',
       widthPx: 296,
       heightPx: 128,
       ...twoGreys,
@@ -83,6 +95,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'frame-color6',
       name: 'Photo Frame',
+      soldAs: 'Tapmora photo frame',
+      evidence: 'several-reports',
       widthPx: 300,
       heightPx: 400,
       ...sixInks,
@@ -95,6 +109,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'badge-3.7-color4',
       name: 'Badge 3.7″',
+      soldAs: '3.7″ name badge for the NetMePro app',
+      evidence: 'one-report',
       widthPx: 240,
       heightPx: 416,
       ...fourInks,
@@ -106,6 +122,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'keyring-1.54-color4',
       name: 'Keyring 1.54″',
+      soldAs: 'Good Display 1.54″ keyring',
+      evidence: 'one-report',
       widthPx: 200,
       heightPx: 200,
       ...fourInks,
@@ -117,6 +135,8 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'tile-1.54-color6',
       name: 'Tile 1.54″',
+      soldAs: '1.54″ six-color hobby build',
+      evidence: 'one-report',
       widthPx: 240,
       heightPx: 240,
       ...sixInks,

@@ -32,9 +32,14 @@ export interface PanelReport extends PanelRecord {
   inkTable: { slots: number; inkCodes: number[] } | null;
 }
 
+/** How much has been published about a model. */
+export type Evidence = 'several-reports' | 'one-report' | 'inferred';
+
 export interface DeviceModel {
   modelId: string;
   name: string;
+  soldAs?: string;
+  evidence?: Evidence;
   widthPx: number;
   heightPx: number;
   colorMode: ColorMode;

@@ -23,11 +23,11 @@ export function RecentsStrip({
   );
   return (
     <View>
-      <View className="-mr-3 flex-row items-center justify-between">
+      <View className="-mr-3 min-h-11 flex-row items-center justify-between">
         <Text kind="heading" className="shrink">
           Recent casts
         </Text>
-        <Button kind="plain" label="See all" onPress={onSeeAll} />
+        {records.length > 0 && <Button kind="plain" label="See all" onPress={onSeeAll} />}
       </View>
       <FlatList
         horizontal

@@ -19,7 +19,12 @@ const PRIVACY_STATEMENT = [
   "Recent casts are kept in the app's own storage. An iPhone's own backup may include them.",
 ];
 
-export function SettingsList({ clearArtworkCache }: { clearArtworkCache(): Promise<void> }): ReactElement {
+interface SettingsListProps {
+  clearArtworkCache(): Promise<void>;
+  onDeviceGuide(): void;
+}
+
+export function SettingsList({ clearArtworkCache, onDeviceGuide }: SettingsListProps): ReactElement {
   const [camera, setCamera] = useState<PermissionState>('undetermined');
   const [album, setAlbum] = useState<PermissionState>('undetermined');
   const nfc = useNfcStatus();
@@ -51,6 +56,7 @@ export function SettingsList({ clearArtworkCache }: { clearArtworkCache(): Promi
         value={NFC_LABELS[nfc]}
         onPress={nfc === 'off' ? openNfcSettings : undefined}
       />
+      <SettingRow icon="help-circle" label="Will my device work?" onPress={onDeviceGuide} />
       <SettingRow icon="trash-2" label="Clear artwork cache" onPress={clear} />
       <SettingRow icon="info" label="Version" value={Constants.expoConfig?.version} />
       <SettingRow icon="shield" label="Privacy" />
