@@ -35,6 +35,7 @@ export const SETUPS: Setup[] = process.env.SCREENSHOTS
       [320, 568, 'dark'],
       [390, 844, 'light'],
       [390, 844, 'dark'],
+      [320, 568, 'light', 'large-type'],
     ]
   : [
       [320, 568, 'dark'],

@@ -1,6 +1,6 @@
 import { distance, lumaOf, rgbOf, wordOf } from './pixels';
 
-const SAMPLES = 600;
+const MOST_SAMPLES = 600;
 /** This share of a picture may be specks or a stray rim. */
 const STRAY = 0.01;
 /** How far a colour may stray from a mix of the two tones, as a share of the distance between them, and at the least. */
@@ -21,9 +21,10 @@ export interface TwoTones {
 }
 
 export function twoTonesOf(words: Int32Array): TwoTones {
-  const colors = sampleOf(words, SAMPLES);
-  const keys = Int32Array.from(colors, (color, at) => lumaOf(color) * SAMPLES + at).sort();
-  const [darkest, lightest] = [STRAY, 1 - STRAY].map((share) => colors[keys[SAMPLES * share] % SAMPLES]);
+  const count = Math.min(MOST_SAMPLES, words.length);
+  const colors = sampleOf(words, count);
+  const keys = Int32Array.from(colors, (color, at) => lumaOf(color) * count + at).sort();
+  const [darkest, lightest] = [STRAY, 1 - STRAY].map((share) => colors[keys[Math.floor(count * share)] % count]);
   const [[r0, g0, b0], [r1, g1, b1]] = [rgbOf(darkest), rgbOf(lightest)];
   const [least, range] = [lumaOf(darkest), lumaOf(lightest) - lumaOf(darkest) || 1];
   const noise = Math.max(LEAST_NOISE, distance(darkest, lightest) * NOISE_SHARE);
@@ -31,8 +32,8 @@ export function twoTonesOf(words: Int32Array): TwoTones {
   for (const color of colors) {
     const share = Math.max(0, Math.min(1, (lumaOf(color) - least) / range));
     const mix = wordOf([r0 + (r1 - r0) * share, g0 + (g1 - g0) * share, b0 + (b1 - b0) * share]);
-    if (distance(color, mix) > noise) tones.otherShare += 1 / SAMPLES;
-    if (share > 1 / 3 && share < 2 / 3) tones.middleShare += 1 / SAMPLES;
+    if (distance(color, mix) > noise) tones.otherShare += 1 / count;
+    if (share > 1 / 3 && share < 2 / 3) tones.middleShare += 1 / count;
   }
   return tones;
 }

@@ -26,10 +26,12 @@ function findAcross(
   along: number,
 ): void {
   let [first, last, edges, lastRise] = [0, 0, 0, 0];
-  for (let at = start + across; at <= end; at += across) {
+  for (let at = start + across, previous = words[start], level = lumaOf(previous); at <= end; at += across) {
     const word = words[at];
-    if (word === words[at - across] && at < end) continue;
-    const rise = lumaOf(word) - lumaOf(words[at - across]);
+    if (word === previous && at < end) continue;
+    const rise = lumaOf(word) - level;
+    previous = word;
+    level += rise;
     if (rise < VISIBLE && rise > -VISIBLE && at < end) continue;
     const isEven =
       at < end &&

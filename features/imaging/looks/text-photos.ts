@@ -13,7 +13,7 @@ const PAGE_SHARE = 0.03;
 const MOST_GRAIN = 0.4;
 /** A step in lightness that may be the edge of a word. */
 const STARK = 80;
-const SAMPLES = 200;
+const SAMPLES = 128;
 /** A photo has at least this share of colours that are no mix of two tones. Soft lettering and codes have none. */
 const LEAST_OTHER_COLORS = 0.05;
 
