@@ -3,14 +3,14 @@ import { deviceModels } from '@/features/devices/models';
 import { ownersModels } from '@/features/devices/stores/device-store';
 import { framingOfRecord, type Framing } from '@/features/imaging/framing';
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
-import { chooseOpening } from '@/features/imaging/survey/opening';
+import { choosePictureDefaults } from '@/features/imaging/analysis/defaults';
 import type { Picture } from '@/features/imaging/types';
 import { savesSettled } from '@/features/preview/utils/save-to-album';
 import { openRecord, recordsSettled } from '@/features/recents/stores/recents-store';
 import type { CastSource } from '@/features/recents/types';
 import { useResult, type Result } from '@/hooks/use-result';
 import { deleteTemporary } from '@/services/files';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { useCallback } from 'react';
 import type { Previewed } from './routes';
 
@@ -25,16 +25,16 @@ async function obtain(previewed: Previewed, signal: AbortSignal): Promise<Pictur
   return 'record' in previewed ? openRecord(previewed.record) : previewed.photo;
 }
 
-async function survey(previewed: Previewed, picture: Picture, signal: AbortSignal): Promise<OpenedPicture> {
+async function analyse(previewed: Previewed, picture: Picture, signal: AbortSignal): Promise<OpenedPicture> {
   if ('record' in previewed)
     return { picture, framing: framingOfRecord(previewed.record.cropJson), source: previewed.record };
   const isArtwork = 'artwork' in previewed;
   // A dither may have been saved before a correction swapped its model's sides.
   const models = [...ownersModels(), ...deviceModels];
-  const opening = await chooseOpening(pixelSourceOf(picture), models, createPace(signal));
+  const defaults = await choosePictureDefaults(pixelSourceOf(picture), models, createYieldToUi(signal));
   return {
     picture,
-    framing: isArtwork ? { look: 'as-is', fit: 'centred', margin: opening.margin } : opening,
+    framing: isArtwork ? { look: 'as-is', fit: 'centred', margin: defaults.margin } : defaults,
     source: isArtwork
       ? { sourceType: 'artwork', sourceRef: previewed.artwork.id }
       : { sourceType: previewed.sourceType, sourceRef: null },
@@ -53,8 +53,8 @@ export function useOpenedPicture(previewed: Previewed): Omit<Result<OpenedPictur
     release,
   );
   const picture = obtained.value;
-  const surveyed = useResult(
-    useCallback(async (signal) => picture && survey(previewed, picture, signal), [previewed, picture]),
+  const analysed = useResult(
+    useCallback(async (signal) => picture && analyse(previewed, picture, signal), [previewed, picture]),
   );
-  return picture ? surveyed : { failure: obtained.failure, retry: obtained.retry };
+  return picture ? analysed : { failure: obtained.failure, retry: obtained.retry };
 }

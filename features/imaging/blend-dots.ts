@@ -1,4 +1,4 @@
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { OPAQUE, pixelsOf } from './pixels';
 import { levelsOfLight, linearOfByte } from './srgb';
 import type { InkPicture, Pixels, Size } from './types';
@@ -7,10 +7,10 @@ const STEPS = 255;
 const LEVELS = levelsOfLight(STEPS);
 
 /** A dither at a smaller size, its dots mixed in linear light as the eye mixes them. Image scalers darken them. */
-export async function blendDots(picture: InkPicture, size: Size, pace?: Pace): Promise<Pixels> {
+export async function blendDots(picture: InkPicture, size: Size, yieldToUi?: YieldToUi): Promise<Pixels> {
   const out = new Int32Array(size.width * size.height);
   const lights = [0, 1, 2].map((channel) => picture.palette.map((ink) => linearOfByte[ink[channel]] * STEPS));
-  await inBands(size.height, (picture.width * picture.height) / size.height, pace, (firstRow, endRow) => {
+  await forEachBand(size.height, (picture.width * picture.height) / size.height, yieldToUi, (firstRow, endRow) => {
     for (let y = firstRow; y < endRow; y++) {
       const top = Math.floor((y * picture.height) / size.height);
       const bottom = Math.max(top + 1, Math.floor(((y + 1) * picture.height) / size.height));

@@ -1,7 +1,7 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { inBands, type Pace } from '../../utils/pace';
+import { forEachBand, type YieldToUi } from '../../utils/yield-to-ui';
 import { buildInkTables, type InkTables } from './ink-tables';
-import { flattened, wordsOf } from './pixels';
+import { flattened, asRgba32 } from './pixels';
 import { linearOfByte } from './srgb';
 import type { Pixels } from './types';
 
@@ -11,14 +11,18 @@ type ErrorRows = Record<'errorY' | 'errorU' | 'errorV', number[]>;
  * Floyd–Steinberg in linear light, in alternating directions: one palette index a pixel, row by row.
  * docs/pictures.md gives the rule and its reasons.
  */
-export async function dither({ width, height, data }: Pixels, model: DeviceModel, pace?: Pace): Promise<Uint8Array> {
+export async function dither(
+  { width, height, data }: Pixels,
+  model: DeviceModel,
+  yieldToUi?: YieldToUi,
+): Promise<Uint8Array> {
   if (data.length !== width * height * 4) throw new RangeError(`Expected ${width}×${height} RGBA pixels`);
-  const pixels = wordsOf(data);
+  const pixels = asRgba32(data);
   const tables = buildInkTables(model);
   // One spare cell at each end takes the error that leaves the picture.
   const [errorY, errorU, errorV] = [0, 1, 2].map(() => new Array<number>(width + 2).fill(0));
   const indices = new Uint8Array(width * height);
-  await inBands(height, width, pace, (firstRow, endRow) => {
+  await forEachBand(height, width, yieldToUi, (firstRow, endRow) => {
     for (let row = firstRow; row < endRow; row++)
       diffuseRow(pixels, indices, width, row, tables, { errorY, errorU, errorV });
   });

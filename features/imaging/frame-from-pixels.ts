@@ -1,5 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { panelSize } from './crop';
 import { dither } from './dither';
 import { makeFrame } from './frame';
@@ -15,20 +15,20 @@ export async function frameFromPixels(
   crop: Pixels,
   { look, margin }: Pick<Recipe, 'look' | 'margin'>,
   model: DeviceModel,
-  pace?: Pace,
+  yieldToUi?: YieldToUi,
 ): Promise<Frame> {
   let pixels = crop;
   let inks = model;
   if (look === 'text') {
-    pixels = await textLook(crop, model, pace);
+    pixels = await textLook(crop, model, yieldToUi);
   } else if (look !== 'as-is') {
     const tone = measureTone(crop, look);
     // Real inks vary, so a grey mixed from coloured dots shows a cast. Black and white come first in each palette.
     if (tone.isGrey && model.colorMode !== 'bw_gray')
       inks = { ...model, colorMode: 'bw_gray', palette: model.palette.slice(0, 2) };
-    pixels = await photoLook(crop, tone, inks, pace);
+    pixels = await photoLook(crop, tone, inks, yieldToUi);
   }
   // Text has no grey to carry on.
   const placed = withMargin(pixels, panelSize(model), look === 'text' && margin === 'grey' ? 'white' : margin);
-  return makeFrame(await dither(placed, inks, pace), model, pace);
+  return makeFrame(await dither(placed, inks, yieldToUi), model, yieldToUi);
 }

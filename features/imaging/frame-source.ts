@@ -1,5 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { SharedWork } from '@/utils/shared-work';
 import { panelSize } from './crop';
 import { frameFromPixels } from './frame-from-pixels';
@@ -24,7 +24,7 @@ export class FrameSource {
   /** Without a `signal`, it always runs to its end. */
   frame(recipe: Recipe, model: DeviceModel, signal?: AbortSignal): Promise<Frame> {
     const work = async (unwanted: AbortSignal) =>
-      frameFromPixels(await this.crop(recipe, model, unwanted), recipe, model, createPace(unwanted));
+      frameFromPixels(await this.crop(recipe, model, unwanted), recipe, model, createYieldToUi(unwanted));
     return this.frames.get(recipeKey(recipe) + JSON.stringify(model), work, signal);
   }
 
@@ -35,9 +35,9 @@ export class FrameSource {
   /** Kept apart, so that another look decodes nothing again. */
   private crop(recipe: Recipe, model: DeviceModel, signal?: AbortSignal): Promise<FlatCrop> {
     const work = async (unwanted: AbortSignal) => {
-      const pace = createPace(unwanted);
-      const pixels = await readCrop(pixelSourceOf(this.picture), recipe, panelSize(model), pace);
-      return { ...pixels, wasTransparent: await flattenOnto(pixels, recipe.margin, pace) };
+      const yieldToUi = createYieldToUi(unwanted);
+      const pixels = await readCrop(pixelSourceOf(this.picture), recipe, panelSize(model), yieldToUi);
+      return { ...pixels, wasTransparent: await flattenOnto(pixels, recipe.margin, yieldToUi) };
     };
     return this.crops.get([cropKey(recipe), recipe.margin, model.widthPx, model.heightPx].join(), work, signal);
   }

@@ -1,5 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
-import type { Pace } from '../../utils/pace';
+import type { YieldToUi } from '../../utils/yield-to-ui';
 import { bitsPerPixel, whiteOf } from '../devices/inks';
 import type { Frame, InkPicture } from './types';
 
@@ -74,10 +74,10 @@ export function unpackFrame(bytes: Uint8Array, model: DeviceModel): InkPicture {
   return { width: model.widthPx, height: model.heightPx, indices, palette: model.palette };
 }
 
-export async function makeFrame(indices: Uint8Array, model: DeviceModel, pace?: Pace): Promise<Frame> {
+export async function makeFrame(indices: Uint8Array, model: DeviceModel, yieldToUi?: YieldToUi): Promise<Frame> {
   const bytes = packFrame(indices, model);
-  await pace?.();
+  await yieldToUi?.();
   const shown = unpackFrame(bytes, model);
-  await pace?.();
+  await yieldToUi?.();
   return { model, bytes, shown };
 }

@@ -9,20 +9,20 @@ const SPARE_ABOVE = { top: 0, high: 0.2, centred: 0.5 };
 type ShapedCrop = Omit<Recipe, 'look' | 'margin'>;
 
 /** Part of a screenshot, in fractions of it. All of `rect` must show, and nothing above `from` or below `to` may. */
-export interface Content {
+export interface ContentArea {
   rect: Rect;
   from: number;
   to: number;
 }
 
-export interface Opening extends Pick<Recipe, 'look' | 'margin'> {
+export interface PictureDefaults extends Pick<Recipe, 'look' | 'margin'> {
   /** How the picture lies on each panel until its owner frames it. */
   fit: keyof typeof SPARE_ABOVE | 'whole' | 'bordered';
   /** The first of these that suits a panel shows in place of the whole picture. */
-  contents?: Content[];
+  contentAreas?: ContentArea[];
 }
 
-export interface Framing extends Opening {
+export interface Framing extends PictureDefaults {
   /** The last crop that the owner made, with the shape that it was made on. */
   crop?: ShapedCrop;
 }
@@ -44,10 +44,10 @@ function cropAround(rect: Rect, rotation: number, picture: Size, panel: Size): C
   };
 }
 
-function firstCrop({ fit, contents = [] }: Opening, picture: Size, panel: Size): Crop {
+function firstCrop({ fit, contentAreas = [] }: PictureDefaults, picture: Size, panel: Size): Crop {
   const { width, height } = picture;
   const shareShown = (crop: Crop): number => visibleRect(crop, picture, panel).height / height;
-  for (const { rect, from, to } of contents) {
+  for (const { rect, from, to } of contentAreas) {
     const pixels = {
       left: rect.left * width,
       top: rect.top * height,

@@ -1,5 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { beforeTurning, panelSize, visibleRect } from './crop';
 import type { FrameSource } from './frame-source';
 import { flattenOnto, withMargin } from './margin';
@@ -37,8 +37,8 @@ export async function writeOriginal(frames: FrameSource, recipe: Recipe, model: 
   }
 
   const size = scaled(panel, Math.min(sharpest, Math.sqrt(MOST_COMPOSED_PIXELS / panel.width / panel.height)));
-  const pace = createPace();
-  const pixels = await readCrop(pixelSourceOf(picture), recipe, size, pace);
-  await flattenOnto(pixels, recipe.margin, pace);
-  return writePixels(withMargin(pixels, size, recipe.margin), pace);
+  const yieldToUi = createYieldToUi();
+  const pixels = await readCrop(pixelSourceOf(picture), recipe, size, yieldToUi);
+  await flattenOnto(pixels, recipe.margin, yieldToUi);
+  return writePixels(withMargin(pixels, size, recipe.margin), yieldToUi);
 }

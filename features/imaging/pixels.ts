@@ -4,44 +4,44 @@ import type { Pixels, Size } from './types';
 
 export const OPAQUE = 0xff << 24;
 
-export function wordsOf(data: Pixels['data']): Int32Array {
+export function asRgba32(data: Pixels['data']): Int32Array {
   const aligned = data.byteOffset % 4 === 0 ? data : Uint8Array.from(data);
   return new Int32Array(aligned.buffer, aligned.byteOffset, data.length / 4);
 }
 
-export function pixelsOf({ width, height }: Size, words: Int32Array): Pixels {
-  return { width, height, data: new Uint8Array(words.buffer) };
+export function pixelsOf({ width, height }: Size, rgba32: Int32Array): Pixels {
+  return { width, height, data: new Uint8Array(rgba32.buffer) };
 }
 
-export function wordOf([red, green, blue]: Rgb): number {
+export function packRgb([red, green, blue]: Rgb): number {
   return OPAQUE | (blue << 16) | (green << 8) | red;
 }
 
-export function rgbOf(word: number): Rgb {
-  return [word & 255, (word >> 8) & 255, (word >> 16) & 255];
+export function rgbOf(pixel: number): Rgb {
+  return [pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255];
 }
 
 /** Rec. 709's weights on the sRGB levels themselves. */
-export function lumaOf(word: number): number {
-  return ((word & 255) * 54 + ((word >> 8) & 255) * 183 + ((word >> 16) & 255) * 19) >> 8;
+export function lumaOf(pixel: number): number {
+  return ((pixel & 255) * 54 + ((pixel >> 8) & 255) * 183 + ((pixel >> 16) & 255) * 19) >> 8;
 }
 
 /** A pixel laid over a grey of the level `behind`. */
-export function flattened(word: number, behind: number): number {
-  const opacity = (word >>> 24) / 255;
-  const red = behind + 0.5 - (behind - (word & 255)) * opacity;
-  const green = behind + 0.5 - (behind - ((word >> 8) & 255)) * opacity;
-  const blue = behind + 0.5 - (behind - ((word >> 16) & 255)) * opacity;
+export function flattened(pixel: number, behind: number): number {
+  const opacity = (pixel >>> 24) / 255;
+  const red = behind + 0.5 - (behind - (pixel & 255)) * opacity;
+  const green = behind + 0.5 - (behind - ((pixel >> 8) & 255)) * opacity;
+  const blue = behind + 0.5 - (behind - ((pixel >> 16) & 255)) * opacity;
   return OPAQUE | (blue << 16) | (green << 8) | red;
 }
 
 /** Doubling a copy is far quicker than `fill` on Hermes. */
-export function filledWords(count: number, word: number): Int32Array {
-  const words = new Int32Array(count);
-  words[0] = word;
+export function filledPixels(count: number, pixel: number): Int32Array {
+  const rgba32 = new Int32Array(count);
+  rgba32[0] = pixel;
   for (let filled = 1; filled < count; filled *= 2)
-    words.set(words.subarray(0, Math.min(filled, count - filled)), filled);
-  return words;
+    rgba32.set(rgba32.subarray(0, Math.min(filled, count - filled)), filled);
+  return rgba32;
 }
 
 /** How unlike two colours look. Two greys are a little further apart than their levels. */

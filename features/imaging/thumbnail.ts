@@ -1,4 +1,4 @@
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { blendDots } from './blend-dots';
 import { writePixels } from './source/write-pixels';
 import type { Frame } from './types';
@@ -8,11 +8,11 @@ const LONGEST_SIDE = 256;
 /** What the panel shows, seen from further off, as a temporary PNG. */
 export async function writeThumbnail({ shown }: Frame): Promise<string> {
   const dots = Math.max(2, Math.ceil(Math.max(shown.width, shown.height) / LONGEST_SIDE));
-  const pace = createPace();
+  const yieldToUi = createYieldToUi();
   const pixels = await blendDots(
     shown,
     { width: Math.ceil(shown.width / dots), height: Math.ceil(shown.height / dots) },
-    pace,
+    yieldToUi,
   );
-  return writePixels(pixels, pace);
+  return writePixels(pixels, yieldToUi);
 }

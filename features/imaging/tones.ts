@@ -1,4 +1,4 @@
-import { distance, lumaOf, rgbOf, wordOf } from './pixels';
+import { distance, lumaOf, rgbOf, packRgb } from './pixels';
 
 const MOST_SAMPLES = 600;
 /** This share of a picture may be specks or a stray rim. */
@@ -7,8 +7,11 @@ const STRAY = 0.01;
 const [NOISE_SHARE, LEAST_NOISE] = [0.08, 12];
 
 /** Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns. */
-export function sampleOf(words: Int32Array, count: number): number[] {
-  return Array.from({ length: count }, (_, taken) => words[((taken * 0.6180339887 * words.length) | 0) % words.length]);
+export function sampleOf(rgba32: Int32Array, count: number): number[] {
+  return Array.from(
+    { length: count },
+    (_, taken) => rgba32[((taken * 0.6180339887 * rgba32.length) | 0) % rgba32.length],
+  );
 }
 
 export interface TwoTones {
@@ -20,9 +23,9 @@ export interface TwoTones {
   middleShare: number;
 }
 
-export function twoTonesOf(words: Int32Array): TwoTones {
-  const count = Math.min(MOST_SAMPLES, words.length);
-  const colors = sampleOf(words, count);
+export function twoTonesOf(rgba32: Int32Array): TwoTones {
+  const count = Math.min(MOST_SAMPLES, rgba32.length);
+  const colors = sampleOf(rgba32, count);
   const keys = Int32Array.from(colors, (color, at) => lumaOf(color) * count + at).sort();
   const [darkest, lightest] = [STRAY, 1 - STRAY].map((share) => colors[keys[Math.floor(count * share)] % count]);
   const [[r0, g0, b0], [r1, g1, b1]] = [rgbOf(darkest), rgbOf(lightest)];
@@ -31,7 +34,7 @@ export function twoTonesOf(words: Int32Array): TwoTones {
   const tones = { darkest, lightest, otherShare: 0, middleShare: 0 };
   for (const color of colors) {
     const share = Math.max(0, Math.min(1, (lumaOf(color) - least) / range));
-    const mix = wordOf([r0 + (r1 - r0) * share, g0 + (g1 - g0) * share, b0 + (b1 - b0) * share]);
+    const mix = packRgb([r0 + (r1 - r0) * share, g0 + (g1 - g0) * share, b0 + (b1 - b0) * share]);
     if (distance(color, mix) > noise) tones.otherShare += 1 / count;
     if (share > 1 / 3 && share < 2 / 3) tones.middleShare += 1 / count;
   }

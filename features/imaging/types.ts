@@ -1,5 +1,5 @@
 import type { DeviceModel, Rgb } from '@/features/devices/types';
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 
 export interface Point {
   x: number;
@@ -49,5 +49,5 @@ export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
 
 /** A picture whose pixels can be read, after some edits. */
 export interface PixelSource extends Size {
-  read(edits: Edit[], pace?: Pace): Promise<Pixels>;
+  read(edits: Edit[], yieldToUi?: YieldToUi): Promise<Pixels>;
 }

@@ -41,14 +41,14 @@ const codes = fc.record({
 
 async function draw({ content: [format, text], tones, isInverted, border, size, isSoft }) {
   const { symbol } = await writeBarcode(text, { format, addQuietZones: false, addHRT: false });
-  const [ink, ground] = [...tones].sort((a, b) => (lumaOf(a) - lumaOf(b)) * (isInverted ? -1 : 1));
+  const [ink, background] = [...tones].sort((a, b) => (lumaOf(a) - lumaOf(b)) * (isInverted ? -1 : 1));
   const [columns, rows] = [symbol.width + border * 2, (symbol.height > 1 ? symbol.height : 40) + border * 2];
   const module = Math.max(2, size.module ?? size.width / columns);
   const sharp = (scale) =>
     paint(Math.round(columns * scale), Math.round(rows * scale), (x, y) => {
       const [column, row] = [x, y].map((at) => Math.floor((at + 0.5) / scale) - border);
       const isInside = column >= 0 && row >= 0 && column < symbol.width && row < rows - border * 2;
-      return isInside && symbol.data[(row % symbol.height) * symbol.width + column] === 0 ? ink : ground;
+      return isInside && symbol.data[(row % symbol.height) * symbol.width + column] === 0 ? ink : background;
     });
   return isSoft
     ? resample(sharp(2), { width: Math.round(columns * module), height: Math.round(rows * module) })

@@ -123,10 +123,10 @@ describe.each(models)('$modelId', (model) => {
   });
 
   test('pausing between bands changes nothing', async () => {
-    const pace = jest.fn(async () => {});
+    const yieldToUi = jest.fn(async () => {});
     const coffee = photo('coffee');
-    expect(differences(await dither(coffee, model, pace), await dither(coffee, model))).toBe(0);
-    expect(pace.mock.calls.length).toBeGreaterThan(1);
+    expect(differences(await dither(coffee, model, yieldToUi), await dither(coffee, model))).toBe(0);
+    expect(yieldToUi.mock.calls.length).toBeGreaterThan(1);
   });
 
   test('a QR code still decodes', async () => {

@@ -218,12 +218,12 @@ describe('Text', () => {
     ['red on white', () => grey(255), () => [220, 40, 40], WHITE, RED],
     ['yellow on white', () => grey(255), () => [240, 200, 0], WHITE, BLACK],
     ['ink on a page that is half in shadow', (x) => grey(80 + x * 0.6), (x) => grey(20 + x * 0.2), WHITE, BLACK],
-  ])('%s comes out dot for dot', async (_, groundAt, inkAt, ground, ink) => {
+  ])('%s comes out dot for dot', async (_, groundAt, inkAt, background, ink) => {
     const { isStroke, pixels } = written(groundAt, inkAt);
     const { indices } = await shownAs('text', pixels);
-    expect(indices.filter((index, at) => index !== (isStroke(at % 240, (at / 240) | 0) ? ink : ground))).toHaveLength(
-      0,
-    );
+    expect(
+      indices.filter((index, at) => index !== (isStroke(at % 240, (at / 240) | 0) ? ink : background)),
+    ).toHaveLength(0);
   });
 
   test.each([
@@ -237,10 +237,10 @@ describe('Text', () => {
       'text',
       paint(240, 416, (x, y) => (isStroke(x, y) ? grey(255) : isBubble(x, y) ? bubble : page)),
     );
-    const [stroke, ground] = [new Set(), new Set()];
+    const [stroke, background] = [new Set(), new Set()];
     for (let y = 102; y < 118; y++)
-      for (let x = 44; x < 196; x++) (isStroke(x, y) ? stroke : ground).add(shown.indices[y * 240 + x]);
-    expect([stroke.size, ground.size, new Set([...stroke, ...ground]).size]).toEqual([1, 1, 2]);
+      for (let x = 44; x < 196; x++) (isStroke(x, y) ? stroke : background).add(shown.indices[y * 240 + x]);
+    expect([stroke.size, background.size, new Set([...stroke, ...background]).size]).toEqual([1, 1, 2]);
   });
 
   test.each([0, 1])('bars a dot and a half wide keep their widths, after %i turns', async (turns) => {

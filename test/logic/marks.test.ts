@@ -87,13 +87,16 @@ function erasedIn(source, mask, { width, height, indices }) {
       if (mask.data[at * 4 + 1] < 240) continue;
       const id = Math.round(mask.data[at * 4] / 10);
       const row = Math.floor((id - 2) / 3);
-      const ground = [reach, -reach, reach * width, -reach * width, 3, -3]
+      const background = [reach, -reach, reach * width, -reach * width, 3, -3]
         .map((step) => at + step)
         .find((near) => isGround(near) && [0, (row * 3 + 1) * 10].includes(mask.data[near * 4]));
-      if (!ground || !isVisible(colorAt(source, x, y), colorAt(source, ground % width, Math.floor(ground / width))))
+      if (
+        !background ||
+        !isVisible(colorAt(source, x, y), colorAt(source, background % width, Math.floor(background / width)))
+      )
         continue;
       const [dots, erased] = lines.get(id) ?? [0, 0];
-      lines.set(id, [dots + 1, erased + Number(indices[at] === indices[ground])]);
+      lines.set(id, [dots + 1, erased + Number(indices[at] === indices[background])]);
     }
   }
   return [...lines.values()];

@@ -98,9 +98,9 @@ describe('decoding', () => {
 
   test('a photo as phones write it, with pauses', async () => {
     const coffee = fromPng(photoFile('coffee'));
-    const pace = jest.fn(async () => {});
-    expectPixels(await decodePng(toPng(coffee), pace), coffee);
-    expect(pace.mock.calls.length).toBeGreaterThan(10);
+    const yieldToUi = jest.fn(async () => {});
+    expectPixels(await decodePng(toPng(coffee), yieldToUi), coffee);
+    expect(yieldToUi.mock.calls.length).toBeGreaterThan(10);
   });
 });
 

@@ -24,10 +24,10 @@ const steps = fc.oneof(
   fc.record({ recent: fc.nat() }),
 );
 const pictures = fc.record({ width: between(20, 4000), height: between(20, 4000) });
-const contents = [{ rect: { left: 0.1, top: 0.1, width: 0.7, height: 0.6 }, from: 0.05, to: 0.95 }];
+const contentAreas = [{ rect: { left: 0.1, top: 0.1, width: 0.7, height: 0.6 }, from: 0.05, to: 0.95 }];
 const openings = fc.oneof(
   fc.record({ fit: fc.constantFrom('high', 'centred', 'top', 'whole', 'bordered') }),
-  fc.constant({ fit: 'whole', contents }),
+  fc.constant({ fit: 'whole', contentAreas }),
 );
 
 function holds(outer, inner) {
@@ -35,8 +35,8 @@ function holds(outer, inner) {
   return Math.min(...gaps, outer.width - inner.width - gaps[0], outer.height - inner.height - gaps[1]) > -1e-6;
 }
 
-function play(picture, opening, moves) {
-  const first = { look: 'photo', margin: 'white', ...opening };
+function play(picture, defaults, moves) {
+  const first = { look: 'photo', margin: 'white', ...defaults };
   let model = deviceModels[0];
   const open = (framing) => renderHook(() => useFraming(picture, framing, model));
   let preview = open(first);

@@ -6,10 +6,10 @@ import { FILLING_CROP, panelSize, turned } from '@/features/imaging/crop';
 import { makeFrame } from '@/features/imaging/frame';
 import { FrameSource } from '@/features/imaging/frame-source';
 import { framingOfRecord, recipeFor } from '@/features/imaging/framing';
-import { lumaOf, wordsOf } from '@/features/imaging/pixels';
+import { lumaOf, asRgba32 } from '@/features/imaging/pixels';
 import { describePictureError, importPhoto, importPicture } from '@/features/imaging/source/import-picture';
 import { pixelSourceOf } from '@/features/imaging/source/pixel-source';
-import { chooseOpening } from '@/features/imaging/survey/opening';
+import { choosePictureDefaults } from '@/features/imaging/analysis/defaults';
 import { writeThumbnail } from '@/features/imaging/thumbnail';
 import { uploadsFor } from '@/features/nfc/driver/upload-plan';
 import { usePreviewedFrame } from '@/features/preview/hooks/use-previewed-frame';
@@ -242,8 +242,8 @@ describe('saving to the album', () => {
     expect(await saveToAlbum(preview)).toBe('saved');
     expect(temporaryFiles()).toEqual([preview.picture.uri]);
     const saved = await open(fromPng(album.saved[0]), album.saved[0]);
-    const opening = await chooseOpening(pixelSourceOf(saved), [model]);
-    const again = await renderFrame(saved, recipeFor(opening, saved, panelSize(model)), model);
+    const defaults = await choosePictureDefaults(pixelSourceOf(saved), [model]);
+    const again = await renderFrame(saved, recipeFor(defaults, saved, panelSize(model)), model);
     expect(hex(again.bytes)).toBe(hex((await preview.frames.frame(preview.recipe, model)).bytes));
   });
 
@@ -349,7 +349,7 @@ describe('recent casts', () => {
     const reopened = await reopenedFrom('format-2');
     expect(reopened).toHaveLength(3);
     const coarse = (pixels) =>
-      [...wordsOf(coverFit(pixels, { width: pixels.width >> 4, height: pixels.height >> 4 }).data)].map(lumaOf);
+      [...asRgba32(coverFit(pixels, { width: pixels.width >> 4, height: pixels.height >> 4 }).data)].map(lumaOf);
     for (const { record, recipe, render } of reopened) {
       expect(recipe).toEqual(record.cropJson);
       const [then, now] = [Paths.document.uri + record.thumbPath, await writeThumbnail(await render())]

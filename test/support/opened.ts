@@ -5,7 +5,7 @@ import { recipeFor } from '@/features/imaging/framing';
 import { flattenOnto } from '@/features/imaging/margin';
 import type { Look, Recipe } from '@/features/imaging/recipe';
 import { readCrop } from '@/features/imaging/source/read-crop';
-import { chooseOpening } from '@/features/imaging/survey/opening';
+import { choosePictureDefaults } from '@/features/imaging/analysis/defaults';
 import type { Frame, Pixels, PixelSource } from '@/features/imaging/types';
 import { followPlan } from './raster';
 
@@ -21,9 +21,9 @@ export async function opened(
   { look, zoom = 1 }: { look?: Look; zoom?: number } = {},
 ): Promise<{ recipe: Recipe; crop: Pixels; frame: Frame }> {
   const source = sourceOf(picture);
-  const opening = await chooseOpening(source, [model]);
+  const defaults = await choosePictureDefaults(source, [model]);
   const panel = panelSize(model);
-  const first = recipeFor({ ...opening, look: look ?? opening.look }, source, panel);
+  const first = recipeFor({ ...defaults, look: look ?? defaults.look }, source, panel);
   const middle = { x: panel.width / 2, y: panel.height / 2 };
   const recipe = zoom === 1 ? first : { ...first, ...zoomed(first, zoom, middle, source, panel) };
   const crop = await readCrop(source, recipe, panel);

@@ -1,5 +1,5 @@
 import { FILLING_CROP } from '@/features/imaging/crop';
-import { rgbOf, wordsOf } from '@/features/imaging/pixels';
+import { rgbOf, asRgba32 } from '@/features/imaging/pixels';
 import { planCrop } from '@/features/imaging/source/edit-plan';
 import type { Edit, InkPicture, Pixels, Rect, Size } from '@/features/imaging/types';
 import { decode } from 'jpeg-js';
@@ -33,7 +33,7 @@ export function cornersOf(pixels: Pixels): number[][] {
 
 /** Each as "red,green,blue", sorted. */
 export function colorsIn({ data }: Pixels): string[] {
-  return [...new Set(wordsOf(data))].map((word) => String(rgbOf(word))).sort();
+  return [...new Set(asRgba32(data))].map((word) => String(rgbOf(word))).sort();
 }
 
 export function inked({ width, height, indices, palette }: InkPicture): Pixels {

@@ -1,7 +1,7 @@
 import { TrueColors } from '@/components/ui/true-colors';
 import { useResult } from '@/hooks/use-result';
 import { deleteTemporary, writeTemporary } from '@/services/files';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { Image } from 'expo-image';
 import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
@@ -27,11 +27,13 @@ export function onWholePixels({ width, height }: Size): Size {
 }
 
 async function draw(picture: InkPicture, pixels: Size, signal: AbortSignal): Promise<string> {
-  const pace = createPace(signal);
+  const yieldToUi = createYieldToUi(signal);
   // A little smaller, most dots still get a pixel of their own.
   const blends = pixels.width < picture.width * 0.75;
   return writeTemporary(
-    await (blends ? encodeColorPng(await blendDots(picture, pixels, pace), pace) : encodeInkPng(picture, pixels, pace)),
+    await (blends
+      ? encodeColorPng(await blendDots(picture, pixels, yieldToUi), yieldToUi)
+      : encodeInkPng(picture, pixels, yieldToUi)),
   );
 }
 

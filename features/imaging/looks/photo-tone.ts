@@ -1,4 +1,4 @@
-import { wordsOf } from '../pixels';
+import { asRgba32 } from '../pixels';
 import { sampleOf } from '../tones';
 import type { Pixels } from '../types';
 
@@ -36,10 +36,10 @@ function topOf(counts: number[], share: number): number {
 function sample({ data }: Pixels): { mean: number; peaks: number[]; chromas: number[] } {
   const [peaks, chromas] = [0, 1].map(() => new Array<number>(256).fill(0));
   let sum = 0;
-  for (const word of sampleOf(wordsOf(data), SAMPLES)) {
-    const r = word & 255;
-    const g = (word >> 8) & 255;
-    const b = (word >> 16) & 255;
+  for (const pixel of sampleOf(asRgba32(data), SAMPLES)) {
+    const r = pixel & 255;
+    const g = (pixel >> 8) & 255;
+    const b = (pixel >> 16) & 255;
     const peak = r > g ? (r > b ? r : b) : g > b ? g : b;
     sum += 0.2126 * r + 0.7152 * g + 0.0722 * b;
     peaks[peak]++;

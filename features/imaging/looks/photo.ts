@@ -1,7 +1,7 @@
 import type { InkSet } from '@/features/devices/inks';
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { buildInkTables, type InkTables } from '../ink-tables';
-import { OPAQUE, pixelsOf, wordsOf } from '../pixels';
+import { OPAQUE, pixelsOf, asRgba32 } from '../pixels';
 import type { Pixels } from '../types';
 import { colorTableFor, type ColorTable } from './photo-colors';
 import type { Tone } from './photo-tone';
@@ -12,16 +12,18 @@ const CONTRAST = 0.8;
 const SLACK = 8;
 
 /** Local contrast, then tone, then only colours that the inks can make. docs/pictures.md gives the reasons. */
-export async function photoLook(source: Pixels, tone: Tone, inks: InkSet, pace?: Pace): Promise<Pixels> {
+export async function photoLook(source: Pixels, tone: Tone, inks: InkSet, yieldToUi?: YieldToUi): Promise<Pixels> {
   const { width, height } = source;
-  const words = wordsOf(source.data);
-  const out = new Int32Array(words.length);
+  const rgba32 = asRgba32(source.data);
+  const out = new Int32Array(rgba32.length);
   const inTableSteps = (values: number[]): number[] => values.map((value) => (value * 31) / 255);
   const steps = { ...tone, levels: inTableSteps(tone.levels), chromas: inTableSteps(tone.chromas) };
   const [colors, snaps] = [colorTableFor(inks), buildInkTables(inks)];
-  await inBands(height, width, pace, (firstRow, endRow) => {
+  await forEachBand(height, width, yieldToUi, (firstRow, endRow) => {
     for (let y = firstRow; y < endRow; y++) {
-      const rows = [-2, -1, 0, 1, 2].map((down) => words.subarray(Math.max(0, Math.min(height - 1, y + down)) * width));
+      const rows = [-2, -1, 0, 1, 2].map((down) =>
+        rgba32.subarray(Math.max(0, Math.min(height - 1, y + down)) * width),
+      );
       developRow(rows, out.subarray(y * width, (y + 1) * width), y & 1 ? 0.25 : 0.75, steps, colors, snaps);
     }
   });
@@ -54,13 +56,13 @@ function developRow(
   for (let x = 0; x <= last; x++) {
     const far = x + 2 < last ? x + 2 : last;
     const ahead2 = ((farAbove[far] & 0xff00) + (farBelow[far] & 0xff00)) / 1024;
-    const word = next;
+    const pixel = next;
     const left = g;
     next = row[x < last ? x + 1 : x];
     g = right;
     right = (next >> 8) & 255;
-    const r = word & 255;
-    const b = (word >> 16) & 255;
+    const r = pixel & 255;
+    const b = (pixel >> 16) & 255;
     let boost = (g - back2 - ahead2) * contrast;
     back2 = back1;
     back1 = here;
@@ -95,6 +97,6 @@ function developRow(
     const blue = base + b * chroma;
     const color = (red > 0 ? red : 0) | (green > 0 ? green << 5 : 0) | (blue > 0 ? blue << 10 : 0);
     const snap = snapG[g];
-    out[x] = snap > 0 && snap & snapR[r] & snapB[b] ? word | OPAQUE : known[color] || learn(color);
+    out[x] = snap > 0 && snap & snapR[r] & snapB[b] ? pixel | OPAQUE : known[color] || learn(color);
   }
 }

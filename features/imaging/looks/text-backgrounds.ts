@@ -1,5 +1,5 @@
 // Each region's ink. What is written on a region decides it, and a bare one contrasts with the region that it lies on.
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { distance, lumaOf } from '../pixels';
 import { GAP_WORK, type Contrasts } from './text-gaps';
 import type { TextInks } from './text-inks';
@@ -24,10 +24,10 @@ interface Surroundings {
 
 const boxArea = ({ left, top, right, bottom }: Region): number => (right - left) * (bottom - top);
 
-export async function chooseInks(page: Page, found: Contrasts, inks: TextInks, pace?: Pace): Promise<void> {
+export async function chooseInks(page: Page, found: Contrasts, inks: TextInks, yieldToUi?: YieldToUi): Promise<void> {
   const groups = page.regions.filter((region) => region === region.group).sort((a, b) => boxArea(b) - boxArea(a));
   const seen = new Map(groups.map((group): [Region, Surroundings] => [group, { marks: [], contacts: new Map() }]));
-  await inBands(page.gaps.length, GAP_WORK, pace, (first, end) => readGaps(page, found, seen, first, end));
+  await forEachBand(page.gaps.length, GAP_WORK, yieldToUi, (first, end) => readGaps(page, found, seen, first, end));
 
   for (const [group, own] of seen) {
     const background = (own.background = backgroundOf(group, own));
@@ -37,7 +37,7 @@ export async function chooseInks(page: Page, found: Contrasts, inks: TextInks, p
         .marks.push([lumaOf(group.color), lumaOf(background.color), own.contacts.get(background)!]);
     for (const outer of own.contacts.keys()) [own.neighbour, seen.get(outer.group)!.neighbour] = [outer, group];
   }
-  await pace?.();
+  await yieldToUi?.();
   // The outermost come first, so that each background has its ink before what lies on it.
   for (const [group, own] of seen) {
     const ink = (takesLightInk(group, own, inks) ? inks.light : inks.dark)(group.color);
@@ -49,7 +49,7 @@ export async function chooseInks(page: Page, found: Contrasts, inks: TextInks, p
 }
 
 function readGaps(page: Page, found: Contrasts, seen: Map<Region, Surroundings>, index: number, until: number): void {
-  const { words, gaps } = page;
+  const { rgba32, gaps } = page;
   const { contrasts, isAfter } = found;
   for (; index < until; index++) {
     const { before, after, edge, peak } = gaps[index];
@@ -59,7 +59,7 @@ function readGaps(page: Page, found: Contrasts, seen: Map<Region, Surroundings>,
       const { marks } = seen.get(group)!;
       // A page of print has thousands, and its first few hundred tell enough.
       if (marks.length < 300 || index % 8 === 0)
-        marks.push([lumaOf(words[peak]), lumaOf(color), marks.length < 300 ? 1 : 8]);
+        marks.push([lumaOf(rgba32[peak]), lumaOf(color), marks.length < 300 ? 1 : 8]);
     } else if (before.group !== after.group) {
       const outer = boxArea(before.group) >= boxArea(after.group) ? before : after;
       const { contacts } = seen.get(outer === before ? after.group : before.group)!;

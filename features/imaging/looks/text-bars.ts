@@ -10,15 +10,15 @@ const QUIET_ZONE = 8;
 /** For four dots along a bar. */
 const THRESHOLDS = [0.17, 0.6, 0.4, 0.83];
 
-export function drawBarcodes(words: Int32Array, width: number, out: Int32Array): void {
-  const height = words.length / width;
-  for (let y = 0; y + LENGTH < height; y += LENGTH / 2) findAcross(words, out, y * width, 1, (y + 1) * width, width);
-  for (let x = 0; x + LENGTH < width; x += LENGTH / 2) findAcross(words, out, x, width, words.length + x, 1);
+export function drawBarcodes(rgba32: Int32Array, width: number, out: Int32Array): void {
+  const height = rgba32.length / width;
+  for (let y = 0; y + LENGTH < height; y += LENGTH / 2) findAcross(rgba32, out, y * width, 1, (y + 1) * width, width);
+  for (let x = 0; x + LENGTH < width; x += LENGTH / 2) findAcross(rgba32, out, x, width, rgba32.length + x, 1);
 }
 
 /** Walks one line in steps of `across`, looking for bars that run on in steps of `along`. */
 function findAcross(
-  words: Int32Array,
+  rgba32: Int32Array,
   out: Int32Array,
   start: number,
   across: number,
@@ -26,20 +26,20 @@ function findAcross(
   along: number,
 ): void {
   let [first, last, edges, lastRise] = [0, 0, 0, 0];
-  for (let at = start + across, previous = words[start], level = lumaOf(previous); at <= end; at += across) {
-    const word = words[at];
-    if (word === previous && at < end) continue;
-    const rise = lumaOf(word) - level;
-    previous = word;
+  for (let at = start + across, previous = rgba32[start], level = lumaOf(previous); at <= end; at += across) {
+    const pixel = rgba32[at];
+    if (pixel === previous && at < end) continue;
+    const rise = lumaOf(pixel) - level;
+    previous = pixel;
     level += rise;
     if (rise < VISIBLE && rise > -VISIBLE && at < end) continue;
     const isEven =
       at < end &&
-      distance(word, words[at + LENGTH * along]) < VISIBLE &&
-      distance(word, words[at + (LENGTH / 2) * along]) < VISIBLE;
+      distance(pixel, rgba32[at + LENGTH * along]) < VISIBLE &&
+      distance(pixel, rgba32[at + (LENGTH / 2) * along]) < VISIBLE;
     if (!isEven || at - last > WIDEST * across) {
       const [from, to] = [Math.max(start, first - QUIET_ZONE * across), Math.min(end, last + QUIET_ZONE * across)];
-      if (edges >= LEAST_EDGES) draw(words, out, { from, first, last, to, across, along });
+      if (edges >= LEAST_EDGES) draw(rgba32, out, { from, first, last, to, across, along });
       edges = 0;
     }
     if (!isEven || (edges > 0 && rise * lastRise > 0)) continue;
@@ -52,8 +52,8 @@ function findAcross(
 /** The bars lie from `first` to `last`, and with their quiet zones from `from` to `to`. */
 type Bars = Record<'from' | 'first' | 'last' | 'to' | 'across' | 'along', number>;
 
-function draw(words: Int32Array, out: Int32Array, { from, first, last, to, across, along }: Bars): void {
-  const levels = Array.from({ length: (to - from) / across }, (_, place) => lumaOf(words[from + place * across]));
+function draw(rgba32: Int32Array, out: Int32Array, { from, first, last, to, across, along }: Bars): void {
+  const levels = Array.from({ length: (to - from) / across }, (_, place) => lumaOf(rgba32[from + place * across]));
   const [dark, light] = [Math.min(...levels), Math.max(...levels)];
   levels.forEach((level, place) => {
     const [at, share] = [from + place * across, (level - dark) / (light - dark)];

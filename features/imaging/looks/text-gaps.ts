@@ -1,5 +1,5 @@
 // Whatever lies outside the regions is a stroke or an edge. The shorter of a pixel's two gaps crosses it most squarely.
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { distance } from '../pixels';
 import { PHOTO } from './text-photos';
 import { VISIBLE, type Page } from './text-regions';
@@ -18,17 +18,17 @@ export interface Contrasts {
   isSoft: boolean;
 }
 
-export async function findGaps(page: Page, pace?: Pace): Promise<Contrasts> {
-  const { width, words, gaps } = page;
+export async function findGaps(page: Page, yieldToUi?: YieldToUi): Promise<Contrasts> {
+  const { width, rgba32, gaps } = page;
   const firstInRows = gaps.length;
-  await inBands(words.length / width, width, pace, (firstRow, endRow) =>
+  await forEachBand(rgba32.length / width, width, yieldToUi, (firstRow, endRow) =>
     findInRows(page, firstRow * width, endRow * width),
   );
-  await inBands(gaps.length - firstInRows, GAP_WORK * 4, pace, (first, end) =>
+  await forEachBand(gaps.length - firstInRows, GAP_WORK * 4, yieldToUi, (first, end) =>
     findInColumns(page, firstInRows + first, firstInRows + end),
   );
-  const found = { contrasts: new Int16Array(words.length), isAfter: new Uint8Array(words.length), isSoft: false };
-  await inBands(gaps.length, GAP_WORK, pace, (first, end) => measure(page, found, first, end));
+  const found = { contrasts: new Int16Array(rgba32.length), isAfter: new Uint8Array(rgba32.length), isSoft: false };
+  await forEachBand(gaps.length, GAP_WORK, yieldToUi, (first, end) => measure(page, found, first, end));
 
   // About a thousand gaps are enough to tell.
   let [steepest, strongest] = [0, 0];
@@ -78,7 +78,7 @@ function findInColumns(page: Page, index: number, until: number): void {
   }
 }
 
-function measure({ words, labels, gaps, gapNumbers }: Page, found: Contrasts, index: number, until: number): void {
+function measure({ rgba32, labels, gaps, gapNumbers }: Page, found: Contrasts, index: number, until: number): void {
   const { contrasts, isAfter } = found;
   const distanceOf = distance;
   while (index < until) {
@@ -88,8 +88,8 @@ function measure({ words, labels, gaps, gapNumbers }: Page, found: Contrasts, in
     if (labels[gap.start] === PHOTO) continue;
     for (let at = gap.start, most = -1; at < end; at += step) {
       if (gapNumbers[at] !== index) continue;
-      let contrast = distanceOf(words[at], before);
-      const fromAfter = contrast * 2 <= edge || edge === 0 ? contrast : distanceOf(words[at], after);
+      let contrast = distanceOf(rgba32[at], before);
+      const fromAfter = contrast * 2 <= edge || edge === 0 ? contrast : distanceOf(rgba32[at], after);
       if (fromAfter < contrast) {
         contrast = fromAfter;
         isAfter[at] = 1;

@@ -1,8 +1,8 @@
 import type { InkSet } from '@/features/devices/inks';
-import { wordOf } from '../pixels';
+import { packRgb } from '../pixels';
 
-export const BLACK = wordOf([0, 0, 0]);
-export const WHITE = wordOf([255, 255, 255]);
+export const BLACK = packRgb([0, 0, 0]);
+export const WHITE = packRgb([255, 255, 255]);
 
 /** The hues, in degrees from red, that each colour ink stands for, in the order of the palettes. */
 const HUES = [
@@ -22,7 +22,7 @@ export interface TextInks {
 }
 
 export function textInksOf({ colorMode, palette }: InkSet): TextInks {
-  const colors = colorMode === 'bw_gray' ? [] : palette.slice(2).map(wordOf);
+  const colors = colorMode === 'bw_gray' ? [] : palette.slice(2).map(packRgb);
   const [yellow] = colors;
 
   /** From −60°. */
@@ -30,13 +30,13 @@ export function textInksOf({ colorMode, palette }: InkSet): TextInks {
   colors.forEach((ink, at) => byHue.fill(ink, HUES[at][0] + 60, HUES[at][1] + 60));
 
   /** Saturation is taken against the ground, so that a thin stroke has its colour however much ground is mixed in. */
-  function inkOf(color: number, ground: number): number {
+  function inkOf(color: number, background: number): number {
     const r = color & 255;
     const g = (color >> 8) & 255;
     const b = (color >> 16) & 255;
     const most = r > g ? (r > b ? r : b) : g > b ? g : b;
     const least = r < g ? (r < b ? r : b) : g < b ? g : b;
-    if (most - least < 64 || most - least < LEAST_SATURATION * (ground === WHITE ? 255 - least : most)) return 0;
+    if (most - least < 64 || most - least < LEAST_SATURATION * (background === WHITE ? 255 - least : most)) return 0;
     const sixths =
       most === r ? (g - b) / (most - least) : most === g ? 2 + (b - r) / (most - least) : 4 + (r - g) / (most - least);
     return byHue[(sixths * 60 + 60) | 0];

@@ -1,5 +1,5 @@
 // A photo on a screen is left to the dither, but for its starkest details, which may be words.
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { twoTonesOf } from '../tones';
 import { BLACK, WHITE } from './text-inks';
 import type { Page } from './text-regions';
@@ -20,24 +20,24 @@ const LEAST_OTHER_COLORS = 0.05;
 /** Part of a row or a column: its first pixel, and the one after its last. */
 type Run = [start: number, end: number];
 
-export async function drawPhotos(page: Page, out: Int32Array, pace?: Pace): Promise<void> {
-  const { width, words, regions, labels } = page;
-  const height = words.length / width;
+export async function drawPhotos(page: Page, out: Int32Array, yieldToUi?: YieldToUi): Promise<void> {
+  const { width, rgba32, regions, labels } = page;
+  const height = rgba32.length / width;
   const isBusy = regions.map(
-    ({ group: { size, grain } }) => size < words.length * PAGE_SHARE && grain >= size * MOST_GRAIN,
+    ({ group: { size, grain } }) => size < rgba32.length * PAGE_SHARE && grain >= size * MOST_GRAIN,
   );
   isBusy[0] = true;
-  const isWide = new Uint8Array(words.length);
-  await inBands(height, width, pace, (firstRow, endRow) => {
+  const isWide = new Uint8Array(rgba32.length);
+  await forEachBand(height, width, yieldToUi, (firstRow, endRow) => {
     for (let y = firstRow; y < endRow; y++)
       for (const run of runsIn(labels, isBusy, y * width, 1, (y + 1) * width)) isWide.fill(1, ...run);
   });
 
   // An area is the tall runs of wide pixels that touch from one column to the next.
   const areas: Run[][] = [];
-  await inBands(width, height, pace, (firstColumn, endColumn) => {
+  await forEachBand(width, height, yieldToUi, (firstColumn, endColumn) => {
     for (let x = firstColumn; x < endColumn; x++) {
-      for (const [start, end] of runsIn(isWide, [false, true], x, width, words.length + x)) {
+      for (const [start, end] of runsIn(isWide, [false, true], x, width, rgba32.length + x)) {
         const isBeside = ([otherStart, otherEnd]: Run): boolean =>
           otherStart % width === x - 1 && otherStart < end && otherEnd > start;
         const area = areas.find((runs) => runs.slice(-4).some(isBeside)) ?? areas[areas.push([]) - 1];
@@ -48,10 +48,10 @@ export async function drawPhotos(page: Page, out: Int32Array, pace?: Pace): Prom
   for (const runs of areas) {
     const colors = Int32Array.from({ length: SAMPLES }, (_, taken) => {
       const [start, end] = runs[Math.floor((runs.length * taken) / SAMPLES)];
-      return words[start + Math.floor((((taken * 0.618) % 1) * (end - start)) / width) * width];
+      return rgba32[start + Math.floor((((taken * 0.618) % 1) * (end - start)) / width) * width];
     });
     if (twoTonesOf(colors).otherShare < LEAST_OTHER_COLORS) continue;
-    await inBands(runs.length, height, pace, (first, end) =>
+    await forEachBand(runs.length, height, yieldToUi, (first, end) =>
       runs.slice(first, end).forEach((run) => draw(page, out, run)),
     );
   }
@@ -72,24 +72,24 @@ function runsIn(values: Int32Array | Uint8Array, wanted: boolean[], first: numbe
 }
 
 /** Green stands for lightness. */
-function draw({ width, words, labels }: Page, out: Int32Array, [at, end]: Run): void {
+function draw({ width, rgba32, labels }: Page, out: Int32Array, [at, end]: Run): void {
   const stark = STARK << 8;
   for (const far = width * 2; at < end; at += width) {
-    const own = words[at] & 0xff00;
-    let darkest = words[at - 2] & 0xff00;
+    const own = rgba32[at] & 0xff00;
+    let darkest = rgba32[at - 2] & 0xff00;
     let lightest = darkest;
-    let level = words[at + 2] & 0xff00;
+    let level = rgba32[at + 2] & 0xff00;
     if (level < darkest) darkest = level;
     else lightest = level;
-    level = words[at - far] & 0xff00;
+    level = rgba32[at - far] & 0xff00;
     if (level < darkest) darkest = level;
     else if (level > lightest) lightest = level;
-    level = words[at + far] & 0xff00;
+    level = rgba32[at + far] & 0xff00;
     if (level < darkest) darkest = level;
     else if (level > lightest) lightest = level;
     if (own < darkest) darkest = own;
     else if (own > lightest) lightest = own;
-    out[at] = lightest - darkest < stark ? words[at] : own * 2 > darkest + lightest ? WHITE : BLACK;
+    out[at] = lightest - darkest < stark ? rgba32[at] : own * 2 > darkest + lightest ? WHITE : BLACK;
     labels[at] = PHOTO;
   }
 }

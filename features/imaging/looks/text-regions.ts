@@ -1,5 +1,5 @@
 // A region is a connected area of one colour: a page, a card, a button, or the inside of a thick stroke.
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { distance } from '../pixels';
 
 /** Colours this far apart are two to the eye. */
@@ -61,7 +61,7 @@ export interface Gap {
 
 export interface Page {
   width: number;
-  words: Int32Array;
+  rgba32: Int32Array;
   /** The first stands in where a whole row and column have none. */
   regions: Region[];
   /** For each pixel, its region's place in `regions`, or 0. */
@@ -71,37 +71,37 @@ export interface Page {
   gapNumbers: Int32Array;
 }
 
-export async function findRegions(words: Int32Array, width: number, pace?: Pace): Promise<Page> {
-  const [labels, gapNumbers] = [new Int32Array(words.length), new Int32Array(words.length)];
-  const page: Page = { width, words, regions: [new Region(0)], labels, gaps: [], gapNumbers };
+export async function findRegions(rgba32: Int32Array, width: number, yieldToUi?: YieldToUi): Promise<Page> {
+  const [labels, gapNumbers] = [new Int32Array(rgba32.length), new Int32Array(rgba32.length)];
+  const page: Page = { width, rgba32, regions: [new Region(0)], labels, gaps: [], gapNumbers };
   const ring = [1, width, -1, -width, width + 1, width - 1, 1 - width, -1 - width];
   let work = 0;
   // Every third pixel is enough to find each area that is five across.
-  for (let seed = width + 1, end = words.length - width - 1; seed < end; seed += 3) {
+  for (let seed = width + 1, end = rgba32.length - width - 1; seed < end; seed += 3) {
     if (labels[seed] !== 0) continue;
     work += 2;
     const spans =
-      isEvenAround(words, seed, ring) && page.regions.push(new Region(words[seed])) ? [seed, seed, 0] : null;
+      isEvenAround(rgba32, seed, ring) && page.regions.push(new Region(rgba32[seed])) ? [seed, seed, 0] : null;
     do {
       if (spans) work += fill(page, spans);
       if (work < PIXELS_BETWEEN_PAUSES) continue;
       work = 0;
-      await pace?.();
+      await yieldToUi?.();
     } while (spans?.length);
   }
   return page;
 }
 
-function isEvenAround(words: Int32Array, at: number, ring: number[]): boolean {
-  const color = words[at];
+function isEvenAround(rgba32: Int32Array, at: number, ring: number[]): boolean {
+  const color = rgba32[at];
   let isExact = true;
   for (let on = 0; on < 8; on++) {
-    if (words[at + ring[on]] === color) continue;
-    if (distance(words[at + ring[on]], color) > EVEN) return false;
+    if (rgba32[at + ring[on]] === color) continue;
+    if (distance(rgba32[at + ring[on]], color) > EVEN) return false;
     isExact = false;
   }
   // Where two soft corners meet it is even too, but only for a pixel or two.
-  for (let on = 0; on < 8 && !isExact; on++) if (distance(words[at + ring[on] * 3], color) > TOLERANCE) return false;
+  for (let on = 0; on < 8 && !isExact; on++) if (distance(rgba32[at + ring[on] * 3], color) > TOLERANCE) return false;
   return true;
 }
 
@@ -110,11 +110,11 @@ function isEvenAround(words: Int32Array, at: number, ring: number[]): boolean {
  * try: each one's first and last pixel, and the step from the row that led to it.
  */
 function fill(page: Page, spans: number[]): number {
-  const { words, labels, width, regions } = page;
+  const { rgba32, labels, width, regions } = page;
   const label = regions.length - 1;
   const region = regions[label];
   const { color } = region;
-  const count = words.length;
+  const count = rgba32.length;
   const tolerance = TOLERANCE;
   const distanceOf = distance;
   let work = 0;
@@ -129,19 +129,19 @@ function fill(page: Page, spans: number[]): number {
       const held = labels[at];
       if (held === label) continue;
       if (held !== 0) touch(page, at, region);
-      let previous = words[at];
+      let previous = rgba32[at];
       if (held !== 0 || (previous !== color && distanceOf(previous, color) > tolerance)) continue;
 
       let start = at;
       let grain = 0;
       for (; start > rowStart && labels[start - 1] === 0; labels[--start] = label) {
-        if (words[start - 1] === previous) continue;
-        if (distanceOf((previous = words[start - 1]), color) > tolerance) break;
+        if (rgba32[start - 1] === previous) continue;
+        if (distanceOf((previous = rgba32[start - 1]), color) > tolerance) break;
         grain++;
       }
-      for (previous = words[at]; at < rowEnd && labels[at] === 0; labels[at++] = label) {
-        if (words[at] === previous) continue;
-        if (distanceOf((previous = words[at]), color) > tolerance) break;
+      for (previous = rgba32[at]; at < rowEnd && labels[at] === 0; labels[at++] = label) {
+        if (rgba32[at] === previous) continue;
+        if (distanceOf((previous = rgba32[at]), color) > tolerance) break;
         grain++;
       }
       if (start > rowStart && labels[start - 1] !== 0) touch(page, start - 1, region);

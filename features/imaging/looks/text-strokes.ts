@@ -21,7 +21,7 @@ export function drawGaps(
   index: number,
   until: number,
 ): void {
-  const { width, words, gaps, gapNumbers } = page;
+  const { width, rgba32, gaps, gapNumbers } = page;
   const { contrasts, isAfter, isSoft } = found;
   const [share, sharpening] = isSoft ? [0.5, 0] : [SHARP_SHARE, SHARPENING];
   while (index < until) {
@@ -36,7 +36,7 @@ export function drawGaps(
       // A gap may only graze a stroke or a corner, so the full contrast is found by climbing.
       summit = climb(contrasts, peak, width);
       full = Math.max(edge, contrasts[summit], gaps[gapNumbers[summit] - 1].edge);
-      if (full < VISIBLE && (full < VISIBLE / 2 || !isRule(words, summit, step, step === 1 ? width : 1))) least = full;
+      if (full < VISIBLE && (full < VISIBLE / 2 || !isRule(rgba32, summit, step, step === 1 ? width : 1))) least = full;
     }
     let needsOutline = before.ink === after.ink && edge >= OUTLINE.leastContrast && isOutlined(gap);
 
@@ -55,7 +55,7 @@ export function drawGaps(
       }
       if (isStroke && strokeOn !== ink) {
         strokeOn = ink;
-        strokeInk = (inks.isLight(ink) ? inks.dark : inks.light)(words[summit]);
+        strokeInk = (inks.isLight(ink) ? inks.dark : inks.light)(rgba32[summit]);
       }
       out[at] = isStroke ? strokeInk : ink;
     }
@@ -80,8 +80,8 @@ function climb(contrasts: Int16Array, at: number, width: number): number {
   return at;
 }
 
-function isRule(words: Int32Array, at: number, across: number, along: number): boolean {
-  const differs = (offset: number): number => distance(words[at], words[at + offset]);
+function isRule(rgba32: Int32Array, at: number, across: number, along: number): boolean {
+  const differs = (offset: number): number => distance(rgba32[at], rgba32[at + offset]);
   const runsOn = (reach: number): boolean =>
     Math.max(differs(reach * along), differs((reach / 2) * along)) < VISIBLE / 4;
   return (

@@ -1,7 +1,7 @@
 // Text gives each background one ink and each mark on it another, so that the dither leaves no speck and erases nothing.
 import type { InkSet } from '@/features/devices/inks';
-import { inBands, type Pace } from '@/utils/pace';
-import { pixelsOf, wordsOf } from '../pixels';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
+import { pixelsOf, asRgba32 } from '../pixels';
 import { twoTonesOf } from '../tones';
 import type { Pixels } from '../types';
 import { chooseInks } from './text-backgrounds';
@@ -12,25 +12,27 @@ import { drawPhotos } from './text-photos';
 import { findRegions, type Page } from './text-regions';
 import { drawGaps } from './text-strokes';
 
-export async function textLook(source: Pixels, inkSet: InkSet, pace?: Pace): Promise<Pixels> {
+export async function textLook(source: Pixels, inkSet: InkSet, yieldToUi?: YieldToUi): Promise<Pixels> {
   const { width, height } = source;
-  const words = wordsOf(source.data);
-  const out = new Int32Array(words.length);
+  const rgba32 = asRgba32(source.data);
+  const out = new Int32Array(rgba32.length);
   const inks = textInksOf(inkSet);
 
-  const page = await findRegions(words, width, pace);
+  const page = await findRegions(rgba32, width, yieldToUi);
   const largest = page.regions.reduce((a, b) => (b.size > a.size ? b : a));
-  page.regions[0].color = largest.size > 0 ? largest.color : twoTonesOf(words).lightest;
+  page.regions[0].color = largest.size > 0 ? largest.color : twoTonesOf(rgba32).lightest;
   largest.join(page.regions[0]);
-  await drawPhotos(page, out, pace);
-  const contrasts = await findGaps(page, pace);
-  await chooseInks(page, contrasts, inks, pace);
+  await drawPhotos(page, out, yieldToUi);
+  const contrasts = await findGaps(page, yieldToUi);
+  await chooseInks(page, contrasts, inks, yieldToUi);
 
-  await inBands(height, width / 4, pace, (firstRow, endRow) =>
+  await forEachBand(height, width / 4, yieldToUi, (firstRow, endRow) =>
     drawRegions(page, out, firstRow * width, endRow * width),
   );
-  await inBands(page.gaps.length, GAP_WORK, pace, (first, end) => drawGaps(page, contrasts, inks, out, first, end));
-  drawBarcodes(words, width, out);
+  await forEachBand(page.gaps.length, GAP_WORK, yieldToUi, (first, end) =>
+    drawGaps(page, contrasts, inks, out, first, end),
+  );
+  drawBarcodes(rgba32, width, out);
   return pixelsOf(source, out);
 }
 

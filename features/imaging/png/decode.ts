@@ -1,4 +1,4 @@
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { Z_NO_FLUSH, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 import type { Pixels } from '../types';
 import { splitPng } from './chunks';
@@ -25,7 +25,7 @@ function createInflater(input: Uint8Array): (count: number) => Uint8Array {
  * Reads the PNGs that the image manipulator writes. A library decodes in one unbroken stretch, which on Hermes is
  * several times too long for taps to respond (docs/performance.md).
  */
-export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> {
+export async function decodePng(file: Uint8Array, yieldToUi?: YieldToUi): Promise<Pixels> {
   const png = splitPng(file);
   const { width, height } = png;
   const pixelBits = bitsPerPngPixel(png);
@@ -34,7 +34,7 @@ export async function decodePng(file: Uint8Array, pace?: Pace): Promise<Pixels> 
   const unfilter = createUnfilter(stride - 1, Math.ceil(pixelBits / 8));
   const readRow = createRowReader(png);
   const data = new Uint8Array(width * height * 4);
-  await inBands(height, width * 2, pace, (firstRow, endRow) => {
+  await forEachBand(height, width * 2, yieldToUi, (firstRow, endRow) => {
     const lines = inflate((endRow - firstRow) * stride);
     for (let y = firstRow, at = 0; y < endRow; y++, at += stride)
       readRow(unfilter(lines.subarray(at, at + stride)), data.subarray(y * width * 4, (y + 1) * width * 4));

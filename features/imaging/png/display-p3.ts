@@ -1,5 +1,5 @@
 import { inflate } from 'pako';
-import { wordsOf } from '../pixels';
+import { asRgba32 } from '../pixels';
 import { levelsOfLight, toLinear } from '../srgb';
 import { viewOf, type PngParts } from './chunks';
 
@@ -36,12 +36,12 @@ export function convertP3Row(row: Uint8Array, depth: number, rgba: Uint8Array): 
   // Read this way, a sample's high byte is lowest. An 8-bit one is its own low byte, which stretches it to full range.
   const samples = depth === 16 ? new Uint16Array(row.buffer) : row;
   const toLow = depth - 4;
-  const words = wordsOf(rgba);
+  const rgba32 = asRgba32(rgba);
   let red = -1;
   let green = 0;
   let blue = 0;
   let color = 0;
-  for (let at = 0, x = 0, width = words.length; x < width; at += 4, x++) {
+  for (let at = 0, x = 0, width = rgba32.length; x < width; at += 4, x++) {
     const nextRed = samples[at];
     const nextGreen = samples[at + 1];
     const nextBlue = samples[at + 2];
@@ -60,6 +60,6 @@ export function convertP3Row(row: Uint8Array, depth: number, rgba: Uint8Array): 
         ((green709 < 0 ? 0 : green709 > top ? 255 : level[green709 | 0]) << 8) |
         ((blue709 < 0 ? 0 : blue709 > top ? 255 : level[blue709 | 0]) << 16);
     }
-    words[x] = color | (samples[at + 3] << 24);
+    rgba32[x] = color | (samples[at + 3] << 24);
   }
 }

@@ -1,6 +1,6 @@
 import { bitsPerPixel } from '@/features/devices/inks';
 import { joined } from '@/utils/joined';
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { buf as crc32 } from 'crc-32';
 import { Deflate } from 'pako';
 import type { InkPicture, Pixels, Size } from '../types';
@@ -9,21 +9,21 @@ import { INDEXED, SIGNATURE, viewOf } from './chunks';
 const RGBA = 6;
 
 /** An indexed PNG of `size`, each pixel taking its nearest dot. */
-export function encodeInkPng(picture: InkPicture, size: Size = picture, pace?: Pace): Promise<Uint8Array> {
+export function encodeInkPng(picture: InkPicture, size: Size = picture, yieldToUi?: YieldToUi): Promise<Uint8Array> {
   const depth = bitsPerPixel(picture.palette.length);
   const dotAt = (dots: number, pixels: number) => new Uint16Array(pixels).map((_, at) => ((at + 0.5) * dots) / pixels);
   const [columns, rows] = [dotAt(picture.width, size.width), dotAt(picture.height, size.height)];
   const head = [header(size, depth, INDEXED), chunk('PLTE', Uint8Array.from(picture.palette.flat()))];
   // Repeated rows are only copied.
   const rowWork = size.width * Math.min(1, picture.height / size.height);
-  return encode(head, size.height, rowWork, pace, (firstRow, endRow) =>
+  return encode(head, size.height, rowWork, yieldToUi, (firstRow, endRow) =>
     packRows(picture, columns, rows.subarray(firstRow, endRow), depth),
   );
 }
 
-export function encodeColorPng({ width, height, data }: Pixels, pace?: Pace): Promise<Uint8Array> {
+export function encodeColorPng({ width, height, data }: Pixels, yieldToUi?: YieldToUi): Promise<Uint8Array> {
   const rowBytes = width * 4;
-  return encode([header({ width, height }, 8, RGBA)], height, width, pace, (firstRow, endRow) => {
+  return encode([header({ width, height }, 8, RGBA)], height, width, yieldToUi, (firstRow, endRow) => {
     const rows = new Uint8Array((rowBytes + 1) * (endRow - firstRow));
     for (let y = firstRow; y < endRow; y++)
       rows.set(data.subarray(y * rowBytes, (y + 1) * rowBytes), (y - firstRow) * (rowBytes + 1) + 1);
@@ -46,13 +46,15 @@ async function encode(
   head: Uint8Array[],
   height: number,
   rowWork: number,
-  pace: Pace | undefined,
+  yieldToUi: YieldToUi | undefined,
   rowsOf: (firstRow: number, endRow: number) => Uint8Array,
 ): Promise<Uint8Array> {
   const parts = [SIGNATURE, ...head];
   const stream = new Deflate({ level: 0 });
   stream.onData = (piece) => parts.push(chunk('IDAT', piece));
-  await inBands(height, rowWork, pace, (firstRow, endRow) => stream.push(rowsOf(firstRow, endRow), endRow === height));
+  await forEachBand(height, rowWork, yieldToUi, (firstRow, endRow) =>
+    stream.push(rowsOf(firstRow, endRow), endRow === height),
+  );
   return joined([...parts, chunk('IEND', new Uint8Array())]);
 }
 

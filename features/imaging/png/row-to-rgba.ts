@@ -37,9 +37,9 @@ function createLookupReader({ colorType, depth, width, chunks }: PngParts): RowR
   }
   const colorWords = new Int32Array(colors.buffer);
   return (row, rgba) => {
-    const words = new Int32Array(rgba.buffer, rgba.byteOffset, width);
+    const rgba32 = new Int32Array(rgba.buffer, rgba.byteOffset, width);
     for (let x = 0, bit = 0; x < width; x++, bit += depth) {
-      words[x] = colorWords[(row[(bit >> 3) * 4] >> (8 - depth - (bit & 7))) & top];
+      rgba32[x] = colorWords[(row[(bit >> 3) * 4] >> (8 - depth - (bit & 7))) & top];
     }
   };
 }

@@ -8,9 +8,9 @@ export function pixelSourceOf(picture: Picture): PixelSource {
   return {
     width: picture.width,
     height: picture.height,
-    async read(edits, pace) {
+    async read(edits, yieldToUi) {
       const { uri } = await applyEdits(picture.uri, edits);
-      return decodePng(await readTemporary(uri).finally(() => deleteTemporary(uri)), pace);
+      return decodePng(await readTemporary(uri).finally(() => deleteTemporary(uri)), yieldToUi);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { magnification } from '../crop';
 import type { Crop } from '../recipe';
 import type { Pixels, PixelSource, Size } from '../types';
@@ -9,7 +9,15 @@ import { enlargeSharply, readSmallDrawing } from './small-drawing';
 const LEAST_SHARP_ZOOM = 1.5;
 
 /** The part of a picture that `viewport` shows, at its scale and without any margin. */
-export async function readCrop(source: PixelSource, crop: Crop, viewport: Size, pace?: Pace): Promise<Pixels> {
-  const drawing = magnification(crop, source, viewport) >= LEAST_SHARP_ZOOM && (await readSmallDrawing(source, pace));
-  return drawing ? enlargeSharply(drawing, crop, viewport, pace) : source.read(planCrop(source, crop, viewport), pace);
+export async function readCrop(
+  source: PixelSource,
+  crop: Crop,
+  viewport: Size,
+  yieldToUi?: YieldToUi,
+): Promise<Pixels> {
+  const drawing =
+    magnification(crop, source, viewport) >= LEAST_SHARP_ZOOM && (await readSmallDrawing(source, yieldToUi));
+  return drawing
+    ? enlargeSharply(drawing, crop, viewport, yieldToUi)
+    : source.read(planCrop(source, crop, viewport), yieldToUi);
 }

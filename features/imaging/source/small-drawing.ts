@@ -1,7 +1,7 @@
 // Pixel art, icons and tiny codes. Phones only enlarge smoothly, which would blur them.
-import { inBands, type Pace } from '@/utils/pace';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { beforeTurning, shownRect } from '../crop';
-import { pixelsOf, wordsOf } from '../pixels';
+import { pixelsOf, asRgba32 } from '../pixels';
 import type { Crop } from '../recipe';
 import type { Pixels, PixelSource, Size } from '../types';
 import { cutSize } from './edit-plan';
@@ -15,16 +15,16 @@ const MOST_SLOPES = 0.3;
 const LEAST_STEP = 16;
 
 /** All of a picture, if it is such a drawing. */
-export async function readSmallDrawing(source: PixelSource, pace?: Pace): Promise<Pixels | undefined> {
+export async function readSmallDrawing(source: PixelSource, yieldToUi?: YieldToUi): Promise<Pixels | undefined> {
   const { width, height } = source;
   const count = width * height;
   if (count > MOST_PIXELS) return undefined;
-  const pixels = await source.read([], pace);
-  const words = wordsOf(pixels.data);
+  const pixels = await source.read([], yieldToUi);
+  const rgba32 = asRgba32(pixels.data);
   let [repeated, steps, slopes] = [0, 0, 0];
   for (let at = 1, lastRise = 0; at < count; at++) {
-    if (words[at] === words[at - 1] || words[at] === words[at - width]) repeated += 1;
-    const rise = Math.trunc((((words[at] >> 8) & 255) - ((words[at - 1] >> 8) & 255)) / LEAST_STEP);
+    if (rgba32[at] === rgba32[at - 1] || rgba32[at] === rgba32[at - width]) repeated += 1;
+    const rise = Math.trunc((((rgba32[at] >> 8) & 255) - ((rgba32[at - 1] >> 8) & 255)) / LEAST_STEP);
     if (rise !== 0) steps += 1;
     if (rise * lastRise > 0) slopes += 1;
     lastRise = rise;
@@ -33,7 +33,12 @@ export async function readSmallDrawing(source: PixelSource, pace?: Pace): Promis
 }
 
 /** What `viewport` shows of a drawing, each pixel taking its nearest. */
-export async function enlargeSharply(drawing: Pixels, crop: Crop, viewport: Size, pace?: Pace): Promise<Pixels> {
+export async function enlargeSharply(
+  drawing: Pixels,
+  crop: Crop,
+  viewport: Size,
+  yieldToUi?: YieldToUi,
+): Promise<Pixels> {
   const rect = shownRect(crop, drawing, viewport);
   const cut = cutSize(drawing, crop, viewport);
   const offsets = (length: number, start: number, span: number, step: number): number[] =>
@@ -43,11 +48,11 @@ export async function enlargeSharply(drawing: Pixels, crop: Crop, viewport: Size
   for (let turn = 0; turn < crop.rotation; turn++) [across, down] = [down.reverse(), across];
 
   const size = beforeTurning(cut, crop.rotation);
-  const words = wordsOf(drawing.data);
+  const rgba32 = asRgba32(drawing.data);
   const out = new Int32Array(size.width * size.height);
-  await inBands(size.height, size.width, pace, (firstRow, endRow) => {
+  await forEachBand(size.height, size.width, yieldToUi, (firstRow, endRow) => {
     for (let y = firstRow, width = size.width; y < endRow; y++)
-      for (let x = 0, from = down[y]; x < width; x++) out[y * width + x] = words[from + across[x]];
+      for (let x = 0, from = down[y]; x < width; x++) out[y * width + x] = rgba32[from + across[x]];
   });
   return pixelsOf(size, out);
 }

@@ -1,11 +1,11 @@
 import { deleteTemporary, writeTemporary } from '@/services/files';
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { encodeColorPng } from '../png/encode';
 import type { Pixels } from '../types';
 import { applyEdits } from './apply-edits';
 
 /** A temporary PNG that is worth keeping. The system compresses it, far faster than JavaScript could. */
-export async function writePixels(pixels: Pixels, pace: Pace): Promise<string> {
-  const uncompressed = await writeTemporary(await encodeColorPng(pixels, pace));
+export async function writePixels(pixels: Pixels, yieldToUi: YieldToUi): Promise<string> {
+  const uncompressed = await writeTemporary(await encodeColorPng(pixels, yieldToUi));
   return (await applyEdits(uncompressed, []).finally(() => deleteTemporary(uncompressed))).uri;
 }

@@ -1,5 +1,5 @@
 import type { Frame } from '@/features/imaging/types';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { planUpload, type Upload, type UploadForm } from '../protocol/upload';
 
 const compressedPlans = new WeakMap<Frame, Promise<Upload[]>>();
@@ -9,7 +9,7 @@ export function uploadsFor(frame: Frame, compression = true): Promise<Upload[]> 
   const { slots, chunkBytes } = frame.model;
   const options = { compression, slots, chunkBytes };
   if (!compression) return planUpload(frame.bytes, options);
-  const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, options, createPace());
+  const plan = compressedPlans.get(frame) ?? planUpload(frame.bytes, options, createYieldToUi());
   compressedPlans.set(frame, plan);
   return plan;
 }

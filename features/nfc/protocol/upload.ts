@@ -1,4 +1,4 @@
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { CHUNK_BYTES } from '../../devices/models';
 import { compressedPacket, rawPacket } from './commands';
 import { BLOCK_BYTES, compressBlock, literalBlock } from './lzo';
@@ -27,7 +27,7 @@ export function canUpload(frameBytes: number, options: UploadOptions): boolean {
 }
 
 /** Each form that the frame can go in, the best first. */
-export async function planUpload(frame: Uint8Array, options: UploadOptions, pace?: Pace): Promise<Upload[]> {
+export async function planUpload(frame: Uint8Array, options: UploadOptions, yieldToUi?: YieldToUi): Promise<Upload[]> {
   const { compression, slots = 1, chunkBytes = CHUNK_BYTES } = options;
   if (!canUpload(frame.length, options)) {
     throw new RangeError(`${frame.length} bytes do not fit ${slots} ${compression ? 'compressed' : 'raw'} slots`);
@@ -43,7 +43,7 @@ export async function planUpload(frame: Uint8Array, options: UploadOptions, pace
   const packets: Uint8Array[] = [];
   for (const { bytes, ...place } of blocks) {
     packets.push(...blockPackets(place, compressBlock(bytes), chunkBytes));
-    await pace?.();
+    await yieldToUi?.();
   }
   const compressed: Upload = { form: 'compressed', commands: () => packets };
   const literal: Upload = {

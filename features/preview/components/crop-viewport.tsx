@@ -41,7 +41,7 @@ export function CropViewport({ picture, frame, editor, effect, onEffectError }: 
   const { recipe, live: liveCrop, reframe } = editor;
   const original = useOriginal(picture);
   const colors = useColors();
-  const ground = MARGIN_LEVELS[recipe.margin];
+  const background = MARGIN_LEVELS[recipe.margin];
   const stage = useRef<View>(null);
   const size = { width: frame.width, height: frame.height };
   const source = { width: picture.width, height: picture.height };
@@ -90,7 +90,7 @@ export function CropViewport({ picture, frame, editor, effect, onEffectError }: 
       <View ref={stage} collapsable={false} accessibilityIgnoresInvertColors style={styles.stage}>
         <View
           testID="crop-margin"
-          style={[styles.layer, frame, { backgroundColor: `rgb(${ground}, ${ground}, ${ground})` }]}
+          style={[styles.layer, frame, { backgroundColor: `rgb(${background}, ${background}, ${background})` }]}
         />
         <Animated.View style={[styles.layer, layout, centred, placement]}>
           <Image

@@ -6,7 +6,7 @@ import type { Recipe } from '@/features/imaging/recipe';
 import { addToAlbum } from '@/services/add-to-album';
 import { deleteTemporary, writeTemporary } from '@/services/files';
 import { albumPermission } from '@/services/permissions';
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 import { createQueue } from '@/utils/queue';
 
 const queue = createQueue();
@@ -40,5 +40,5 @@ async function save(shown: Shown): Promise<'saved' | 'denied'> {
 async function writeShown({ view, frames, recipe, model }: Shown): Promise<string> {
   if (view === 'original') return writeOriginal(frames, recipe, model);
   const { shown } = await frames.frame(recipe, model);
-  return writeTemporary(await encodeInkPng(shown, shown, createPace()));
+  return writeTemporary(await encodeInkPng(shown, shown, createYieldToUi()));
 }

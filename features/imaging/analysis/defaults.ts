@@ -1,21 +1,21 @@
 import type { DeviceModel } from '@/features/devices/types';
-import type { Pace } from '@/utils/pace';
+import type { YieldToUi } from '@/utils/yield-to-ui';
 import { FILLING_CROP } from '../crop';
-import type { Opening } from '../framing';
+import type { PictureDefaults } from '../framing';
 import { measureTone } from '../looks/photo-tone';
 import { flattenOnto } from '../margin';
-import { wordOf, wordsOf } from '../pixels';
+import { packRgb, asRgba32 } from '../pixels';
 import { readCrop } from '../source/read-crop';
 import type { Pixels, PixelSource, Size } from '../types';
 import { twoTonesOf } from '../tones';
 import { findCodes } from './codes';
-import { contentsOf } from './contents';
-import { groundFor, hasPlainGround, marginFor, marginForCode } from './rim';
+import { traitsOf } from './traits';
+import { backgroundFor, hasPlainBackground, marginFor, marginForCode } from './margins';
 import { measureRows, sumOf } from './rows';
-import { findContents } from './screenshot';
+import { findContentAreas } from './screenshot';
 
 /** Every measure is of a copy with about this many pixels. */
-const SURVEY_PIXELS = 48_000;
+const ANALYSIS_PIXELS = 48_000;
 /** The lines that make a picture mostly writing. A photo may have a few as its caption. */
 const [FEW_LINES, MANY_LINES] = [3, 6];
 /** A soft code is shaded as a photo is, but more regular than any photo of bars or railings. */
@@ -26,9 +26,9 @@ const DIM_GAIN = 1.15;
 const [SHORTEST_SCREEN, TALLEST_SCREEN, TALLEST_PHOTO, SCROLLING] = [1.65, 2.35, 1.9, 2.6];
 
 /** A scrolling screenshot keeps the width of an ordinary one, or its words would blur together. */
-export function surveySize({ width, height }: Size): Size {
+export function analysisSize({ width, height }: Size): Size {
   const screens = Math.min(4, Math.max(1, height / width / SCROLLING));
-  const factor = Math.sqrt((SURVEY_PIXELS * screens) / width / height);
+  const factor = Math.sqrt((ANALYSIS_PIXELS * screens) / width / height);
   return { width: Math.ceil(width * factor), height: Math.ceil(height * factor) };
 }
 
@@ -36,40 +36,44 @@ export function surveySize({ width, height }: Size): Size {
  * How a picture first shows. It is decided once, from all of the picture, so that reframing changes none of it. Any of
  * `models` may have made it, as a saved dither.
  */
-export async function chooseOpening(
+export async function choosePictureDefaults(
   source: PixelSource,
   models: readonly DeviceModel[],
-  pace?: Pace,
-): Promise<Opening> {
-  const small = await readCrop(source, FILLING_CROP, surveySize(source), pace);
-  return openingOf(small, await isSavedDither(source, models, pace), pace);
+  yieldToUi?: YieldToUi,
+): Promise<PictureDefaults> {
+  const small = await readCrop(source, FILLING_CROP, analysisSize(source), yieldToUi);
+  return defaultsFor(small, await isSavedDither(source, models, yieldToUi), yieldToUi);
 }
 
 /** Reduced, its dots would pass for a photograph's grain. */
-async function isSavedDither(source: PixelSource, models: readonly DeviceModel[], pace?: Pace): Promise<boolean> {
+async function isSavedDither(
+  source: PixelSource,
+  models: readonly DeviceModel[],
+  yieldToUi?: YieldToUi,
+): Promise<boolean> {
   const makers = models.filter(({ widthPx, heightPx }) => widthPx === source.width && heightPx === source.height);
   if (makers.length === 0) return false;
-  const inks = new Set(makers.flatMap(({ palette }) => palette.map(wordOf)));
-  return wordsOf((await source.read([], pace)).data).every((word) => inks.has(word));
+  const inks = new Set(makers.flatMap(({ palette }) => palette.map(packRgb)));
+  return asRgba32((await source.read([], yieldToUi)).data).every((pixel) => inks.has(pixel));
 }
 
 /** `small` is all of a picture at its survey size. */
-export async function openingOf(small: Pixels, isDither: boolean, pace?: Pace): Promise<Opening> {
-  const behind = groundFor(small);
-  await flattenOnto(small, behind ?? 'white', pace);
-  const measures = await measureRows(small, pace);
-  const { isDrawn, hasPage, isBlank, isTwoToned, hasBothTones, lines, hasCaption } = contentsOf(measures);
+export async function defaultsFor(small: Pixels, isDither: boolean, yieldToUi?: YieldToUi): Promise<PictureDefaults> {
+  const behind = backgroundFor(small);
+  await flattenOnto(small, behind ?? 'white', yieldToUi);
+  const measures = await measureRows(small, yieldToUi);
+  const { isDrawn, hasPage, isBlank, isTwoToned, hasBothTones, lines, hasCaption } = traitsOf(measures);
   const codes = findCodes(small, measures.rows);
-  await pace?.();
+  await yieldToUi?.();
 
   const tallness = small.height / small.width;
   const hasCode = codes.length > 0;
   const hasWords = hasCaption || lines >= (isDrawn ? 1 : 2);
-  const isOnPlainGround = isDrawn && !isBlank && hasPlainGround(small);
+  const isOnPlainBackground = isDrawn && !isBlank && hasPlainBackground(small);
   const sureCodes = codes.filter(({ aligned }) => isDrawn || hasBothTones || aligned >= SURELY_ALIGNED);
   const isMostlyCode =
-    sumOf(sureCodes, (code) => code.height) > 1 / 2 && twoTonesOf(wordsOf(small.data)).otherShare < 0.1;
-  const lacksBorder = codes.some(({ width }) => width > 0.93) || !hasPlainGround(small);
+    sumOf(sureCodes, (code) => code.height) > 1 / 2 && twoTonesOf(asRgba32(small.data)).otherShare < 0.1;
+  const lacksBorder = codes.some(({ width }) => width > 0.93) || !hasPlainBackground(small);
   const isWriting =
     lines >= (isDrawn || hasPage || tallness > TALLEST_PHOTO ? FEW_LINES : MANY_LINES) ||
     (isDrawn && hasCode && (hasWords || hasPage || isTwoToned)) ||
@@ -78,13 +82,13 @@ export async function openingOf(small: Pixels, isDither: boolean, pace?: Pace): 
   const isScreenshot = isWriting && tallness >= SHORTEST_SCREEN && tallness <= TALLEST_SCREEN;
 
   // The first rule that holds decides. Only the last three cut anything but bare margins.
-  const rules: [holds: boolean, look: Opening['look'], fit: Opening['fit']][] = [
+  const rules: [holds: boolean, look: PictureDefaults['look'], fit: PictureDefaults['fit']][] = [
     [isMostlyCode && lacksBorder, 'text', 'bordered'],
     [isMostlyCode, 'text', 'whole'],
     [isDither, 'as-is', 'whole'],
     [hasWords && tallness > SCROLLING, ownLook, 'top'],
     [isWriting || hasWords || hasCode, ownLook, 'whole'],
-    [behind !== undefined || isOnPlainGround || (isDrawn && isTwoToned && !isBlank), ownLook, 'whole'],
+    [behind !== undefined || isOnPlainBackground || (isDrawn && isTwoToned && !isBlank), ownLook, 'whole'],
     [isDrawn && !isBlank && measureTone(small, 'photo').gain > DIM_GAIN, 'photo', 'centred'],
     [isDrawn, 'as-is', 'centred'],
     [true, 'photo', 'high'],
@@ -95,6 +99,6 @@ export async function openingOf(small: Pixels, isDither: boolean, pace?: Pace): 
     look,
     fit,
     margin,
-    contents: isScreenshot && fit === 'whole' && !isDither ? findContents(small, hasCode) : [],
+    contentAreas: isScreenshot && fit === 'whole' && !isDither ? findContentAreas(small, hasCode) : [],
   };
 }

@@ -6,7 +6,7 @@ const LEAST_EDGES = 9;
 /** In rows. */
 const [LEAST_LINE, MOST_LINE] = [3, 30];
 
-export interface Contents {
+export interface PictureTraits {
   /** Not photographed or painted: it has flat areas, as grass has not, and little shading. */
   isDrawn: boolean;
   /** Much of it is one tone, as a screen is round its photos. */
@@ -40,7 +40,7 @@ function countLines(rows: Row[], strength: Strength): number {
   }).length;
 }
 
-export function contentsOf({ width, rows, flats }: Measures): Contents {
+export function traitsOf({ width, rows, flats }: Measures): PictureTraits {
   const [shaded, sharp] = [sumOf(rows, (row) => row.shaded), sumOf(rows, (row) => row.sharp)];
   const [pixels, flat] = [width * rows.length, sumOf(flats, Number)];
   const [commonest, next] = [...flats].sort((a, b) => b - a);

@@ -1,7 +1,7 @@
 import { AbortedError } from './timing';
 
 /** Awaited between pieces of long work. It lets taps through, and throws once the work is no longer wanted. */
-export type Pace = () => Promise<void> | void;
+export type YieldToUi = () => Promise<void> | void;
 
 const SLICE_MS = 25;
 
@@ -9,7 +9,7 @@ const SLICE_MS = 25;
  * A slice ends by waiting for a timer, since on iOS a chain of idle callbacks would starve every timer. A phone's timers
  * wait for the display, so it is set as the slice begins, and is due by its end.
  */
-export function createPace(signal?: AbortSignal): Pace {
+export function createYieldToUi(signal?: AbortSignal): YieldToUi {
   let sliceEnd = 0;
   let turn: Promise<unknown>;
   function beginSlice(): void {
@@ -26,15 +26,15 @@ export function createPace(signal?: AbortSignal): Pace {
 const BAND_PIXELS = 16_000;
 
 /** Runs `work` over bands of rows, each a few milliseconds long on a phone. */
-export async function inBands(
+export async function forEachBand(
   rows: number,
   rowPixels: number,
-  pace: Pace | undefined,
+  yieldToUi: YieldToUi | undefined,
   work: (firstRow: number, endRow: number) => void,
 ): Promise<void> {
   const bandRows = Math.ceil(BAND_PIXELS / rowPixels);
   for (let row = 0; row < rows; row += bandRows) {
     work(row, Math.min(rows, row + bandRows));
-    await pace?.();
+    await yieldToUi?.();
   }
 }

@@ -1,5 +1,5 @@
-import { inBands, type Pace } from '@/utils/pace';
-import { wordsOf } from '../pixels';
+import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
+import { asRgba32 } from '../pixels';
 import type { Pixels } from '../types';
 
 /** Steps in level: the least that is an edge and not shading, and the least that stands out as print does. */
@@ -41,14 +41,14 @@ export interface Measures {
   flats: number[];
 }
 
-export async function measureRows({ width, height, data }: Pixels, pace?: Pace): Promise<Measures> {
-  const words = wordsOf(data);
+export async function measureRows({ width, height, data }: Pixels, yieldToUi?: YieldToUi): Promise<Measures> {
+  const rgba32 = asRgba32(data);
   const rows: Row[] = [];
   const flats = new Array<number>(16).fill(0);
-  let above = levelsOf(words.subarray(0, width));
-  await inBands(height, width * 2, pace, (firstRow, endRow) => {
+  let above = levelsOf(rgba32.subarray(0, width));
+  await forEachBand(height, width * 2, yieldToUi, (firstRow, endRow) => {
     for (let y = firstRow; y < endRow; y++) {
-      const row = levelsOf(words.subarray(y * width, (y + 1) * width));
+      const row = levelsOf(rgba32.subarray(y * width, (y + 1) * width));
       rows.push({
         faint: strokesIn(row, EDGE),
         stark: strokesIn(row, STARK),
@@ -61,11 +61,11 @@ export async function measureRows({ width, height, data }: Pixels, pace?: Pace):
   return { width, rows, flats };
 }
 
-function levelsOf(words: Int32Array): Uint8Array {
-  const levels = new Uint8Array(words.length);
-  for (let x = 0, width = words.length; x < width; x++) {
-    const word = words[x];
-    levels[x] = ((word & 255) * 77 + ((word >> 8) & 255) * 150 + ((word >> 16) & 255) * 29) >> 8;
+function levelsOf(rgba32: Int32Array): Uint8Array {
+  const levels = new Uint8Array(rgba32.length);
+  for (let x = 0, width = rgba32.length; x < width; x++) {
+    const pixel = rgba32[x];
+    levels[x] = ((pixel & 255) * 77 + ((pixel >> 8) & 255) * 150 + ((pixel >> 16) & 255) * 29) >> 8;
   }
   return levels;
 }

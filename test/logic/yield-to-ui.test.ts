@@ -1,4 +1,4 @@
-import { createPace } from '@/utils/pace';
+import { createYieldToUi } from '@/utils/yield-to-ui';
 
 const FRAME_MS = 16;
 let now, timers;
@@ -23,10 +23,10 @@ async function runThread(work) {
   }
 }
 
-async function workFor(ms, pace = createPace()) {
+async function workFor(ms, yieldToUi = createYieldToUi()) {
   for (let done = 0; done < ms; done += 5) {
     now += 5;
-    await pace();
+    await yieldToUi();
   }
 }
 
@@ -45,11 +45,11 @@ test('long work loses no time waiting for the display', async () => {
 test('work that has waited for something else still yields after one slice', async () => {
   let heldMs;
   await runThread(async () => {
-    const pace = createPace();
+    const yieldToUi = createYieldToUi();
     await new Promise((resume) => setTimeout(resume, 0));
     const resumedAt = now;
     setTimeout(() => (heldMs = now - resumedAt), 0);
-    await workFor(200, pace);
+    await workFor(200, yieldToUi);
   });
   expect(heldMs).toBeLessThanOrEqual(30);
 });

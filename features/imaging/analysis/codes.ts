@@ -1,5 +1,5 @@
 // A code is a band of rows that flip often between two tones, mostly at the same places as the row above.
-import { wordsOf } from '../pixels';
+import { asRgba32 } from '../pixels';
 import { twoTonesOf } from '../tones';
 import type { Pixels } from '../types';
 import { bandsIn, sumOf, type Row } from './rows';
@@ -25,7 +25,7 @@ export interface Code {
 }
 
 export function findCodes({ width, height, data }: Pixels, rows: Row[]): Code[] {
-  const words = wordsOf(data);
+  const rgba32 = asRgba32(data);
   return bandsIn(
     rows.map(({ flips }) => flips.count),
     LEAST_FLIPS,
@@ -40,7 +40,7 @@ export function findCodes({ width, height, data }: Pixels, rows: Row[]): Code[] 
     const aligned = sumOf(band, (flips) => flips.aligned) / count;
     const area = Int32Array.from(
       { length: (right - left) * band.length },
-      (_, at) => words[(first + (at % band.length)) * width + left + Math.floor(at / band.length)],
+      (_, at) => rgba32[(first + (at % band.length)) * width + left + Math.floor(at / band.length)],
     );
     if (count < band.length * MEAN_FLIPS || aligned < LEAST_ALIGNED || Math.abs(darkShare - 0.5) > 0.2) return [];
     const { otherShare, middleShare } = twoTonesOf(area);

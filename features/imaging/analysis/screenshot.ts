@@ -1,6 +1,6 @@
 // Where a phone's screenshot has its content. All lengths are shares of its width, which the system's bars scale with.
-import type { Content } from '../framing';
-import { distance, wordsOf } from '../pixels';
+import type { ContentArea } from '../framing';
+import { distance, asRgba32 } from '../pixels';
 import type { Pixels } from '../types';
 import { bandsIn } from './rows';
 
@@ -25,15 +25,15 @@ function isNavigationBar(marks: number[], mostInRow: number): boolean {
 }
 
 /** The content between both bars, and then with the lower bar too, for a panel that is too tall for the first. */
-export function findContents({ width, height, data }: Pixels, hasCode: boolean): Content[] {
-  const words = wordsOf(data);
+export function findContentAreas({ width, height, data }: Pixels, hasCode: boolean): ContentArea[] {
+  const rgba32 = asRgba32(data);
   // The places in each row where an edge starts or ends. Dense print is one long edge.
   const marks = Array.from({ length: height }, (_, y) => {
     const edges: number[] = [];
     const corner = Math.min(y, height - 1 - y) < BAR_DEPTH * width ? Math.ceil(CORNER * width) : 0;
     for (let x = corner + 1, at = y * width + x, wasEdge = false; x <= width - corner; x++, at++) {
       const isEdge =
-        x < width - corner && words[at] !== words[at - 1] && distance(words[at], words[at - 1]) >= LEAST_STEP;
+        x < width - corner && rgba32[at] !== rgba32[at - 1] && distance(rgba32[at], rgba32[at - 1]) >= LEAST_STEP;
       if (isEdge !== wasEdge) edges.push(x / width);
       wasEdge = isEdge;
     }
