@@ -1,5 +1,5 @@
 import '@/global.css';
-import { StandingMessage } from '@/components/ui/toasts';
+import { PersistentMessage } from '@/components/ui/toasts';
 import { DemoCaseFrame } from '@/features/demo-case/components/demo-case-frame';
 import { radio } from '@/features/nfc/radio';
 import { UndoOffer } from '@/features/recents/components/undo-offer';
@@ -42,9 +42,9 @@ export function App(): ReactElement {
           {isReady && (
             <Surround>
               <ErrorBoundary>
-                <StandingMessage value={<UndoOffer />}>
+                <PersistentMessage value={<UndoOffer />}>
                   <Navigator />
-                </StandingMessage>
+                </PersistentMessage>
               </ErrorBoundary>
             </Surround>
           )}

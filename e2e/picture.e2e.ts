@@ -41,7 +41,7 @@ describe('on one page', () => {
     assert.ok(isSame(await owner.preview({ name: 'saved.png', mimeType: 'image/png', buffer }), previewed));
   });
 
-  test('a transparent picture keeps its transparency until it has a ground, and the saved original shows that ground', async () => {
+  test('a transparent picture keeps its transparency until it has a background, and the saved original shows that background', async () => {
     await previewOn('Case 3.7″', 'hard/white-logo.png');
     const previewed = await owner.pixels('preview-effect');
     await owner.tab('Original');

@@ -24,7 +24,7 @@ for (const setup of SETUPS.filter(([width]) => width < TABLET_WIDTH)) {
     await look('inks', 'Which inks does it have?');
     await owner.tap('Black and white');
     await castCard();
-    await look('sightings', 'Stripes or noise');
+    await look('orientations', 'Stripes or noise');
     await owner.tap('Stripes or noise');
     await castCard();
     await owner.tap('Upright');

@@ -1,6 +1,6 @@
 import { MAX_FEED_BYTES, MAX_IMAGE_BYTES } from '@/constants/limits';
 import { joined } from '@/utils/joined';
-import { within } from '@/utils/timing';
+import { withTimeout } from '@/utils/timing';
 import { isWholeImage } from '@/utils/whole-image';
 import { Platform } from 'react-native';
 
@@ -38,11 +38,11 @@ export async function downloadImage(url: string, signal: AbortSignal): Promise<U
 
 /** The app's only way onto the network: a GET that carries nothing of the owner's. The caller aborts it when done. */
 function get(url: string, init: RequestInit, signal: AbortSignal): Promise<Response> {
-  return within(SILENCE_MS, fetch(url, { ...init, signal, credentials: 'omit' }), signal);
+  return withTimeout(SILENCE_MS, fetch(url, { ...init, signal, credentials: 'omit' }), signal);
 }
 
 async function bodyOf(response: Response, maxBytes: number, signal: AbortSignal): Promise<Uint8Array> {
-  const heard = <T>(step: Promise<T>): Promise<T> => within(SILENCE_MS, step, signal);
+  const heard = <T>(step: Promise<T>): Promise<T> => withTimeout(SILENCE_MS, step, signal);
   if (!response.ok || !response.body) throw new RefusedError(response.status);
   if (Number(response.headers.get('Content-Length')) > maxBytes) throw new TooLargeError();
 

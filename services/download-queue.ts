@@ -30,7 +30,7 @@ onReconnect(() => {
 });
 
 /** Runs `attempt` in its turn, and again whenever the queue had to stop it. `signal` drops it for good. */
-export function inTurn<T>(
+export function queueDownload<T>(
   purpose: Purpose,
   attempt: (stopped: AbortSignal) => Promise<T>,
   signal: AbortSignal,

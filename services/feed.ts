@@ -1,11 +1,11 @@
 import { MAX_FEED_ITEMS } from '@/constants/limits';
-import { within } from '@/utils/timing';
+import { withTimeout } from '@/utils/timing';
 import { buf as crc32 } from 'crc-32';
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { downloadFeed } from './backend';
 import { openDocument } from './document';
-import { inTurn } from './download-queue';
+import { queueDownload } from './download-queue';
 import { cachedFiles } from './files';
 import { createImageCache, type ImageCache } from './image-cache';
 
@@ -42,12 +42,12 @@ export function createFeed<T extends { id: string }>(name: string, itemSchema: v
     ),
     empty: null,
   });
-  let underWay: { calledOff: AbortController; done: Promise<void> } | null = null;
+  let underWay: { controller: AbortController; done: Promise<void> } | null = null;
 
   /** Null if it has not changed. */
   async function fetchList(signal: AbortSignal): Promise<{ checksum: number; items: T[] } | null> {
-    const download = (stopped: AbortSignal) => within(FEED_MS, downloadFeed(name, stopped));
-    const bytes = await inTurn('feed', download, signal);
+    const download = (stopped: AbortSignal) => withTimeout(FEED_MS, downloadFeed(name, stopped));
+    const bytes = await queueDownload('feed', download, signal);
     const checksum = crc32(bytes);
     if (checksum === useFeed.getState().checksum) return null;
     const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
@@ -82,14 +82,14 @@ export function createFeed<T extends { id: string }>(name: string, itemSchema: v
     },
     refresh() {
       if (!underWay) {
-        const calledOff = new AbortController();
-        underWay = { calledOff, done: refresh(calledOff.signal) };
+        const controller = new AbortController();
+        underWay = { controller, done: refresh(controller.signal) };
         useFeed.setState({ isRefreshing: true });
       }
       return underWay.done;
     },
     async clearCache() {
-      underWay?.calledOff.abort();
+      underWay?.controller.abort();
       underWay = null;
       useFeed.setState(useFeed.getInitialState());
       await Promise.all([cache.drop(), images.clear()]);

@@ -3,7 +3,7 @@ import { createQueue } from '@/utils/queue';
 import { isWholeImage } from '@/utils/whole-image';
 import { v5 } from 'uuid';
 import { downloadImage } from './backend';
-import { inTurn, type Purpose } from './download-queue';
+import { queueDownload, type Purpose } from './download-queue';
 import { putWhole, removeAllBut } from './file-store';
 import { cachedFiles, writeTemporary } from './files';
 
@@ -17,7 +17,7 @@ export interface ImageCache {
   freshCopy(url: string, signal: AbortSignal): Promise<string>;
   has(url: string): Promise<boolean>;
   /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
-  distrust(url: string): void;
+  markSuspect(url: string): void;
   clear(): Promise<void>;
 }
 
@@ -25,7 +25,7 @@ export interface ImageCache {
 export function createImageCache(folder: string): ImageCache {
   const pathOf = (url: string): string => `${folder}/${v5(url, v5.URL)}`;
   const changes = createQueue();
-  const distrusted = new Set<string>();
+  const suspect = new Set<string>();
   /** The bytes that are known to fit. */
   let room = 0;
 
@@ -55,14 +55,14 @@ export function createImageCache(folder: string): ImageCache {
   async function obtain(url: string, purpose: Purpose, signal: AbortSignal): Promise<Uint8Array> {
     const path = pathOf(url);
     const saved = await readSaved(path);
-    if (saved && !distrusted.has(url)) return saved;
+    if (saved && !suspect.has(url)) return saved;
     try {
-      const bytes = await inTurn(purpose, (stopped) => downloadImage(url, stopped), signal);
+      const bytes = await queueDownload(purpose, (stopped) => downloadImage(url, stopped), signal);
       await changes(async () => {
         // Another tile may have saved it meanwhile, and be showing that file.
         if (saved || !(await readSaved(path))) await save(path, bytes);
       });
-      distrusted.delete(url);
+      suspect.delete(url);
       return bytes;
     } catch (error) {
       if (saved) return saved;
@@ -74,7 +74,7 @@ export function createImageCache(folder: string): ImageCache {
     localUri: (url, purpose, signal) => obtain(url, purpose, signal).then(() => cachedFiles.uriOf(pathOf(url))),
     freshCopy: (url, signal) => obtain(url, 'opened', signal).then(writeTemporary),
     has: (url) => cachedFiles.exists(pathOf(url)),
-    distrust: (url) => void distrusted.add(url),
+    markSuspect: (url) => void suspect.add(url),
     clear: () => changes(() => removeAllBut(cachedFiles, folder, () => false)),
   };
 }

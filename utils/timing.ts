@@ -1,10 +1,10 @@
 export class AbortedError extends Error {}
-export class DeadlineError extends Error {
+export class TimeoutError extends Error {
   message = 'No answer in time';
 }
 
 /** Settles as `work` does, unless `limitMs` pass or `signal` aborts first. A late result is dropped. */
-export function within<T>(limitMs: number, work: Promise<T>, signal?: AbortSignal): Promise<T> {
+export function withTimeout<T>(limitMs: number, work: Promise<T>, signal?: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
     const settle =
       <V>(finish: (value: V) => void) =>
@@ -15,7 +15,7 @@ export function within<T>(limitMs: number, work: Promise<T>, signal?: AbortSigna
       };
     const fail = settle(reject);
     const abort = () => fail(new AbortedError());
-    const timer = setTimeout(() => fail(new DeadlineError()), limitMs);
+    const timer = setTimeout(() => fail(new TimeoutError()), limitMs);
     signal?.addEventListener('abort', abort);
     work.then(settle(resolve), fail);
     if (signal?.aborted) abort();
@@ -25,9 +25,9 @@ export function within<T>(limitMs: number, work: Promise<T>, signal?: AbortSigna
 /** Waits for `event`, but for no longer than `limitMs`. Throws if `signal` aborts. */
 export async function waitUpTo(limitMs: number, event: Promise<unknown>, signal?: AbortSignal): Promise<void> {
   try {
-    await within(limitMs, event, signal);
+    await withTimeout(limitMs, event, signal);
   } catch (error) {
-    if (!(error instanceof DeadlineError)) throw error;
+    if (!(error instanceof TimeoutError)) throw error;
   }
 }
 

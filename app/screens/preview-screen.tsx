@@ -46,7 +46,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
     <PicturePreview
       picture={picture}
       initialFraming={opened.framing}
-      isGivingWay={another.isOpening}
+      isBeingReplaced={another.isOpening}
       afterCast={{ label: 'Choose another', onPress: chooseAnother }}
       onCast={keepRecord}
       onSetUp={(device) => navigation.navigate('SetUp', { device })}

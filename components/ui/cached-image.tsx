@@ -27,7 +27,7 @@ export function CachedImage<T>({ feed, url, purpose = 'thumbnail', className }: 
 
   const hasFailedToShow = useRef(false);
   function onError(): void {
-    feed.images.distrust(url);
+    feed.images.markSuspect(url);
     if (hasFailedToShow.current) fail();
     else retry();
     hasFailedToShow.current = true;

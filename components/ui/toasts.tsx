@@ -36,17 +36,17 @@ const config: ToastConfig = {
 };
 
 /** A message that follows the owner from screen to screen. Toasts stack beyond it. */
-export const StandingMessage = createContext<ReactNode>(null);
+export const PersistentMessage = createContext<ReactNode>(null);
 
 /** Shows messages at `offset` from one edge of its parent. */
 export function Toasts({ edge, offset }: { edge: 'top' | 'bottom'; offset: number }): ReactElement {
-  const [standing, onLayout] = useMeasuredSize();
-  const beyond = offset + (standing?.height ? standing.height + 8 : 0);
+  const [persistent, onLayout] = useMeasuredSize();
+  const beyond = offset + (persistent?.height ? persistent.height + 8 : 0);
   useEffect(hostMessages, []);
   return (
     <>
       <View className="absolute w-full items-center" style={[styles.passing, { [edge]: offset }]} onLayout={onLayout}>
-        {use(StandingMessage)}
+        {use(PersistentMessage)}
       </View>
       <Toast config={config} position={edge} topOffset={beyond} bottomOffset={beyond} />
     </>

@@ -43,7 +43,7 @@ export const SETUPS: Setup[] = process.env.SCREENSHOTS
       [320, 568, 'light', 'large-type'],
     ];
 
-/** `look` checks what is on the screen, and `open` starts the app afresh. */
+/** `look` checks what is on the screen, and `open` starts a new app. */
 export function tourAt(app: Awaited<ReturnType<typeof launch>>, setup: Setup, part: string) {
   const [width, height, colorScheme, largeType] = setup;
   const options = { viewport: { width, height }, colorScheme, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1 };

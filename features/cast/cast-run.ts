@@ -98,9 +98,9 @@ export class CastRun {
   }
 
   /** The owner says that an unconfirmed cast looks right. */
-  vouch(): void {
+  approveRedraw(): void {
     if (!isRedrawFailure(this.session.failure?.code)) return;
-    this.transport.vouch();
+    this.transport.approveRedraw();
     this.session = { ...this.session, state: 'done', failure: null };
     this.announceDone(true);
   }
@@ -158,8 +158,8 @@ export class CastRun {
     this.transport.close({ succeeded: this.session.state === 'done', text: systemSheetText(this.session) });
   }
 
-  private announceDone(isVouched: boolean): void {
+  private announceDone(isApproved: boolean): void {
     this.onChange(this.session);
-    this.job.onDone?.({ ...this.sent!, isVouched });
+    this.job.onDone?.({ ...this.sent!, isApproved });
   }
 }

@@ -35,8 +35,8 @@ export class Caster {
   }
 
   /** "It looks right". */
-  vouch(): void {
-    this.current?.vouch();
+  approveRedraw(): void {
+    this.current?.approveRedraw();
   }
 
   /** The owner's way out. It closes the sheet, unless that would hide a redraw that it has cut short. */
@@ -53,7 +53,7 @@ export class Caster {
     const { current } = this;
     this.job = this.current = null;
     current?.fail(new CastFailure('cancelled'));
-    this.driver.rest();
+    this.driver.releaseRadio();
     this.onChange(null);
   }
 

@@ -52,5 +52,5 @@ export interface CastJob {
   frameFor(model: DeviceModel, signal: AbortSignal): Promise<Frame>;
   onIdentified(device: Device): void;
   /** Called once for each cast that the tag confirms, or that its owner says looks right. */
-  onDone?(cast: { frame: Frame; device: Device; isVouched: boolean }): void;
+  onDone?(cast: { frame: Frame; device: Device; isApproved: boolean }): void;
 }

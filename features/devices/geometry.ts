@@ -14,7 +14,7 @@ export function withGeometry(model: DeviceModel, { isTall, ...layout }: Geometry
 }
 
 /** The model that draws upright on a unit which shows this model's pictures as `seen`. */
-export function righted(model: DeviceModel, seen: Layout): DeviceModel {
+export function correctedFor(model: DeviceModel, seen: Layout): DeviceModel {
   const { isTall, transpose, flipX, flipY } = geometryOf(model);
   return withGeometry(model, {
     isTall: isTall !== seen.transpose,

@@ -1,8 +1,8 @@
 import { lineLength, withOtherLines } from './geometry';
 import { bitsPerPixel, type InkSet } from './inks';
-import type { DeviceModel, PanelRecord, PanelReport } from './types';
+import type { DeviceModel, PanelSignature, PanelReport } from './types';
 
-const RECORD_FIELDS = ['maker', 'colorCode', 'x', 'y'] as const;
+const SIGNATURE_FIELDS = ['maker', 'colorCode', 'x', 'y'] as const;
 
 /** The marker says four inks, but a six-ink panel built from such a board keeps it. So it only rules out mono. */
 export function suitsInks({ hasMarker, inkTable }: PanelReport, { colorMode, palette }: InkSet): boolean {
@@ -11,14 +11,14 @@ export function suitsInks({ hasMarker, inkTable }: PanelReport, { colorMode, pal
   return !inkTable || (inkTable.inkCodes.length === palette.length && Math.max(...inkTable.inkCodes) < codeLimit);
 }
 
-export function hasRecordOf(record: PanelRecord, { reports }: Pick<DeviceModel, 'reports'>): boolean {
-  return RECORD_FIELDS.every((field) => reports[field] === record[field]);
+export function hasSignatureOf(panel: PanelSignature, { signature }: Pick<DeviceModel, 'signature'>): boolean {
+  return SIGNATURE_FIELDS.every((field) => signature[field] === panel[field]);
 }
 
 function isModelOf(report: PanelReport, model: DeviceModel): boolean {
   // A panel that was set up is known exactly, so another product with its record is not taken for it.
   if (model.unlisted && model.unlisted.hasMarker !== report.hasMarker) return false;
-  return hasRecordOf(report, model) && suitsInks(report, model);
+  return hasSignatureOf(report, model) && suitsInks(report, model);
 }
 
 /** Where the table is unsure of a layout, the tag's own word on its lines outranks it. */

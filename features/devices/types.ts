@@ -16,7 +16,7 @@ export interface Geometry extends Layout {
 }
 
 /** The device info's panel record, by which a model is known. */
-export interface PanelRecord {
+export interface PanelSignature {
   maker: number;
   colorCode: number;
   x: number;
@@ -24,7 +24,7 @@ export interface PanelRecord {
 }
 
 /** All that a tag says of its panel. */
-export interface PanelReport extends PanelRecord {
+export interface PanelReport extends PanelSignature {
   /** Whether a line of the stream is said to run along Y's side, and not X's. Null if it does not say. */
   hasLinesAlongY: boolean | null;
   hasMarker: boolean;
@@ -54,7 +54,7 @@ export interface DeviceModel {
   slots: number;
   /** Pixels at the end of the stream that the panel does not show. They are sent white. */
   hiddenPixels?: number;
-  reports: PanelRecord;
+  signature: PanelSignature;
   /** It stays on the phone, and so answers before any other device. */
   isCase?: boolean;
   /** The layout is the table's, and products that report this record may be laid out otherwise. */
@@ -75,7 +75,7 @@ export const refreshForms = ['polled', 'held'] as const;
 export type RefreshForm = (typeof refreshForms)[number];
 
 /** The device that a set-up is for. Its inks are open to question only if `unlisted` is given. */
-export interface WantedDevice extends Pick<DeviceModel, 'name' | 'reports' | 'unlisted'> {
+export interface WantedDevice extends Pick<DeviceModel, 'name' | 'signature' | 'unlisted'> {
   /** With none, any unit with that record will do. */
   unitId?: string;
 }

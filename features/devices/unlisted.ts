@@ -32,7 +32,7 @@ function firstGuess(report: PanelReport, inks: InkSet): DeviceModel | undefined 
     slots: 1,
     ...inkTable,
     refreshSeconds: inks === twoGreys ? 5 : 30,
-    reports: { maker, colorCode, x, y },
+    signature: { maker, colorCode, x, y },
     unlisted: report,
   };
   const layouts = report.hasLinesAlongY ? [COLUMNS, ROWS] : [ROWS, COLUMNS];

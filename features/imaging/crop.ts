@@ -71,7 +71,7 @@ export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
 }
 
 /** The crop with the centre and zoom that are really on show. One that takes in all of the picture and more is whole. */
-export function settled(crop: Crop, picture: Size, viewport: Size): Crop {
+export function constrained(crop: Crop, picture: Size, viewport: Size): Crop {
   'worklet';
   if (crop.fit !== 'cropped') return crop;
   const { left, top, width, height } = visibleRect(crop, picture, viewport);
@@ -106,7 +106,7 @@ function shifted(crop: Crop, dx: number, dy: number, picture: Size, viewport: Si
 
 export function dragged(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
-  return crop.fit === 'cropped' ? settled(shifted(crop, dx, dy, picture, viewport), picture, viewport) : crop;
+  return crop.fit === 'cropped' ? constrained(shifted(crop, dx, dy, picture, viewport), picture, viewport) : crop;
 }
 
 /** Zooms in, and brings a point of the viewport to its middle. */
@@ -123,7 +123,7 @@ export function zoomed(crop: Crop, factor: number, focus: Point, picture: Size, 
   const centred = zoomedTo(crop, factor, focus, picture, viewport);
   const [dx, dy] = [focus.x - viewport.width / 2, focus.y - viewport.height / 2];
   const points = magnification(centred, picture, viewport);
-  return settled(moved(centred, dx / points, dy / points, picture), picture, viewport);
+  return constrained(moved(centred, dx / points, dy / points, picture), picture, viewport);
 }
 
 export function turned(crop: Crop): Crop {

@@ -1,5 +1,5 @@
 // Which part of a picture each panel gets. docs/pictures.md gives the three rules.
-import { FILLING_CROP, fits, settled, shownRect, visibleRect } from './crop';
+import { FILLING_CROP, fits, constrained, shownRect, visibleRect } from './crop';
 import type { Crop, Recipe } from './recipe';
 import type { Rect, Size } from './types';
 
@@ -57,7 +57,7 @@ function firstCrop({ fit, contentAreas = [] }: PictureDefaults, picture: Size, p
     const crop = cropAround(pixels, 0, picture, panel);
     const half = shareShown(crop) / 2;
     if (half * 2 <= to - from + 1e-9)
-      return settled({ ...crop, y: Math.max(from + half, Math.min(to - half, crop.y)) }, picture, panel);
+      return constrained({ ...crop, y: Math.max(from + half, Math.min(to - half, crop.y)) }, picture, panel);
   }
   if (fit === 'whole' || fit === 'bordered') return { ...FILLING_CROP, fit };
   const shown = shareShown(FILLING_CROP);
@@ -68,7 +68,7 @@ function firstCrop({ fit, contentAreas = [] }: PictureDefaults, picture: Size, p
 function keptInView(crop: ShapedCrop, picture: Size, panel: Size): Crop {
   if (crop.fit !== 'cropped') return crop;
   const shown = shownRect(crop, picture, { width: crop.shape, height: 1 });
-  return settled(cropAround(shown, crop.rotation, picture, panel), picture, panel);
+  return constrained(cropAround(shown, crop.rotation, picture, panel), picture, panel);
 }
 
 export function recipeFor(framing: Framing, picture: Size, panel: Size): Recipe {

@@ -23,7 +23,7 @@ export interface RadioLink {
   /** Starts one cast's use of the radio. It queues behind the close of the last, and `signal` drops all that is to come. */
   open(signal: AbortSignal, note: Note, prompt: string): RadioChannel;
   /** No cast will follow at once, so the reader can go off. */
-  rest(): void;
+  releaseRadio(): void;
 }
 
 export interface RadioChannel {
@@ -43,14 +43,14 @@ export interface RadioChannel {
 
 /** For a system that limits a session and covers the app with its own sheet. */
 export interface SystemSession {
-  limits: Allowance;
-  timeLeft(): Allowance;
+  limits: TimeLimits;
+  timeLeft(): TimeLimits;
   /** Ends the session; the next `find` opens a new one. */
   renew(): void;
   show(text: string): void;
 }
 
-export interface Allowance {
+export interface TimeLimits {
   sessionMs: number;
   /** Of contact with a tag. A held refresh outlasts it. */
   contactMs: number;
@@ -88,7 +88,7 @@ export interface CastDriver {
   prepare(frame: Frame): void;
   /** Abort `signal` and then close the transport, however the cast ends. */
   open(prompt: string, signal: AbortSignal): CastTransport;
-  rest(): void;
+  releaseRadio(): void;
 }
 
 /** One cast's conversation with a tag. `detect` and `draw` may throw `StartOver`. */
@@ -101,7 +101,7 @@ export interface CastTransport {
   /** Whether a refresh was sent and not refused. */
   hasStartedRedraw(): boolean;
   /** The owner has seen that an unconfirmed redraw was whole. */
-  vouch(): void;
+  approveRedraw(): void;
   show(text: string): void;
   note: Note;
   /** What has passed so far, with nothing of the picture or the tag's identity. */

@@ -1,6 +1,6 @@
 import type { CastJob } from '@/features/cast/types';
-import { lineLength, righted, withOtherLines } from '@/features/devices/geometry';
-import { hasRecordOf, recognise } from '@/features/devices/recognise';
+import { lineLength, correctedFor, withOtherLines } from '@/features/devices/geometry';
+import { hasSignatureOf, recognise } from '@/features/devices/recognise';
 import {
   isKnown,
   keepSetUp,
@@ -39,7 +39,7 @@ export interface AnswerStep {
   failed: DeviceModel[];
 }
 
-export type Step = InksStep | CardStep | AnswerStep | { name: 'no-way'; wanted: WantedDevice };
+export type Step = InksStep | CardStep | AnswerStep | { name: 'nothing-left'; wanted: WantedDevice };
 
 /** A panel that was set up before starts from where that ended, so that its card shows the result. */
 export function inkChoices({ unlisted, unitId }: WantedDevice): DeviceModel[] {
@@ -59,16 +59,16 @@ export function firstStep(wanted: WantedDevice | undefined): Step {
 
 /** `onCard` gets null as a new card starts to replace the last, which can then no longer be answered for. */
 export function cardJob({ wanted, model, failed }: CardStep, onCard: (answer: AnswerStep | null) => void): CastJob {
-  let taker: WantedDevice | undefined;
+  let recipient: WantedDevice | undefined;
   return {
     previewedModel: () => model ?? targetModel(),
     recognise(report, unitId) {
-      const target = taker ?? wanted;
+      const target = recipient ?? wanted;
       const known = recogniseUnit(report, unitId);
-      if (!target || (hasRecordOf(report, target) && unitId === (target.unitId ?? unitId)))
+      if (!target || (hasSignatureOf(report, target) && unitId === (target.unitId ?? unitId)))
         return model ? recognise(report, [model]) : known;
       if (known)
-        throw new CastFailure('wrong-device', { device: { name: known.name, reports: known.reports, unitId } });
+        throw new CastFailure('wrong-device', { device: { name: known.name, signature: known.signature, unitId } });
       return undefined;
     },
     frameFor: testCardFrame,
@@ -77,7 +77,7 @@ export function cardJob({ wanted, model, failed }: CardStep, onCard: (answer: An
       onCard(null);
     },
     onDone({ device }) {
-      taker = { ...device.model, unitId: device.unitId };
+      recipient = { ...device.model, unitId: device.unitId };
       noteShown(device, 'test card');
       onCard({ name: 'answer', device, failed });
     },
@@ -103,10 +103,10 @@ export function afterMiss({ device: { model, unitId }, ...step }: AnswerStep, mi
   const otherLines = miss === 'stripes' && untriedLines(model, failed);
   if (otherLines) return { name: 'card', wanted, model: otherLines, failed };
   const choices = inkChoices(wanted);
-  return choices.length > 1 ? { name: 'inks', wanted, choices, failed } : { name: 'no-way', wanted };
+  return choices.length > 1 ? { name: 'inks', wanted, choices, failed } : { name: 'nothing-left', wanted };
 }
 
 /** The only step that keeps a set-up. It resolves to whether that was stored. */
-export function keepSighting({ device }: AnswerStep, seen: Layout): Promise<boolean> {
-  return keepSetUp({ ...device, model: righted(device.model, seen) });
+export function keepOrientation({ device }: AnswerStep, seen: Layout): Promise<boolean> {
+  return keepSetUp({ ...device, model: correctedFor(device.model, seen) });
 }

@@ -3,7 +3,7 @@ import {
   BLUE,
   circle,
   grid,
-  ground,
+  background,
   landscape,
   line,
   path,
@@ -23,7 +23,7 @@ import {
 export function tideFans(): Drawing {
   const random = randomFrom(5);
   return portrait(
-    ground(WHITE),
+    background(WHITE),
     grid(6, 27, (column, row) => {
       const ink = [BLUE, BLUE, BLUE, BLUE, BLUE, RED, YELLOW][Math.floor(random() * 7)];
       return times(5, (ring) =>
@@ -66,7 +66,7 @@ export function quarterTurns(): Drawing {
 
 export function sunflowerSpiral(): Drawing {
   return landscape(
-    ground(BLACK),
+    background(BLACK),
     times(1100, (seed) => {
       const ink = seed < 90 ? WHITE : seed % 21 < 7 && seed > 230 ? RED : YELLOW;
       return placed(
@@ -93,13 +93,13 @@ export function windingPaths(): Drawing {
         line('M0-75A75 75 0 0 1-75 0M0 75A75 75 0 0 1 75 0', color, width),
       ),
     );
-  return landscape(ground(YELLOW), layer(BLACK, 56), layer(WHITE, 40), layer(RED, 16));
+  return landscape(background(YELLOW), layer(BLACK, 56), layer(WHITE, 40), layer(RED, 16));
 }
 
 export function ridgeLines(): Drawing {
   const random = randomFrom(21);
   return portrait(
-    ground(WHITE),
+    background(WHITE),
     circle(520, 300, 170, RED),
     times(24, (row) => {
       const [a, b, c] = [row * 0.42 + random() * 0.7, row * 0.9 + random(), random() * 6];
@@ -118,7 +118,7 @@ export function citrus(): Drawing {
     circle(0, 0, 104, WHITE) +
     times(9, (i) => placed(0, 0, i * 40, 1, path('M0-20L-23-84Q0-92 23-84Z', ink, stroke(ink, 9))));
   return landscape(
-    ground(BLACK),
+    background(BLACK),
     grid(6, 5, (column, row) => {
       const isBlood = (column + row * 2) % 3 === 0;
       return placed(

@@ -3,7 +3,7 @@ import {
   BLUE,
   circle,
   GREEN,
-  ground,
+  background,
   landscape,
   line,
   path,
@@ -48,7 +48,7 @@ export function koiPond(): Drawing {
     times(8, (i) => placed(0, 0, i * 45, 1, path('M0 0Q26-34 0-66Q-26-34 0 0Z', WHITE, stroke(BLACK, 4)))) +
     circle(0, 0, 17, YELLOW);
   return portrait(
-    ground(BLACK),
+    background(BLACK),
     times(7, (i) => circle(400, 600, 110 + i * 92, 'none', `${stroke(WHITE, 4)} stroke-dasharray="${90 + i * 50} 46"`)),
     placed(270, 520, 24, 1.25, ...koi(RED)),
     placed(545, 700, 204, 1.25, ...koi(YELLOW)),
@@ -70,7 +70,7 @@ export function redSunPeaks(): Drawing {
       path('M0 12L100 156L52 130L22 196L-18 132L-62 176L-88 138Z', WHITE),
     );
   return portrait(
-    ground(WHITE),
+    background(WHITE),
     circle(400, 400, 270, RED),
     times(4, (i) => line(`M${[40, 110, 540, 600][i]} ${[260, 300, 420, 460][i]}h190`, YELLOW, 22)),
     peak(640, 620, 0.8),
@@ -83,7 +83,7 @@ export function redSunPeaks(): Drawing {
 export function desertRoad(): Drawing {
   const cactus = line('M0 0V-230M0-80H-40Q-62-80-62-104V-160M0-120H38Q60-120 60-144V-190', BLACK, 36);
   return landscape(
-    ground(YELLOW),
+    background(YELLOW),
     times(9, (i) => placed(600, 560, i * 20 - 80, 1, path('M0 0L-70-900H70Z', WHITE))),
     circle(600, 520, 215, RED, stroke(YELLOW, 30)),
     path(
@@ -104,7 +104,7 @@ export function nightWatch(): Drawing {
   const eye = (x: number) =>
     placed(x, -356, 0, 1, path('M-24 0Q0-22 24 0Q0 22-24 0Z', YELLOW), line('M0-9V9', BLACK, 7));
   return portrait(
-    ground(BLACK),
+    background(BLACK),
     stars(3, 90, 900),
     circle(400, 540, 345, YELLOW),
     circle(190, 430, 34, WHITE),
@@ -137,7 +137,7 @@ export function lighthouse(): Drawing {
     );
   const band = (i: number) => path(`M${-48 - i * 7} ${i * 72}H${48 + i * 7}l7 72H${-55 - i * 7}Z`, i % 2 ? WHITE : RED);
   return landscape(
-    ground(BLACK),
+    background(BLACK),
     stars(8, 70, 640),
     path('M600 215L0 70V340ZM600 215L1200 70V340Z', YELLOW),
     placed(
@@ -172,7 +172,7 @@ export function poppies(): Drawing {
     [520, 800, 0.7],
   ];
   return portrait(
-    ground(WHITE),
+    background(WHITE),
     circle(430, 520, 340, YELLOW),
     ...heads.map(([x, y], i) => line(`M${x} ${y}Q${x + 40} 900 ${350 + i * 22} 1210`, BLACK, 11)),
     times(4, (i) => placed(350 + i * 30, 1190, [-55, -25, 30, 62][i], 1.3, leaf)),
@@ -197,7 +197,7 @@ export function balloons(): Drawing {
     path(`${through(60, (t) => [t * 1240 - 20, top + 46 * Math.sin(t * 6 + phase)])}V920H-20Z`, fill, stroke(BLACK, 6));
   const cloud = path('M-110 0A42 42 0 0 1-62-56A62 62 0 0 1 56-50A40 40 0 0 1 110 0Z', WHITE, stroke(BLACK, 6));
   return landscape(
-    ground(WHITE),
+    background(WHITE),
     placed(190, 190, 0, 1.1, cloud),
     placed(1020, 560, 0, 1, cloud),
     hill(720, 0, YELLOW),

@@ -26,7 +26,7 @@ export const stroke = (color: string, width: number): string =>
   `stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"`;
 export const rect = (x: number, y: number, width: number, height: number, fill: string, more = ''): string =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}" ${more}/>`;
-export const ground = (fill: string): string => rect(0, 0, 1200, 1200, fill);
+export const background = (fill: string): string => rect(0, 0, 1200, 1200, fill);
 export const circle = (x: number, y: number, radius: number, fill: string, more = ''): string =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}" ${more}/>`;
 export const path = (outline: string, fill: string, more = ''): string =>

@@ -145,7 +145,7 @@ test('a unit is asked about if its layout was made for what may be another unit'
 
 test("an older correction outranks the tag's word on its lines", async () => {
   restoreFixture('format-1');
-  const report = { ...CASE.reports, hasLinesAlongY: true, hasMarker: false, inkTable: null };
+  const report = { ...CASE.signature, hasLinesAlongY: true, hasMarker: false, inkTable: null };
   const { layout } = recognise(report, (await launch()).ownersModels('any unit'));
   expect(layout).toEqual({ transpose: false, flipX: true, flipY: false });
 });

@@ -202,7 +202,7 @@ describe('Photo', () => {
 });
 
 describe('Text', () => {
-  /** Rows of strokes two dots wide, on any ground. */
+  /** Rows of strokes two dots wide, on any background. */
   const written = (groundAt, inkAt) => {
     const isStroke = (x, y) => x > 20 && x < 220 && y > 20 && y < 400 && x % 6 < 2 && y % 30 < 10;
     return { isStroke, pixels: paint(240, 416, (x, y) => (isStroke(x, y) ? inkAt : groundAt)(x, y)) };

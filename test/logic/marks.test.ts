@@ -48,7 +48,7 @@ const scenes = fc.record({
   detail: fc.constantFrom(2, 2, 1, 0.5, 0.25),
 });
 
-/** The scene as the panel gets it. In the mask, red numbers each ground and each line of lettering, and green is 255 on lettering. */
+/** The scene as the panel gets it. In the mask, red numbers each background and each line of lettering, and green is 255 on lettering. */
 function render({ model: { widthPx: width, heightPx: height }, page, gradient, rows, zoom, at, detail }, isMask) {
   const rowHeight = height / rows.length;
   const fill = (rgb, id, isLetters = false) => `rgb(${isMask ? [id * 10, isLetters ? 255 : 0, 0] : rgb})`;
@@ -77,7 +77,7 @@ function render({ model: { widthPx: width, heightPx: height }, page, gradient, r
   return resample({ width: image.width, height: image.height, data: image.pixels }, { width, height });
 }
 
-/** For each line: how many of its dots an eye can tell from the ground beside them, and how many have that ground's ink. */
+/** For each line: how many of its dots an eye can tell from the background beside them, and how many have that background's ink. */
 function erasedIn(source, mask, { width, height, indices }) {
   const lines = new Map();
   const reach = 6;
@@ -103,7 +103,7 @@ function erasedIn(source, mask, { width, height, indices }) {
 }
 
 test(
-  `over ${RUNS} pages, lettering of any colour, weight and size takes another ink than its ground`,
+  `over ${RUNS} pages, lettering of any colour, weight and size takes another ink than its background`,
   async () => {
     let checked = 0;
     await fc.assert(

@@ -202,7 +202,7 @@ test('red lettering is red, yellow is yellow, and a grey ramp has no coloured do
   expect(new Set((await open('hard/grey-ramp.png')).shown.indices)).toEqual(new Set([BLACK, WHITE]));
 });
 
-test("a two-tone sticker's ground is unlike both its tones", async () => {
+test("a two-tone sticker's background is unlike both its tones", async () => {
   expect(shares((await open('hard/two-tone-sticker.png')).shown, [0, 0, 240, 60])[WHITE]).toBeCloseTo(0.4, 1);
 });
 
@@ -214,7 +214,7 @@ test('a dark figure with a white middle is on white, though most of it is pale',
   expect((await open(sticker)).recipe).toMatchObject({ fit: 'whole', margin: 'white' });
 });
 
-test('a drawing on a plain ground is whole', async () => {
+test('a drawing on a plain background is whole', async () => {
   const disc = paint(400, 300, (x, y) => (Math.hypot(x - 200, y - 150) < 130 ? [220, 60, 40] : [200, 230, 250]));
   expect((await open(disc)).recipe).toMatchObject({ look: 'as-is', fit: 'whole' });
 });

@@ -23,7 +23,7 @@ export class FakeAndroidNfc extends FakePhone {
   discoveryMs = 150;
   /** Whenever it is found under the reader; whenever the reader comes on, too; once a visit; or never. */
   announces: 'when-found' | 'when-on' | 'once' | 'never' = 'when-found';
-  /** Turning reader mode off, or pausing, drops the tag, which is then found afresh. */
+  /** Turning reader mode off, or pausing, drops the tag, which is then found again. */
   dropsTagWithReader = true;
   /** Before the patch of December 2022, an old handle may reach a tag that the system has found again. */
   takesOldHandles = false;

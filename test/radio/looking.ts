@@ -1,7 +1,7 @@
 import type { Rgb } from '@/features/devices/types';
 import { cardCells, seenAs } from '@/features/imaging/test-card';
 import type { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
-import { SIGHTINGS } from '@/features/set-up/sightings';
+import { ORIENTATIONS } from '@/features/set-up/orientations';
 
 const WHITE = 1;
 // Jest's sandbox makes each look-up of a global slow.
@@ -18,7 +18,7 @@ export function matchOn({ screen, panel: { width } }: StandInTag, palette: reado
     const [x, y] = [at % width, floor(at / width)];
     [left, right, top, bottom] = [min(left, x), max(right, x + 1), min(top, y), y + 1];
   });
-  const matches = SIGHTINGS.filter(({ seen }) => {
+  const matches = ORIENTATIONS.filter(({ seen }) => {
     const small = seenAs(cardCells(palette), seen);
     const cell = (right - left) / small.width;
     if (cell !== (bottom - top) / small.height) return false;

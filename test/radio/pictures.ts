@@ -30,6 +30,6 @@ export function pictureFor(picture: Picture, model: DeviceModel) {
 }
 
 export function shows({ screen, panel }: StandInTag, picture: Picture): boolean {
-  const model = findModel(Object.keys(panels).find((modelId) => panels[modelId].record === panel.record));
+  const model = findModel(Object.keys(panels).find((modelId) => panels[modelId].signature === panel.signature));
   return screen !== null && Buffer.compare(screen, pictureFor(picture, model).indices) === 0;
 }

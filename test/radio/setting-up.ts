@@ -13,7 +13,7 @@ import {
 } from '@/features/devices/stores/device-store';
 import { makeFrame } from '@/features/imaging/frame';
 import { StandInTag } from '@/features/nfc/stand-in/stand-in-tag';
-import { afterInks, afterMiss, cardJob, firstStep, keepSighting } from '@/features/set-up/set-up-flow';
+import { afterInks, afterMiss, cardJob, firstStep, keepOrientation } from '@/features/set-up/set-up-flow';
 import * as fc from 'fast-check';
 import { disk } from '../fakes/file-system';
 import { matchOn } from './looking';
@@ -68,10 +68,10 @@ export async function expectPreviewOnScreen(panel) {
 /** Goes through the flow, and gives what each card looked like. */
 export async function setUp(panel, device?) {
   const { rig, tag } = rigFor(panel);
-  const sightings = [];
+  const answers = [];
   const isRightInks = ({ palette }) => palette.length === INKS[panel.bits];
   let step = firstStep(device);
-  while (sightings.length < 5) {
+  while (answers.length < 5) {
     if (step.name === 'inks') step = afterInks(step, step.choices.find(isRightInks));
     expect(step.name).toBe('card');
     rig.caster.start(cardJob(step, (next) => (step = next)));
@@ -80,16 +80,16 @@ export async function setUp(panel, device?) {
     const match = matchOn(tag, step.device.model.palette);
     if (match && isRightInks(step.device.model)) {
       expect(new Set(tag.screen).size).toBe(INKS[panel.bits]);
-      expect(await keepSighting(step, match.seen)).toBe(true);
-      sightings.push(match.label);
+      expect(await keepOrientation(step, match.seen)).toBe(true);
+      answers.push(match.label);
       break;
     }
-    sightings.push(isRightInks(step.device.model) ? 'Stripes' : 'Wrong colors');
+    answers.push(isRightInks(step.device.model) ? 'Stripes' : 'Wrong colors');
     step = afterMiss(step, isRightInks(step.device.model) ? 'stripes' : 'inks');
   }
   await advance(0);
   expect(rig.phone.commands.filter(({ bytes }) => !ALLOWED.includes(bytes[1]))).toEqual([]);
-  return sightings;
+  return answers;
 }
 
 const mountings = fc.record({

@@ -70,7 +70,7 @@ test("the time to hold stands beside the transfer's, and is the device's own aft
 });
 
 test('an unconfirmed cast offers "It looks right" beside Retry, which keeps its record', async () => {
-  placeDevice(SIGN).habits.idleAtFirstMs = Infinity;
+  placeDevice(SIGN).behaviour.idleAtFirstMs = Infinity;
   await press('Cast Now');
   await seesLater('Sent but not confirmed');
   expect(screen.getByLabelText('Retry')).toBeEnabled();

@@ -88,7 +88,7 @@ describe('an unlisted panel', () => {
     expect(
       screen.getByText(`Your ${PANEL} still shows the test card. Tap Cast Now to send this picture.`),
     ).toBeOnTheScreen();
-    tag.habits.weakRefreshes = 1;
+    tag.behaviour.weakRefreshes = 1;
     await press('Cast Now');
     await screen.findByText('Move the phone closer');
     await restartApp();
@@ -238,11 +238,11 @@ describe('an unlisted panel', () => {
 describe('the test card', () => {
   test('corrects the device that took it on a fresh install, and a repeat shows the result', async () => {
     const tag = placeDevice(SIGN, { fromRight: true });
-    for (const sighting of ['Mirrored', 'Upright']) {
+    for (const orientation of ['Mirrored', 'Upright']) {
       await openTestCard();
       await castCard();
       expect(screen.getByText('What does your Sign 2.9″ show?')).toBeOnTheScreen();
-      expect(await answerFrom(tag)).toBe(sighting);
+      expect(await answerFrom(tag)).toBe(orientation);
       await expectPreviewCast(tag);
     }
     expect(useDeviceStore.getState().units).toMatchObject([{ modelId: SIGN }]);
@@ -261,7 +261,7 @@ describe('the test card', () => {
     await press('Close');
     expect(offersAnswers()).toBe(false);
 
-    placeDevice(SIGN).habits.idleAtFirstMs = Infinity;
+    placeDevice(SIGN).behaviour.idleAtFirstMs = Infinity;
     await press('Cast test card');
     await seesLater('Sent but not confirmed');
     await press('It has finished');
@@ -319,7 +319,7 @@ describe('a model of unsure layout', () => {
   });
 
   test('is not asked about again by an owner who has just said that it looks right', async () => {
-    placeDevice(KEYRING).habits.idleAtFirstMs = Infinity;
+    placeDevice(KEYRING).behaviour.idleAtFirstMs = Infinity;
     await press('Cast Now');
     await seesLater('Sent but not confirmed');
     await cast('It looks right');

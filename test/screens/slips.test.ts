@@ -25,7 +25,7 @@ import { seedRecords } from '../support/seed-records';
 import { takeComplaints } from './phone';
 import { placeDevice } from './phone-nfc';
 
-/** The phone's uptime when the test began, as the tests' own clock starts afresh. */
+/** The phone's uptime when the test began, as the tests' own clock starts again. */
 let uptime = 0;
 beforeEach(() => void (uptime += 1e6));
 

@@ -18,7 +18,7 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
   const { items, status, isOffline, pull, retry } = useLiveFeed(artworkFeed);
   const ordered = useMemo(() => [...(items ?? [])].sort((a, b) => a.order - b.order), [items]);
   // Opening an artwork saves it, so the tiles look again on each return to this screen.
-  const isCutOff = useIsFocused() && (isOffline || status === 'failed');
+  const isUnreachable = useIsFocused() && (isOffline || status === 'failed');
   const [size, onLayout] = useMeasuredSize();
   const columns = size && size.width >= TABLET_WIDTH ? Math.floor(size.width / 190) : 2;
 
@@ -52,7 +52,7 @@ export function ArtworkGrid({ header, onOpen }: { header: ReactNode; onOpen(item
         ListEmptyComponent={<NoArtwork status={items ? 'fresh' : status} retry={retry} />}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, paddingHorizontal: GAP / 2 }}>
-            <ArtworkTile item={item} isCutOff={isCutOff} onPress={() => onOpen(item)} />
+            <ArtworkTile item={item} isUnreachable={isUnreachable} onPress={() => onOpen(item)} />
           </View>
         )}
       />

@@ -13,13 +13,16 @@ const NOT_SAVED = 'Not saved';
 interface ArtworkTileProps {
   item: ArtworkItem;
   /** From the backend, so that only saved artwork opens. */
-  isCutOff: boolean;
+  isUnreachable: boolean;
   onPress(): void;
 }
 
-export function ArtworkTile({ item, isCutOff, onPress }: ArtworkTileProps): ReactElement {
+export function ArtworkTile({ item, isUnreachable, onPress }: ArtworkTileProps): ReactElement {
   const { value: cannotOpen } = useResult(
-    useCallback(async () => isCutOff && !(await artworkFeed.images.has(item.fullUrl)), [isCutOff, item.fullUrl]),
+    useCallback(
+      async () => isUnreachable && !(await artworkFeed.images.has(item.fullUrl)),
+      [isUnreachable, item.fullUrl],
+    ),
   );
   return (
     <View>

@@ -14,7 +14,7 @@ function bundledFeed(): Feed<ArtworkItem> {
   );
   return {
     useFeed: create(() => ({ items, status: 'fresh', isRefreshing: false, checksum: null })),
-    images: { ...bundledImages, has: async () => true, distrust: nothingToDo, clear: nothingToDo },
+    images: { ...bundledImages, has: async () => true, markSuspect: nothingToDo, clear: nothingToDo },
     restore: nothingToDo,
     refresh: nothingToDo,
     clearCache: nothingToDo,

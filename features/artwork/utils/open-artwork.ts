@@ -25,7 +25,7 @@ export async function openArtwork({ fullUrl, widthPx, heightPx }: ArtworkItem, s
   try {
     return await importPicture({ uri, width: widthPx, height: heightPx });
   } catch (cause) {
-    if (!isDiskFull(cause)) artworkFeed.images.distrust(fullUrl);
+    if (!isDiskFull(cause)) artworkFeed.images.markSuspect(fullUrl);
     throw cause;
   } finally {
     deleteTemporary(uri);

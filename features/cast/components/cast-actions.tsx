@@ -10,28 +10,28 @@ import { caster } from '../stores/cast-store';
 import type { CastSession } from '../types';
 import { copyDetails } from '../utils/copy-details';
 
-export interface WayOn {
+export interface SheetButton {
   label: string;
   onPress(): void;
 }
 
 /** What a screen adds to the buttons of its casts. */
-export interface CastWays {
+export interface CastSheetOptions {
   /** For a cast that is done but is only a step: it takes the lead from "Cast again". */
-  onward?: WayOn;
+  nextStep?: SheetButton;
   /** Asked of a cast that is done, above "Cast again". */
   question?: ReactNode;
   /** It is offered beneath "Cast again". */
-  next?: WayOn;
+  next?: SheetButton;
   /** How the owner says that an unconfirmed cast was drawn. */
-  vouchLabel?: string;
+  approveLabel?: string;
   onSetUp(device: WantedDevice): void;
 }
 
 /** The buttons of a session that has ended. */
-export function CastActions({ session, ...ways }: CastWays & { session: CastSession }): ReactElement {
+export function CastActions({ session, ...options }: CastSheetOptions & { session: CastSession }): ReactElement {
   const { failure } = session;
-  const { onward, question, next, vouchLabel = 'It looks right', onSetUp } = ways;
+  const { nextStep, question, next, approveLabel = 'It looks right', onSetUp } = options;
   const [copied, setCopied] = useState<CastSession | null>(null);
 
   async function copy(): Promise<void> {
@@ -53,19 +53,19 @@ export function CastActions({ session, ...ways }: CastWays & { session: CastSess
     ? [
         other && { label: 'Set it up', onPress: () => setUp(other) },
         repeat,
-        isRedrawFailure(failure.code) && { label: vouchLabel, onPress: () => caster.vouch() },
+        isRedrawFailure(failure.code) && { label: approveLabel, onPress: () => caster.approveRedraw() },
         failure.code === 'nfc-off' && radio.openSettings && { label: 'Open NFC settings', onPress: openNfcSettings },
         { label: copied === session ? 'Details copied' : 'Copy details', onPress: copy },
       ]
-    : [onward, repeat, next];
-  const [main, ...others] = offered.filter((way) => !!way);
+    : [nextStep, repeat, next];
+  const [main, ...others] = offered.filter((button) => !!button);
   return (
     <View className="gap-1 pt-4">
       {!failure && question}
       <Button kind="primary" {...main} />
       <View className="flex-row flex-wrap">
-        {others.map((way, place) => (
-          <Button key={place} kind="plain" className="grow" {...way} />
+        {others.map((button, place) => (
+          <Button key={place} kind="plain" className="grow" {...button} />
         ))}
       </View>
     </View>

@@ -11,17 +11,17 @@ import { useCastFeedback } from '../hooks/use-cast-feedback';
 import { caster, useCastStore } from '../stores/cast-store';
 import type { CastSession } from '../types';
 import { adjustmentNote, describeSession } from '../utils/wording';
-import { CastActions, type CastWays } from './cast-actions';
+import { CastActions, type CastSheetOptions } from './cast-actions';
 import { CastGauge } from './cast-gauge';
 
 const HINT_AFTER_SECONDS = 8;
 
-export function CastSheet(ways: CastWays): ReactElement | null {
+export function CastSheet(options: CastSheetOptions): ReactElement | null {
   const session = useCastStore((store) => store.session);
-  return session && <OpenCastSheet session={session} {...ways} />;
+  return session && <OpenCastSheet session={session} {...options} />;
 }
 
-function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }): ReactElement {
+function OpenCastSheet({ session, ...options }: CastSheetOptions & { session: CastSession }): ReactElement {
   const { state, adjusted, secondsLeft } = session;
   const { title, advice } = describeSession(session);
   const isSlowToFind = state === 'waiting' && secondsLeft <= DETECT_MS / 1000 - HINT_AFTER_SECONDS;
@@ -72,7 +72,7 @@ function OpenCastSheet({ session, ...ways }: CastWays & { session: CastSession }
         </View>
       )}
 
-      {!isActive(session) && <CastActions session={session} {...ways} />}
+      {!isActive(session) && <CastActions session={session} {...options} />}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { useCastStore } from '../stores/cast-store';
 import type { CastSession, CastState } from '../types';
 import { adjustmentNote, describeSession, spokenSeconds } from '../utils/wording';
 
-const KEEP_AWAKE_TAG = 'cast';
+const KEEP_AWAKE_ID = 'cast';
 
 const HAPTICS: Partial<Record<CastState, () => Promise<void>>> = {
   connected: () => impactAsync(ImpactFeedbackStyle.Medium),
@@ -47,8 +47,8 @@ export function useCastFeedback(session: CastSession, hint: string | undefined):
   const isRunning = isActive(session);
   useEffect(() => {
     if (!isRunning) return;
-    const awake = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    const awake = activateKeepAwakeAsync(KEEP_AWAKE_ID);
     awake.catch(ignore);
-    return () => void awake.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignore);
+    return () => void awake.then(() => deactivateKeepAwake(KEEP_AWAKE_ID)).catch(ignore);
   }, [isRunning]);
 }

@@ -9,7 +9,7 @@ const LEAST_TRANSPARENT = 0.01;
 /** Less than this share of an outline may be lost in the margin unnoticed. */
 const LEAST_OUTLINE = 0.15;
 const [DARK, PALE] = [60, 200];
-/** The most that JPEG or a scanner varies a plain ground by. */
+/** The most that JPEG or a scanner varies a plain background by. */
 const NOISE = 16;
 
 const shareOf = (rgba32: number[], test: (pixel: number) => boolean): number =>
@@ -52,8 +52,8 @@ export function hasPlainBackground(pixels: Pixels): boolean {
 }
 
 /**
- * The ground on which a transparent picture shows, or nothing for an opaque one. It goes by the outline: a white shirt
- * inside a drawn figure needs no ground.
+ * The background on which a transparent picture shows, or nothing for an opaque one. It goes by the outline: a white shirt
+ * inside a drawn figure needs no background.
  */
 export function backgroundFor({ data }: Pixels): Margin | undefined {
   const rgba32 = asRgba32(data);

@@ -15,7 +15,7 @@ const LEAST_SATURATION = 0.55;
 
 /** Each takes a colour, whatever is in its top byte, and gives an ink's word. */
 export interface TextInks {
-  /** For what must stand out from a light ground. */
+  /** For what must stand out from a light background. */
   dark(color: number): number;
   light(color: number): number;
   isLight(ink: number): boolean;
@@ -29,7 +29,7 @@ export function textInksOf({ colorMode, palette }: InkSet): TextInks {
   const byHue = new Array<number>(361).fill(0);
   colors.forEach((ink, at) => byHue.fill(ink, HUES[at][0] + 60, HUES[at][1] + 60));
 
-  /** Saturation is taken against the ground, so that a thin stroke has its colour however much ground is mixed in. */
+  /** Saturation is taken against the background, so that a thin stroke has its colour however much background is mixed in. */
   function inkOf(color: number, background: number): number {
     const r = color & 255;
     const g = (color >> 8) & 255;

@@ -4,7 +4,7 @@ import { levelsOfLight, toLinear } from '../srgb';
 import { viewOf, type PngParts } from './chunks';
 
 const CICP_P3 = 12;
-const ICC_RED_TAG = 0x7258595a;
+const ICC_RED_ENTRY = 0x7258595a;
 /** The X of the red primary in an ICC profile: 0.436 for sRGB. */
 const P3_RED_X = 0.515;
 
@@ -13,9 +13,9 @@ export function isDisplayP3({ cICP, iCCP }: PngParts['chunks']): boolean {
   if (cICP) return cICP[0] === CICP_P3;
   if (!iCCP) return false;
   const profile = viewOf(inflate(iCCP.subarray(iCCP.indexOf(0) + 2)));
-  for (let tag = 0; tag < profile.getUint32(128); tag++) {
-    const entry = 132 + tag * 12;
-    if (profile.getUint32(entry) !== ICC_RED_TAG) continue;
+  for (let index = 0; index < profile.getUint32(128); index++) {
+    const entry = 132 + index * 12;
+    if (profile.getUint32(entry) !== ICC_RED_ENTRY) continue;
     return Math.abs(profile.getInt32(profile.getUint32(entry + 4) + 8) / 65536 - P3_RED_X) < 0.01;
   }
   return false;

@@ -69,7 +69,7 @@ function describeReply(command: Uint8Array, bytes: Uint8Array): string {
   const instruction = command[1];
 
   const info = instruction === DEVICE_INFO[1] && parseDeviceInfo(reply);
-  if (info) return `${info.productRecords.join(' ')} ${word}${info.takesUnlock ? ' (takes the unlock)' : ''}`;
+  if (info) return `${info.productFields.join(' ')} ${word}${info.takesUnlock ? ' (takes the unlock)' : ''}`;
   const isMarker = instruction === READ_MARKER[1] && hasFourColorMarker(reply);
   const isActivity = [ASK_BUSY[1], REFRESH_ANSWER_AT_END[1]].includes(instruction) && data.length === 1;
   if (isMarker || isActivity) return `${hex(data)} ${word}`;

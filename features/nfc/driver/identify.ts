@@ -18,10 +18,12 @@ export class Identifier {
   /** An unlock that was refused or unanswered is not sent again, on any connection: the tag may count attempts. */
   private unlockReply: Reply | null = null;
 
-  constructor(private readonly tag: Conversation) {}
+  constructor(private readonly conversation: Conversation) {}
 
   async identify(firstReply: Reply, recognise: Recognise): Promise<IdentifiedTag> {
-    const info = parseDeviceInfo(firstReply.status === 'low-power' ? await this.tag.ask(DEVICE_INFO) : firstReply);
+    const info = parseDeviceInfo(
+      firstReply.status === 'low-power' ? await this.conversation.ask(DEVICE_INFO) : firstReply,
+    );
     if (!info) throw new CastFailure('unsupported');
 
     const { panel, panelCode, unitId, compression } = info;
@@ -36,22 +38,22 @@ export class Identifier {
     const model = recognise(report, unitId);
     if (model) return { model, unitId, compression };
     if (!isDrawable(report)) throw new CastFailure('undrawable', { panelCode });
-    const device = { name: 'new device', reports: report, unlisted: report, unitId };
+    const device = { name: 'new device', signature: report, unlisted: report, unitId };
     throw new CastFailure('unlisted', { panelCode, device });
   }
 
   /** The reply is `locked` only from a tag that will stay so. */
   private async readMarker(takesUnlock: boolean): Promise<Reply> {
-    const first = await this.tag.ask(READ_MARKER);
+    const first = await this.conversation.ask(READ_MARKER);
     if (first.status !== 'locked' || !takesUnlock) return first;
     if (this.unlockReply?.status === 'ok') this.unlockReply = null;
-    this.unlockReply ??= await this.tag.send(UNLOCK);
+    this.unlockReply ??= await this.conversation.send(UNLOCK);
     // Too little power is no refusal.
     for (let retries = 0; retries < RETRIES && this.unlockReply.status === 'low-power'; retries++)
-      this.unlockReply = await this.tag.send(UNLOCK);
+      this.unlockReply = await this.conversation.send(UNLOCK);
     if (this.unlockReply.status === 'low-power') throw new CastFailure('low-power');
     // An unlock whose reply was lost may still have worked.
-    const marker = await this.tag.ask(READ_MARKER);
+    const marker = await this.conversation.ask(READ_MARKER);
     if (marker.status === 'locked' && isSilence(this.unlockReply)) throw new CastFailure('moved-away');
     return marker;
   }

@@ -1,7 +1,7 @@
 // What a unit's earlier redraws mean for its next one.
 import type { RedrawHistory } from '@/features/devices/settings';
 import type { DeviceModel, RefreshForm } from '@/features/devices/types';
-import { BELIEVABLE_SHARE, PATIENCE_MS, type Redraw } from './redraw';
+import { LEAST_REDRAW_SHARE, GRACE_MS, type Redraw } from './redraw';
 
 /** An end a little earlier than one that the owner has approved is believed too, since redraws vary. */
 const APPROVED_SHARE = 0.8;
@@ -18,7 +18,7 @@ export function redrawTimes(
 
 /** Where contact is limited, a redraw is held unless it is too short to be told from a mere acceptance. */
 export function firstForm(allowedMs: number, isContactLimited: boolean): RefreshForm {
-  return isContactLimited && allowedMs * BELIEVABLE_SHARE >= PATIENCE_MS ? 'held' : 'polled';
+  return isContactLimited && allowedMs * LEAST_REDRAW_SHARE >= GRACE_MS ? 'held' : 'polled';
 }
 
 /** A Done can lengthen the allowed time, but never shorten it. */
@@ -38,6 +38,6 @@ export function afterUnconfirmed(history: RedrawHistory, redraw: Redraw): Redraw
 /** Only the owner can shorten the allowed time, by saying that the picture looks right after an early end. */
 export function afterApproval(history: RedrawHistory, { form, cleanEndMs }: Redraw): RedrawHistory {
   if (cleanEndMs === null) return history;
-  const allowedMs = Math.ceil((cleanEndMs * APPROVED_SHARE) / BELIEVABLE_SHARE);
+  const allowedMs = Math.ceil((cleanEndMs * APPROVED_SHARE) / LEAST_REDRAW_SHARE);
   return { ...history, lastMs: Math.ceil(cleanEndMs), allowedMs, form };
 }

@@ -5,9 +5,9 @@ import { isSilence, panelActivity, type Reply } from '../protocol/replies';
 import type { Conversation } from './conversation';
 
 /** How long a tag may take to accept a refresh, and how long it may be out of reach. */
-export const PATIENCE_MS = 3000;
+export const GRACE_MS = 3000;
 /** Tags have reported an end with nothing drawn, so one is believed only after this share of the allowed time. */
-export const BELIEVABLE_SHARE = 1 / 3;
+export const LEAST_REDRAW_SHARE = 1 / 3;
 const IDLES_IN_A_ROW = 3;
 
 /**
@@ -42,16 +42,18 @@ export class Redraw {
   }
 
   /** Resolves only if the tag confirms the redraw. */
-  async run(tag: Conversation): Promise<void> {
+  async run(conversation: Conversation): Promise<void> {
     const isHeld = this.form === 'held';
-    const reply = await (isHeld ? tag.send(REFRESH_ANSWER_AT_END, this.limitMs) : tag.send(REFRESH_ANSWER_AT_ONCE));
+    const reply = await (isHeld
+      ? conversation.send(REFRESH_ANSWER_AT_END, this.limitMs)
+      : conversation.send(REFRESH_ANSWER_AT_ONCE));
     const { status, data } = reply;
-    if (this.elapsedMs < PATIENCE_MS) this.isRefused = status !== 'ok' && !isSilence(reply);
+    if (this.elapsedMs < GRACE_MS) this.isRefused = status !== 'ok' && !isSilence(reply);
     else if (isHeld && status === 'ok' && data.every((byte) => byte === 0)) this.cleanEndMs = this.elapsedMs;
 
     let ending = this.judge(reply, false);
     if (this.isRefused) ending = status === 'low-power' ? 'low-power' : 'refresh-refused';
-    while (!ending) ending = this.judgePoll(await tag.poll(ASK_BUSY));
+    while (!ending) ending = this.judgePoll(await conversation.poll(ASK_BUSY));
     if (this.isRefused || ending === 'done') this.drawingUntil = 0;
     if (ending !== 'done') throw new CastFailure(ending);
   }
@@ -61,7 +63,7 @@ export class Redraw {
     if (activity === 'busy') {
       // A panel that turns busy again had not finished.
       if (this.quietFromMs !== null && this.idles !== null) this.cleanEndMs = null;
-      this.drawingUntil = Math.max(this.drawingUntil, performance.now() + PATIENCE_MS);
+      this.drawingUntil = Math.max(this.drawingUntil, performance.now() + GRACE_MS);
     }
     this.idles = activity === 'busy' ? 0 : activity === 'idle' && this.idles !== null ? this.idles + 1 : null;
     if (this.idles === IDLES_IN_A_ROW) this.cleanEndMs = this.elapsedMs;
@@ -71,7 +73,7 @@ export class Redraw {
   /** Null means keep polling. */
   private judge(reply: Reply, isBusy: boolean): FailureCode | 'done' | null {
     const { elapsedMs, cleanEndMs, allowedMs } = this;
-    const hasLasted = (fromMs: number | null): boolean => fromMs !== null && elapsedMs - fromMs >= PATIENCE_MS;
+    const hasLasted = (fromMs: number | null): boolean => fromMs !== null && elapsedMs - fromMs >= GRACE_MS;
     // A tag that is locked again has lost its power.
     const isLost = isSilence(reply) || reply.status === 'locked';
     this.lostFromMs = isLost ? (this.lostFromMs ?? elapsedMs) : null;
@@ -79,7 +81,7 @@ export class Redraw {
     this.hasBeenSilent ||= isLost && reply.status !== 'maybe-cut';
     this.lackedPower ||= reply.status === 'low-power';
 
-    if (cleanEndMs !== null && cleanEndMs >= allowedMs * BELIEVABLE_SHARE) return 'done';
+    if (cleanEndMs !== null && cleanEndMs >= allowedMs * LEAST_REDRAW_SHARE) return 'done';
     if (hasLasted(this.lostFromMs)) return reply.status === 'maybe-cut' ? 'time-limit' : 'moved-away';
     if (elapsedMs < (hasLasted(this.quietFromMs) ? allowedMs : this.limitMs)) return null;
     return this.hasBeenSilent || this.lackedPower ? 'redraw-weak-contact' : 'unconfirmed';

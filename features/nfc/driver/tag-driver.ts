@@ -14,6 +14,6 @@ export function createDriver(link: RadioLink, redraws: RedrawStore): CastDriver 
     // If it fails, the cast's own request reports that.
     prepare: (frame) => void uploadsFor(frame).catch(() => {}),
     open: (prompt, signal) => new TagTransport(link, prompt, signal, memory),
-    rest: () => link.rest(),
+    releaseRadio: () => link.releaseRadio(),
   };
 }

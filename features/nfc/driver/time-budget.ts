@@ -1,5 +1,5 @@
 import { CastFailure, StartOver } from '../failure';
-import type { Allowance, SystemSession } from '../types';
+import type { TimeLimits, SystemSession } from '../types';
 
 const RENEWALS = 2;
 /** A new session spends this on finding and identifying a tag that is in place. */
@@ -7,7 +7,7 @@ const HANDSHAKE_MS = 500;
 const CONTACT_MARGIN_MS = 500;
 const SESSION_MARGIN_MS = 3000;
 
-export interface Work {
+export interface TimeNeeded {
   uploadMs: number;
   redrawMs: number;
   /** Polls end with the contact, which only a held refresh outlasts. */
@@ -24,7 +24,7 @@ export class TimeBudget {
    * Finds time for the first of `choices` that can have it, by starting over in a new session if need be. The last
    * choice is the least that the cast could take, so that one slow cast cannot bar a picture for good.
    */
-  admit(choices: Work[], isUploaded: boolean): Work {
+  findTimeFor(choices: TimeNeeded[], isUploaded: boolean): TimeNeeded {
     for (const work of choices) {
       if (fits(isUploaded ? { ...work, uploadMs: 0 } : work, this.session.timeLeft())) return work;
       if (!this.fitsNewSession(work) || this.renewals++ >= RENEWALS) continue;
@@ -34,13 +34,13 @@ export class TimeBudget {
     throw new CastFailure(choices.some((work) => this.fitsNewSession(work)) ? 'time-limit' : 'too-long');
   }
 
-  fitsNewSession(work: Work): boolean {
+  fitsNewSession(work: TimeNeeded): boolean {
     const { sessionMs, contactMs } = this.session.limits;
     return fits(work, { sessionMs: sessionMs - HANDSHAKE_MS, contactMs: contactMs - HANDSHAKE_MS });
   }
 }
 
-function fits({ uploadMs, redrawMs, isPolled }: Work, { sessionMs, contactMs }: Allowance): boolean {
+function fits({ uploadMs, redrawMs, isPolled }: TimeNeeded, { sessionMs, contactMs }: TimeLimits): boolean {
   const inContactMs = uploadMs + (isPolled ? redrawMs : 0);
   const fitsContact = inContactMs === 0 || inContactMs + CONTACT_MARGIN_MS < contactMs;
   return fitsContact && uploadMs + redrawMs + SESSION_MARGIN_MS <= sessionMs;

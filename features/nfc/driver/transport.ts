@@ -1,6 +1,6 @@
 import type { Device } from '@/features/devices/types';
 import type { Frame } from '@/features/imaging/types';
-import { DeadlineError, within } from '@/utils/timing';
+import { TimeoutError, withTimeout } from '@/utils/timing';
 import { CastFailure, isFailure } from '../failure';
 import type { Reply } from '../protocol/replies';
 import type { UploadForm } from '../protocol/upload';
@@ -11,8 +11,8 @@ import { Conversation } from './conversation';
 import { Identifier, type IdentifiedTag } from './identify';
 import { Redraw } from './redraw';
 import { afterApproval, afterDone, afterUnconfirmed, firstForm, redrawTimes } from './redraw-history';
-import { TimeBudget, type Work } from './time-budget';
-import { likeliest, uploadsFor } from './upload-plan';
+import { TimeBudget, type TimeNeeded } from './time-budget';
+import { preferredUpload, uploadsFor } from './upload-plan';
 
 const UPLOAD_RESTARTS = 3;
 
@@ -31,7 +31,7 @@ export class TagTransport implements CastTransport {
   private readonly log = new CastLog();
   readonly note: Note = (event, error) => this.log.note(event, error);
   private readonly channel: RadioChannel;
-  private readonly tag: Conversation;
+  private readonly conversation: Conversation;
   private readonly identifier: Identifier;
   private readonly budget: TimeBudget | undefined;
   /** This cast does not try these again, on a new connection either. */
@@ -48,14 +48,14 @@ export class TagTransport implements CastTransport {
     private readonly memory: DriverMemory,
   ) {
     this.channel = link.open(signal, this.note, prompt);
-    this.tag = new Conversation(this.channel, this.log, signal);
-    this.identifier = new Identifier(this.tag);
+    this.conversation = new Conversation(this.channel, this.log, signal);
+    this.identifier = new Identifier(this.conversation);
     this.budget = this.channel.systemSession && new TimeBudget(this.channel.systemSession);
   }
 
   async detect(timeoutMs: number, recognise: Recognise): Promise<Device> {
-    const info = await within(timeoutMs, this.tag.firstAnswer(), this.signal).catch((error: unknown) => {
-      throw error instanceof DeadlineError ? new CastFailure('no-device') : error;
+    const info = await withTimeout(timeoutMs, this.conversation.firstAnswer(), this.signal).catch((error: unknown) => {
+      throw error instanceof TimeoutError ? new CastFailure('no-device') : error;
     });
     const { model, unitId } = (this.device = await this.identifier.identify(info, recognise));
     const { allowedMs } = redrawTimes(model, this.memory.redraws.read(this.device));
@@ -64,7 +64,7 @@ export class TagTransport implements CastTransport {
   }
 
   async sendChunk(bytes: Uint8Array): Promise<boolean> {
-    const reply = await this.tag.ask(bytes, isRefusal);
+    const reply = await this.conversation.ask(bytes, isRefusal);
     // The unlock is lost with the field, so a tag that is locked again has been away.
     if (reply.status === 'locked') throw new CastFailure('moved-away');
     if (isRefusal(reply)) throw new CastFailure('chunk-refused');
@@ -76,7 +76,7 @@ export class TagTransport implements CastTransport {
     const unit = `${frame.model.modelId} ${this.device.unitId}`;
     const refusals = refusedUploads.get(unit) ?? [];
     const untried = (await uploadsFor(frame, this.device.compression)).filter(({ form }) => !this.refused.has(form));
-    const upload = likeliest(untried, refusals);
+    const upload = preferredUpload(untried, refusals);
     if (!upload) {
       // Every form was refused, so the form was not the trouble.
       refusedUploads.delete(unit);
@@ -98,11 +98,11 @@ export class TagTransport implements CastTransport {
     const plan = (isUploaded: boolean): Redraw['form'] => {
       const isPolled = this.refused.has('held') || (history.form ?? firstForm(allowedMs, !!this.budget)) === 'polled';
       const expected = { uploadMs: commands.length * commandTime.ms, redrawMs };
-      const wanted: Work = { ...expected, isPolled };
+      const wanted: TimeNeeded = { ...expected, isPolled };
       const listedMs = frame.model.refreshSeconds * 1000;
       const least = { uploadMs: commands.length * commandTime.bestMs, redrawMs: Math.min(redrawMs, listedMs) };
-      const admitted = this.budget?.admit([wanted, expected, least], isUploaded) ?? wanted;
-      return admitted.isPolled || this.refused.has('held') ? 'polled' : 'held';
+      const granted = this.budget?.findTimeFor([wanted, expected, least], isUploaded) ?? wanted;
+      return granted.isPolled || this.refused.has('held') ? 'polled' : 'held';
     };
 
     const isTaken = await this.upload(commands, (sent) => {
@@ -126,7 +126,7 @@ export class TagTransport implements CastTransport {
     return this.redraw?.isRefused === false;
   }
 
-  vouch(): void {
+  approveRedraw(): void {
     const { redraws } = this.memory;
     if (this.redraw) redraws.write(this.device, afterApproval(redraws.read(this.device), this.redraw));
   }
@@ -170,7 +170,7 @@ export class TagTransport implements CastTransport {
     const { redraws } = this.memory;
     const history = redraws.read(this.device);
     try {
-      await redraw.run(this.tag);
+      await redraw.run(this.conversation);
       redraws.write(this.device, afterDone(this.device.model, history, redraw));
       return true;
     } catch (error) {

@@ -1,5 +1,5 @@
 import { createQueue } from '@/utils/queue';
-import { AbortedError, within } from '@/utils/timing';
+import { AbortedError, withTimeout } from '@/utils/timing';
 import NfcManager, { NfcAdapter, NfcEvents, NfcTech, type TagEvent } from 'react-native-nfc-manager';
 import { CastFailure } from '../failure';
 import type { NfcAvailability, Note } from '../types';
@@ -40,12 +40,12 @@ export class AndroidReader {
   }
 
   async availability(): Promise<NfcAvailability> {
-    if (await within(CALL_LIMIT_MS, NfcManager.isEnabled())) return 'ready';
-    return (await within(CALL_LIMIT_MS, NfcManager.isSupported())) ? 'off' : 'missing';
+    if (await withTimeout(CALL_LIMIT_MS, NfcManager.isEnabled())) return 'ready';
+    return (await withTimeout(CALL_LIMIT_MS, NfcManager.isSupported())) ? 'off' : 'missing';
   }
 
   async openSettings(): Promise<void> {
-    await within(CALL_LIMIT_MS, NfcManager.goToNfcSetting());
+    await withTimeout(CALL_LIMIT_MS, NfcManager.goToNfcSetting());
   }
 
   /** False if it was on already. */
@@ -123,7 +123,7 @@ export class AndroidReader {
     }
     return this.queue(async () => {
       assertWanted();
-      return within(limitMs, native()).finally(assertWanted);
+      return withTimeout(limitMs, native()).finally(assertWanted);
     });
   }
 

@@ -1,9 +1,9 @@
-import { DeadlineError } from '@/utils/timing';
+import { TimeoutError } from '@/utils/timing';
 import { NfcError } from 'react-native-nfc-manager';
 import { CastFailure } from '../failure';
 import { isRadioError, nameOf } from './library-errors';
 
-const LOST_TAG = [NfcError.TagConnectionLost, NfcError.RetryExceeded, NfcError.TagResponseError, DeadlineError];
+const LOST_TAG = [NfcError.TagConnectionLost, NfcError.RetryExceeded, NfcError.TagResponseError, TimeoutError];
 const LOST_SESSION = [
   NfcError.SessionInvalidated,
   NfcError.TagNotConnected,

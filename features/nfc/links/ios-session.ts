@@ -1,12 +1,12 @@
-import { AbortedError, DeadlineError, waitUpTo, within } from '@/utils/timing';
+import { AbortedError, TimeoutError, waitUpTo, withTimeout } from '@/utils/timing';
 import NfcManager, { NfcError, NfcTech } from 'react-native-nfc-manager';
 import { CastFailure, isFailure } from '../failure';
 import type { Silence } from '../protocol/replies';
-import type { Allowance, Ending, Note } from '../types';
+import type { TimeLimits, Ending, Note } from '../types';
 import { failureOf, whatWasLost } from './ios-errors';
 import { nameOf } from './library-errors';
 
-export const LIMITS: Allowance = { sessionMs: 60_000, contactMs: 20_000 };
+export const LIMITS: TimeLimits = { sessionMs: 60_000, contactMs: 20_000 };
 /** The limit on contact is only roughly known. */
 const CONTACT_CUT_MS = { from: 18_000, to: 23_000 };
 export const CALL_LIMIT_MS = 5000;
@@ -29,7 +29,7 @@ export class IosSession {
   ) {}
 
   /** None once a limit has ended the session. It throws if anything else has. */
-  timeLeft(): Allowance {
+  timeLeft(): TimeLimits {
     const now = performance.now();
     const failure = this.end && this.failureAt(this.end.at);
     if (failure && !isFailure(failure, 'time-limit')) throw failure;
@@ -43,7 +43,7 @@ export class IosSession {
   async begin(prompt: string): Promise<void> {
     // `Ndef` matches any tag, which would otherwise be ignored in silence.
     const request = NfcManager.requestTechnology([NfcTech.IsoDep, NfcTech.Ndef], { alertMessage: prompt });
-    this.noteContact(await within(LIMITS.sessionMs, request, this.signal));
+    this.noteContact(await withTimeout(LIMITS.sessionMs, request, this.signal));
   }
 
   /** False if no tag comes in time. */
@@ -52,9 +52,9 @@ export class IosSession {
     this.note('polling again');
     let technology: NfcTech | null;
     try {
-      technology = await within(limitMs, NfcManager.restartTechnologyRequestIOS(), this.signal);
+      technology = await withTimeout(limitMs, NfcManager.restartTechnologyRequestIOS(), this.signal);
     } catch (error) {
-      if (error instanceof DeadlineError) return false;
+      if (error instanceof TimeoutError) return false;
       await this.explain(error);
       throw failureOf(error);
     }
@@ -67,7 +67,7 @@ export class IosSession {
     this.assertOpen();
     try {
       const reply = NfcManager.isoDepHandler.transceive(Array.from(command));
-      const bytes = Uint8Array.from(await within(LIMITS.sessionMs, reply, this.signal));
+      const bytes = Uint8Array.from(await withTimeout(LIMITS.sessionMs, reply, this.signal));
       this.silence = null;
       return bytes;
     } catch (error) {
@@ -78,7 +78,8 @@ export class IosSession {
   /** The last session's event can come after this one has begun, so the native side is asked whose it is. */
   async onClosedEvent(reason: unknown): Promise<void> {
     const at = performance.now();
-    if (!this.contact || (await within(CALL_LIMIT_MS, NfcManager.isTagSessionAvailableIOS()).catch(() => true))) return;
+    if (!this.contact || (await withTimeout(CALL_LIMIT_MS, NfcManager.isTagSessionAvailableIOS()).catch(() => true)))
+      return;
     this.end = { reason: reason ?? new NfcError.UserCancel(), at };
     this.note('session ended', nameOf(this.end.reason));
     this.announceEnd();

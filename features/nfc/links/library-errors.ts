@@ -1,9 +1,9 @@
-import { DeadlineError } from '@/utils/timing';
+import { TimeoutError } from '@/utils/timing';
 import { NfcError } from 'react-native-nfc-manager';
 
 /** Whether the phone's radio refused a call or never answered it, as against a fault in our own code. */
 export function isRadioError(error: unknown): boolean {
-  return error instanceof NfcError.NfcErrorBase || error instanceof DeadlineError;
+  return error instanceof NfcError.NfcErrorBase || error instanceof TimeoutError;
 }
 
 /** The library's own errors have no name, and those that it maps to a class have no message either. */

@@ -7,7 +7,7 @@ import { AndroidReader } from './android-reader';
 const RETRY_MS = 500;
 /**
  * A fitted case is not announced while the system holds it, but turning the reader off drops it, and it is found
- * afresh. That can raise the system's tag screen, so it is done only after each of these waits.
+ * again. That can raise the system's tag screen, so it is done only after each of these waits.
  */
 const CYCLE_WAITS_MS = [150, 3000];
 /** The system also holds on to a tag that has brushed past, and looks for no other meanwhile. */
@@ -22,7 +22,7 @@ export function createPhoneLink(): RadioLink {
     availability: () => reader.availability(),
     openSettings: () => reader.openSettings(),
     open: (signal, note) => openChannel(reader, signal, note),
-    rest: () => reader.turnOff(),
+    releaseRadio: () => reader.turnOff(),
   };
 }
 

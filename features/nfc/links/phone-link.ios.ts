@@ -1,4 +1,4 @@
-import { AbortedError, pause, within } from '@/utils/timing';
+import { AbortedError, pause, withTimeout } from '@/utils/timing';
 import NfcManager, { NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 import { CastFailure, isLostContact } from '../failure';
 import type { Ending, Note, RadioChannel, RadioLink } from '../types';
@@ -25,10 +25,10 @@ export function createPhoneLink(): RadioLink {
     isDemo: false,
     commandMs: 35,
     availability: async () =>
-      (await within(CALL_LIMIT_MS, NfcManager.isSupported(NfcTech.IsoDep))) ? 'ready' : 'missing',
+      (await withTimeout(CALL_LIMIT_MS, NfcManager.isSupported(NfcTech.IsoDep))) ? 'ready' : 'missing',
     open: (signal, note, prompt) => openChannel(radio, signal, note, prompt),
     // Each cast closes its own session.
-    rest() {},
+    releaseRadio() {},
   };
 }
 

@@ -12,7 +12,7 @@ interface LayoutQuestionProps {
 
 export function LayoutQuestion({ device, onNo }: LayoutQuestionProps): ReactElement | null {
   if (!useDeviceStore((settings) => isInDoubt(settings, device))) return null;
-  const { name, reports } = device.model;
+  const { name, signature } = device.model;
   return (
     <View className="mb-2 rounded-xl bg-raised px-1 pt-3">
       <Text kind="label" className="px-3 text-center">
@@ -23,7 +23,7 @@ export function LayoutQuestion({ device, onNo }: LayoutQuestionProps): ReactElem
         <Button
           kind="plain"
           label="It is flipped or scrambled"
-          onPress={() => onNo({ name, reports, unitId: device.unitId })}
+          onPress={() => onNo({ name, signature, unitId: device.unitId })}
           className="max-w-full grow"
         />
       </View>

@@ -66,7 +66,7 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
               <Button
                 icon="repeat"
                 label="Mirrored or upside down?"
-                onPress={() => setUp(model && { name: model.name, reports: model.reports })}
+                onPress={() => setUp(model && { name: model.name, signature: model.signature })}
                 className="mb-2 bg-raised"
               />
             )}

@@ -2,7 +2,7 @@ import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ViewSwitch } from '@/components/ui/view-switch';
-import type { WayOn } from '@/features/cast/components/cast-actions';
+import type { SheetButton } from '@/features/cast/components/cast-actions';
 import { CastButton } from '@/features/cast/components/cast-button';
 import { targetModel, useDeviceStore } from '@/features/devices/stores/device-store';
 import type { WantedDevice } from '@/features/devices/types';
@@ -34,16 +34,16 @@ interface PicturePreviewProps {
   picture: Picture;
   initialFraming: Framing;
   /** True while another picture opens, whose arrival would cut a cast of this one. */
-  isGivingWay: boolean;
+  isBeingReplaced: boolean;
   /** It is offered when a cast is done. */
-  afterCast: WayOn;
+  afterCast: SheetButton;
   onCast(recipe: Recipe, frame: Frame): void;
   onSetUp(device?: WantedDevice): void;
   onBack(): void;
 }
 
 export function PicturePreview(props: PicturePreviewProps): ReactElement {
-  const { picture, initialFraming, isGivingWay, afterCast, onCast, onSetUp, onBack } = props;
+  const { picture, initialFraming, isBeingReplaced, afterCast, onCast, onSetUp, onBack } = props;
   const model = useDeviceStore(targetModel);
   const frames = useMemo(() => new FrameSource(picture), [picture]);
   const cast = usePictureCast({ afterCast, onSetUp });
@@ -68,7 +68,7 @@ export function PicturePreview(props: PicturePreviewProps): ReactElement {
 
   const footer = (
     <View className="w-full max-w-column self-center px-5 py-2">
-      {isGivingWay ? (
+      {isBeingReplaced ? (
         <Button kind="primary" label="Opening the picture" busy />
       ) : (
         <CastButton label="Cast Now" onPress={castNow} />

@@ -1,6 +1,6 @@
 import { useCastStore } from '@/features/cast/stores/cast-store';
 import type { DeviceModel } from '@/features/devices/types';
-import { magnification, panelSize, settled, zoomedTo } from '@/features/imaging/crop';
+import { magnification, panelSize, constrained, zoomedTo } from '@/features/imaging/crop';
 import { recipeFor, reframed, type Framing } from '@/features/imaging/framing';
 import { recipeKey, type Crop, type Look, type Recipe } from '@/features/imaging/recipe';
 import type { Point, Size } from '@/features/imaging/types';
@@ -52,7 +52,7 @@ export function useFraming(picture: Size, initial: Framing, model: DeviceModel):
       if (magnification(shown, picture, panel) > magnification(wider, picture, panel) * ZOOMED_IN)
         return reframe(wider);
       beforeZoom.current = reframed(initial, shown, panel);
-      reframe(settled(zoomedTo(shown, DOUBLE_TAP_ZOOM, spot, picture, viewport), picture, viewport));
+      reframe(constrained(zoomedTo(shown, DOUBLE_TAP_ZOOM, spot, picture, viewport), picture, viewport));
     },
     setLook: (look) => edit({ look }),
     capture() {

@@ -1,4 +1,4 @@
-import type { WayOn } from '@/features/cast/components/cast-actions';
+import type { SheetButton } from '@/features/cast/components/cast-actions';
 import { CastSheet } from '@/features/cast/components/cast-sheet';
 import { useCastSheet } from '@/features/cast/hooks/use-cast-sheet';
 import { caster } from '@/features/cast/stores/cast-store';
@@ -15,8 +15,8 @@ import type { Frame } from '@/features/imaging/types';
 import { useState, type ReactElement } from 'react';
 import { LayoutQuestion } from '../components/layout-question';
 
-interface Ways {
-  afterCast: WayOn;
+interface PictureCastOptions {
+  afterCast: SheetButton;
   onSetUp(device: WantedDevice): void;
 }
 
@@ -27,7 +27,7 @@ interface PictureCast {
 }
 
 /** Casts a picture to whichever of the owner's devices answers. */
-export function usePictureCast({ afterCast, onSetUp }: Ways): PictureCast {
+export function usePictureCast({ afterCast, onSetUp }: PictureCastOptions): PictureCast {
   const isOpen = useCastSheet();
   const [drawn, setDrawn] = useState<Device | null>(null);
   const question = drawn && <LayoutQuestion device={drawn} onNo={onSetUp} />;
@@ -38,9 +38,9 @@ export function usePictureCast({ afterCast, onSetUp }: Ways): PictureCast {
         recognise: recogniseUnit,
         frameFor,
         onIdentified: noteConnected,
-        onDone({ frame, device, isVouched }) {
+        onDone({ frame, device, isApproved }) {
           // An owner who has just said "It looks right" has answered.
-          if (isVouched) confirmDevice(device);
+          if (isApproved) confirmDevice(device);
           noteShown(device, 'picture');
           setDrawn(device);
           onDone(frame);

@@ -11,7 +11,7 @@ interface CardPictureProps {
   cell: number;
 }
 
-/** The test card's marks, for a white ground. */
+/** The test card's marks, for a white background. */
 export function CardPicture({ palette, seen, cell }: CardPictureProps): ReactElement {
   const { width, height, indices } = seenAs(cardCells(palette), seen);
   const white = whiteOf(palette);

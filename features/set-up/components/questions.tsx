@@ -7,7 +7,7 @@ import { describeInks } from '@/features/devices/inks';
 import type { DeviceModel, Layout } from '@/features/devices/types';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SIGHTINGS } from '../sightings';
+import { ORIENTATIONS } from '../orientations';
 import { CardPicture } from './card-picture';
 
 export function Prompt({ title, detail }: { title: string; detail: string }): ReactElement {
@@ -56,19 +56,19 @@ export function InksQuestion({ choices, isAskedAgain, onChoose }: InksQuestionPr
   );
 }
 
-interface SightingQuestionProps {
+interface OrientationQuestionProps {
   model: DeviceModel;
   onSeen(seen: Layout): void;
   onStripes(): void;
   onWrongInks?(): void;
 }
 
-export function SightingQuestion({ model, onSeen, onStripes, onWrongInks }: SightingQuestionProps): ReactElement {
+export function OrientationQuestion({ model, onSeen, onStripes, onWrongInks }: OrientationQuestionProps): ReactElement {
   return (
     <>
       <Prompt title={`What does your ${model.name} show?`} detail="Hold it as you will use it, and tap the match." />
       <View className="flex-row flex-wrap gap-2">
-        {SIGHTINGS.map(({ label, seen }) => (
+        {ORIENTATIONS.map(({ label, seen }) => (
           <Pressable key={label} aria-label={label} onPress={() => onSeen(seen)} className="grow basis-1/5">
             <TrueColors className="aspect-square items-center justify-center rounded-xl border border-line bg-white">
               <CardPicture palette={model.palette} seen={seen} cell={6} />

@@ -18,13 +18,13 @@ import {
   cardJob,
   firstStep,
   inkChoices,
-  keepSighting,
+  keepOrientation,
   type AnswerStep,
   type CardStep,
   type Step,
 } from '../set-up-flow';
 import { CardPicture } from './card-picture';
-import { InksQuestion, Prompt, SightingQuestion } from './questions';
+import { InksQuestion, Prompt, OrientationQuestion } from './questions';
 
 interface SetUpStepsProps {
   /** With none, it is for whichever answers. */
@@ -53,8 +53,8 @@ export function SetUpSteps({ device, onBack }: SetUpStepsProps): ReactElement {
 
   const sheet = (
     <CastSheet
-      onward={{ label: 'Choose what it shows', onPress: () => caster.dismiss() }}
-      vouchLabel="It has finished"
+      nextStep={{ label: 'Choose what it shows', onPress: () => caster.dismiss() }}
+      approveLabel="It has finished"
       onSetUp={(found) => goTo(firstStep(found))}
     />
   );
@@ -102,7 +102,7 @@ function StepContent({ step, onStep, onFinished }: StepProps<Step>): ReactElemen
       return <Card step={step} />;
     case 'answer':
       return <Answer step={step} onStep={onStep} onFinished={onFinished} />;
-    case 'no-way':
+    case 'nothing-left':
       return (
         <>
           <Prompt title="The app has no other way to draw on it" detail="Your settings are as they were." />
@@ -139,11 +139,11 @@ function Answer({ step, onStep, onFinished }: StepProps<AnswerStep>): ReactEleme
 
   async function keep(seen: Layout): Promise<void> {
     onFinished();
-    if (await keepSighting(step, seen)) notify.success(`Saved for ${model.name}. Now cast your picture again.`);
+    if (await keepOrientation(step, seen)) notify.success(`Saved for ${model.name}. Now cast your picture again.`);
   }
 
   return (
-    <SightingQuestion
+    <OrientationQuestion
       model={model}
       onSeen={keep}
       onStripes={() => onStep(afterMiss(step, 'stripes'))}

@@ -33,7 +33,7 @@ test.each([true, false])(
   'a phone that cannot stop it sends nothing until it is over, where presence checks dropping the tag is %s',
   async (missesPresenceChecks) => {
     const rig = await cancelledInRedraw({ dropsTagWithReader: false, discoveryMs: 20 });
-    rig.tag.habits.missesPresenceChecks = missesPresenceChecks;
+    rig.tag.behaviour.missesPresenceChecks = missesPresenceChecks;
     expect(await msToTransfer(rig)).toBeLessThan(missesPresenceChecks ? 5000 : 18_500);
   },
 );

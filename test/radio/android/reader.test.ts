@@ -190,7 +190,7 @@ describe('the reader', () => {
 });
 
 describe('a packet that is never answered', () => {
-  test('by a tag that is still there is a refusal, and the picture goes the other way', async () => {
+  test('by a tag that is still there is a refusal, and the picture goes in another form', async () => {
     const rig = new Rig();
     rig.phone.onCommand = (command) => (command[1] === COMPRESSED ? 'silence' : undefined);
     expect([await rig.cast(), shows(rig.tag, 1)]).toEqual(['done', true]);

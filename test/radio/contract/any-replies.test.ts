@@ -106,7 +106,7 @@ async function play(script, seen: Set<string>) {
     'moved away only if it has':
       outcome !== 'redraw-moved-away' || hasLeft || (wasCut && last.said.slice(-2).some(isLost)),
     'a refusal ends it at once': !isRefused(last) || (last.said.length === 1 && endMs < 3000),
-    'the owner may vouch, unless refused': isDone || wasCut || isRedrawFailure(outcome) !== isRefused(last),
+    'the owner may approve, unless refused': isDone || wasCut || isRedrawFailure(outcome) !== isRefused(last),
     'too little power is called that': (outcome === 'low-power') === (isRefused(last) && isWeak(last)),
     'sent again only for a refused held one': redraws
       .slice(0, -1)

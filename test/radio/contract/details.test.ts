@@ -9,12 +9,12 @@ const hex = (bytes) => Buffer.from(bytes).toString('hex').toUpperCase();
 const detailsOf = (rig: Rig) => rig.session.failure.details;
 
 function dropsOut(rig: Rig, answer = 'low-power', polls = Infinity) {
-  rig.tag.habits.heldRefresh = { isEarly: true, draws: true, data: [1] };
-  rig.tag.habits.glitches = [{ answer, polls, afterMs: 2000, losesPower: polls === 1 }];
+  rig.tag.behaviour.heldRefresh = { isEarly: true, draws: true, data: [1] };
+  rig.tag.behaviour.glitches = [{ answer, polls, afterMs: 2000, losesPower: polls === 1 }];
   return rig;
 }
 
-test("has the panel's records, and each command's header, status word and time, with runs folded", async () => {
+test("has the panel's fields, and each command's header, status word and time, with runs folded", async () => {
   const rig = dropsOut(new Rig(SIGN));
   expect(await rig.cast('noise')).toBe(isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
   const lines = detailsOf(rig).split('\n');
@@ -53,18 +53,18 @@ describe("holds nothing of the picture or the tag's identity", () => {
     const serial = fc.stringMatching(/^SEA[A-Z0-9]{7}$/);
     const uid = fc.uint8Array({ minLength: 4, maxLength: 4 }).map(hex);
     const bytes = fc.uint8Array({ minLength: 4736, maxLength: 4736 });
-    const reports = new Set();
+    const signature = new Set();
     await fc.assert(
       fc.asyncProperty(serial, uid, fc.noBias(bytes), async (serial, uid, bytes) => {
         const rig = dropsOut(new Rig(SMALL));
         Object.assign(rig.tag, { serial, uid });
         await rig.cast(1, { frameFor: async (model) => ({ ...(await pictureFor(1, model).frame), bytes }) });
         expect(rig.sent(RAW)).toHaveLength(19);
-        reports.add(detailsOf(rig));
+        signature.add(detailsOf(rig));
       }),
       { seed: 1, numRuns: 5 },
     );
-    expect(reports.size).toBe(1);
+    expect(signature.size).toBe(1);
   });
 
   const SECRET = [0xde, 0xad, 0xbe, 0xef, 0x12, 0x34, 0x56, 0x78];
@@ -72,8 +72,8 @@ describe("holds nothing of the picture or the tag's identity", () => {
 
   test.each([
     ["a bank card's answer", DEVICE_INFO, [0xa1, 4, ...SECRET, 0x90, 0]],
-    ['a record that we do not know', DEVICE_INFO, [...panel, 0xc2, 8, ...SECRET, 0x90, 0]],
-    ['a record that runs on over the serial', DEVICE_INFO, [...panel, 0xa1, 10, 0xc0, 8, ...SECRET, 0x90, 0]],
+    ['a field that we do not know', DEVICE_INFO, [...panel, 0xc2, 8, ...SECRET, 0x90, 0]],
+    ['a field that runs on over the serial', DEVICE_INFO, [...panel, 0xa1, 10, 0xc0, 8, ...SECRET, 0x90, 0]],
     ["the marker's place, holding something else", MARKER, [...SECRET, 0x90, 0]],
     ['a packet that is echoed', COMPRESSED, [...SECRET, ...REFUSAL]],
   ])('in %s', async (_, instruction, reply) => {

@@ -8,7 +8,7 @@ const RUNS = Number(process.env.PROPERTY_RUNS ?? 25);
 const casts = fc.record({
   /** When the tag claims to have finished, as a share of the listed time. */
   endShare: fc.noBias(fc.integer({ min: 3, max: 70 })).map((percent) => percent / 100),
-  habits: fc.constantFrom({}, {}, {}, { isAlwaysBusy: true }, { weakRefreshes: 1 }, { idleAtFirstMs: 2000 }),
+  behaviour: fc.constantFrom({}, {}, {}, { isAlwaysBusy: true }, { weakRefreshes: 1 }, { idleAtFirstMs: 2000 }),
   isApproved: fc.constantFrom(false, false, false, true),
 });
 
@@ -19,16 +19,16 @@ test(
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(SMALL, CASE), fc.array(casts, { minLength: 6 }), async (modelId, series) => {
         const rig = new Rig(modelId);
-        const { refreshMs: listedMs, habits: usual } = rig.tag;
+        const { refreshMs: listedMs, behaviour: usual } = rig.tag;
         let barMs = listedMs / 3;
-        for (const { endShare, habits, isApproved } of series) {
-          Object.assign(rig.tag, { refreshMs: listedMs * endShare, habits: { ...usual, ...habits } });
+        for (const { endShare, behaviour, isApproved } of series) {
+          Object.assign(rig.tag, { refreshMs: listedMs * endShare, behaviour: { ...usual, ...behaviour } });
           const isDone = (await rig.cast()) === 'done';
           const tookMs = performance.now() - rig.phone.commands.findLast(({ bytes }) => bytes[1] === REFRESH).at;
           if (isDone) expect(tookMs).toBeGreaterThanOrEqual(barMs - 5);
           seen.add(`${isDone ? 'done' : 'not done'} ${rig.tag.refreshMs < listedMs / 4 ? 'early' : 'late'}`);
           if (isDone || !isApproved) continue;
-          rig.caster.vouch();
+          rig.caster.approveRedraw();
           // Redraws vary, so an end that is a fifth earlier counts as the same.
           if (rig.outcome === 'done') barMs = Math.min(barMs, rig.tag.refreshMs * 0.8);
         }

@@ -30,7 +30,7 @@ async function expectGoodCast(rig: Rig, step: number) {
 }
 
 describe('a fault at every step, then a good cast', () => {
-  test.each(['cancel', 'dismiss'])('a %s during each native call', async (way) => {
+  test.each(['cancel', 'dismiss'])('a %s during each native call', async (method) => {
     const { calls } = await cleanCast();
     const steps = calls.findLastIndex((method) => /transceive|APDU/.test(method)) + 1;
     expect(steps).toBeGreaterThan(10);
@@ -38,8 +38,8 @@ describe('a fault at every step, then a good cast', () => {
       const rig = quickRig();
       rig.start(1);
       await advance(60_000, () => rig.phone.calls.length >= step);
-      const expected = way === 'cancel' && rig.outcome === 'refreshing' ? 'redraw-cancelled' : 'closed';
-      rig.caster[way]();
+      const expected = method === 'cancel' && rig.outcome === 'refreshing' ? 'redraw-cancelled' : 'closed';
+      rig.caster[method]();
       expect([step, rig.outcome, rig.records.length]).toEqual([step, expected, 0]);
       await expectGoodCast(rig, step);
     }
@@ -122,7 +122,7 @@ describe('bad replies give a named failure, and the next cast works', () => {
       const rig = quickRig();
       rig.phone.onReply = (command, whole) =>
         command[1] === DEVICE_INFO ? [...whole.slice(0, length), 0x90, 0] : whole;
-      // A cut between records cannot be seen. Past the serial it loses only compression, so the frame goes raw.
+      // A cut between fields cannot be seen. Past the serial it loses only compression, so the frame goes raw.
       const isHarmless = length === serialEnd || length === uidEnd;
       await rig.cast();
       expect([length, rig.words.split('.')[0]]).toEqual([length, isHarmless ? 'Done' : 'Unsupported device']);

@@ -26,7 +26,7 @@ test.each([CASE, SIGN])('Retry sends at once to a %s that was lifted in its redr
 
 test('68CA to the refresh fails at once as too little power, and the next touch casts', async () => {
   const rig = new Rig(CASE);
-  rig.tag.habits.weakRefreshes = 1;
+  rig.tag.behaviour.weakRefreshes = 1;
   expect([await rig.cast(), rig.sent(REFRESH).length, rig.sent(ASK_BUSY)]).toEqual(['low-power', 1, []]);
   expect(performance.now() - rig.phone.commands.at(-1).at).toBeLessThan(1000);
   expect(rig.words).not.toContain('half drawn');
@@ -41,9 +41,9 @@ test('6502 to one unlock is followed by another', async () => {
 
 test.each([{ isAlwaysBusy: true }, { isAlwaysBusy: true, isSpoiledByPolls: true }])(
   'a panel with %o is confirmed in its own time from its second cast on',
-  async (habits) => {
+  async (behaviour) => {
     const rig = new Rig(CASE);
-    Object.assign(rig.tag, { refreshMs: 18_000 }).habits = { ...rig.tag.habits, ...habits };
+    Object.assign(rig.tag, { refreshMs: 18_000 }).behaviour = { ...rig.tag.behaviour, ...behaviour };
     expect(await rig.cast(1)).toBe(isAndroid ? 'unconfirmed' : 'done');
     for (const picture of [2, 3]) {
       const startedAt = performance.now();

@@ -19,7 +19,7 @@ import {
 } from '../rig';
 
 import { isActive, isRedrawing } from '@/features/cast/cast-run';
-import { usualHabits } from '@/features/nfc/stand-in/redraw-habits';
+import { defaultBehaviour } from '@/features/nfc/stand-in/redraw-behaviour';
 import * as fc from 'fast-check';
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 150);
@@ -79,7 +79,7 @@ const tags = fc.record({
     ...[2500, 4000, 8000, 21_000].map((ms) => ['sign-2.9-color4', ms]),
   ),
   acceptsRepeats: fc.boolean(),
-  habits: fc.record({
+  behaviour: fc.record({
     missesPresenceChecks: usually(true, false),
     acceptMs: usually(700, 1000, 2300),
     idleAtFirstMs: usually(0, 1000, 2900),
@@ -185,17 +185,17 @@ class Witness {
   }
 }
 
-async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habits }, script, outcomes) {
+async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, behaviour }, script, outcomes) {
   const rig = new Rig(modelId, switches);
   const { phone, caster, tag } = rig;
   const witness = new Witness(rig, tagOf(modelId).refreshMs, outcomes);
-  const glitches = habits.glitches.map((each, at) => ({ ...each, afterMs: 1000 + 1500 * at }));
+  const glitches = behaviour.glitches.map((each, at) => ({ ...each, afterMs: 1000 + 1500 * at }));
   // Two stray runs could meet after an unanswered poll, and make three.
   const isSecondStray = (each, at) => each.answer === 'idle' && glitches.findIndex((g) => g.answer === 'idle') < at;
   Object.assign(tag, {
     refreshMs,
     acceptsRepeats,
-    habits: { ...habits, glitches: glitches.filter((g, at) => !isSecondStray(g, at)) },
+    behaviour: { ...behaviour, glitches: glitches.filter((g, at) => !isSecondStray(g, at)) },
   });
 
   let [faults, losesReply, refreshFault] = [[], false, null];
@@ -217,7 +217,7 @@ async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habi
     again: () => caster.repeat(),
     cancel: () => caster.cancel(),
     leave: () => caster.dismiss(),
-    look: () => !tag.isDrawing && shows(tag, witness.picture) && caster.vouch(),
+    look: () => !tag.isDrawing && shows(tag, witness.picture) && caster.approveRedraw(),
     touch: () => phone.place(tag),
     remove: () => phone.place(null),
     refuse: () => (faults = Array(4).fill(REFUSAL)),
@@ -242,10 +242,10 @@ async function play(switches, { unit: [modelId, refreshMs], acceptsRepeats, habi
   expect(isActive(rig.session)).toBe(false);
   actions.look();
 
-  // Whatever happened, a fresh touch by a tag with no bad habits casts.
+  // Whatever happened, a fresh touch by a tag with no faults casts.
   [faults, losesReply, refreshFault] = [[], false, null];
   Object.assign(tag, {
-    habits: usualHabits(),
+    behaviour: defaultBehaviour(),
     packetsToRefuse: 0,
     refreshMs: Math.max(2500, tagOf(modelId).refreshMs / 2.5),
   });

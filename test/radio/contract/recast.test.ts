@@ -16,7 +16,7 @@ import {
 } from '../rig';
 
 import { isActive } from '@/features/cast/cast-run';
-import { usualHabits } from '@/features/nfc/stand-in/redraw-habits';
+import { defaultBehaviour } from '@/features/nfc/stand-in/redraw-behaviour';
 import * as fc from 'fast-check';
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 250);
@@ -39,7 +39,7 @@ const DISTURBANCES = {
 const stories = fc.record({
   modelId: fc.constantFrom(SMALL, CASE),
   form: fc.constantFrom(null, 'held'),
-  habits: fc.constantFrom({}, {}, { isAlwaysBusy: true }, { idleAtFirstMs: Infinity }, { weakRefreshes: 1 }),
+  behaviour: fc.constantFrom({}, {}, { isAlwaysBusy: true }, { idleAtFirstMs: Infinity }, { weakRefreshes: 1 }),
   redrawShare: fc.constantFrom(1, 1, 0.2, 0.6),
   closeDropsPower: fc.constantFrom(false, false, true),
   disturbance: fc.constantFrom('cancel', 'cancel', 'lift', ...Object.keys(DISTURBANCES)),
@@ -54,7 +54,7 @@ async function play(story, endings: Set<string>) {
   const { phone, tag, caster } = rig;
   rig.allowRedraw(tag.refreshMs, story.form);
   tag.refreshMs *= story.redrawShare;
-  Object.assign(tag.habits, story.habits);
+  Object.assign(tag.behaviour, story.behaviour);
 
   rig.start(1);
   await advance(5000, () => phone.commands.length >= story.afterCommands);
@@ -68,11 +68,11 @@ async function play(story, endings: Set<string>) {
   caster.onAppState('active');
   if (story.isLifted || story.disturbance === 'lift') phone.place(tag);
   await advance(story.thinkingMs);
-  Object.assign(tag, { habits: usualHabits(), refreshMs: tag.panel.refreshMs });
+  Object.assign(tag, { behaviour: defaultBehaviour(), refreshMs: tag.panel.refreshMs });
 
   // Android cannot stop a command that it has sent. A refresh takes its time, and one that is unanswered takes 5 s.
   const last = phone.commands.at(-1)?.bytes;
-  const refreshMs = tag.isDrawing && last[1] === REFRESH ? (last[3] ? tag.habits.acceptMs : tag.refreshMs) : 0;
+  const refreshMs = tag.isDrawing && last[1] === REFRESH ? (last[3] ? tag.behaviour.acceptMs : tag.refreshMs) : 0;
   const androidMs = Math.max(refreshMs, story.disturbance === 'silence' ? 5000 : 0);
   // An iPhone takes up to 3 s to release its last session.
   const excusedMs = isAndroid ? androidMs : 3000;

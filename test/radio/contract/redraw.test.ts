@@ -5,10 +5,10 @@ const STILL_DRAWING = { isEarly: true, draws: true, data: [1] };
 
 describe('a redraw', () => {
   /** An iPhone polls only when the refresh answers before its end, so this tag's does. */
-  function polledRig(habits = {}) {
+  function polledRig(behaviour = {}) {
     const rig = new Rig(CASE);
     rig.tag.refreshMs = 15_000;
-    Object.assign(rig.tag.habits, { heldRefresh: STILL_DRAWING }, habits);
+    Object.assign(rig.tag.behaviour, { heldRefresh: STILL_DRAWING }, behaviour);
     return rig;
   }
   const glitch = (answer, polls, more = {}) => ({ answer, polls, afterMs: 4000, ...more });
@@ -65,7 +65,7 @@ describe('a redraw', () => {
       const rig = polledRig();
       rig.tag.refreshMs = 2000;
       await expectHeldAndUnconfirmed(rig);
-      rig.caster.vouch();
+      rig.caster.approveRedraw();
       expect(rig.learnedMs).toBeCloseTo(2280, -2);
       expect([await rig.cast(2), shows(rig.tag, 2)]).toEqual(['done', true]);
     });
@@ -75,7 +75,7 @@ describe('a redraw', () => {
     test('is not learned once the panel has been busy again', async () => {
       const rig = polledRig({ glitches: [glitch('idle', 5), glitch('low-power', Infinity, { afterMs: 9000 })] });
       await expectHeldAndUnconfirmed(rig, 'redraw-weak-contact');
-      rig.caster.vouch();
+      rig.caster.approveRedraw();
       expect([rig.outcome, rig.learnedMs]).toEqual(['done', null]);
     });
   });
@@ -140,7 +140,7 @@ describe('a redraw', () => {
 
   test.each(['transferring', 'refreshing'])('a sign that is locked again while %s has moved away', async (state) => {
     const rig = new Rig(SIGN);
-    rig.tag.habits.heldRefresh = STILL_DRAWING;
+    rig.tag.behaviour.heldRefresh = STILL_DRAWING;
     rig.start('noise');
     await rig.reach(state);
     await advance(2000);
@@ -171,7 +171,7 @@ describe('a redraw', () => {
       rig.phone.onCommand = (command) => (command[1] === REFRESH ? fault : undefined);
       expect([await rig.cast(), rig.sent(REFRESH).length]).toEqual(['refresh-refused', isAndroid ? 1 : 2]);
       expect(rig.words).not.toContain('half drawn');
-      rig.caster.vouch();
+      rig.caster.approveRedraw();
       expect([rig.outcome, rig.records]).toEqual(['refresh-refused', []]);
     });
   });
@@ -200,11 +200,11 @@ describe('a redraw', () => {
     const rig = polledRig({ glitches: [glitch('silence', 1, { afterMs: 14_901 })] });
     rig.tag.packetsToRefuse = 12;
     expect(await rig.cast()).toBe('chunk-refused');
-    rig.caster.vouch();
+    rig.caster.approveRedraw();
     expect(await rig.retry()).toBe(isAndroid ? 'redraw-weak-contact' : 'redraw-time-limit');
     expect(rig.records).toEqual([]);
-    rig.caster.vouch();
-    rig.caster.vouch();
+    rig.caster.approveRedraw();
+    rig.caster.approveRedraw();
     expect([rig.outcome, rig.records.length, rig.learnedMs]).toEqual(['done', 1, null]);
     expect(await rig.retry()).toBe('done');
   });
@@ -247,7 +247,7 @@ describe('turning the phone a quarter', () => {
   const weakenRefresh = (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? LOW_POWER : null));
   const weakenPolls = (rig) => {
     rig.allowRedraw(5000);
-    rig.tag.habits.glitches = [{ answer: 'low-power', afterMs: 0, polls: Infinity }];
+    rig.tag.behaviour.glitches = [{ answer: 'low-power', afterMs: 0, polls: Infinity }];
   };
 
   test.each([lift, weakenRefresh, weakenPolls])('is advised after %p, unless the device is a case', async (disturb) => {

@@ -1,4 +1,4 @@
-// Two units that report the same record.
+// Two units that report the same signature.
 import { castPicture, expectPreviewOnScreen, freshInstall, restart, rigFor, setUp, unitsOf } from '../setting-up';
 
 import { findModel } from '@/features/devices/models';
@@ -68,7 +68,7 @@ test('they may even differ in their inks', async () => {
   expect(ownersModels().filter(({ unlisted }) => unlisted)).toHaveLength(2);
 });
 
-test('a unit whose UID is drawn afresh at each touch keeps its correction', async () => {
+test('a unit whose UID is different at each touch keeps its correction', async () => {
   const mirrored = { ...panels[SMALL], fromRight: true };
   await meetAndSetUp({ ...mirrored, uid: '08112233' });
   await expectPreviewOnScreen({ ...mirrored, uid: '08445566' });
@@ -106,9 +106,9 @@ describe('another device that answers a test card is named, and sent no card', (
 });
 
 test('each keeps its own redraw time and form of refresh, after a restart too', async () => {
-  const castTo = async (unit, habits = {}) => {
+  const castTo = async (unit, behaviour = {}) => {
     const { rig, tag } = rigFor(unit);
-    Object.assign(tag.habits, habits);
+    Object.assign(tag.behaviour, behaviour);
     await castPicture(rig);
     const { redrawSeconds } = rig.updates.findLast(({ session }) => session.hold).session.hold;
     return [rig.outcome, ...rig.refreshForms, redrawSeconds];

@@ -144,7 +144,7 @@ describe('the marker', () => {
 });
 
 describe('"Unsupported device"', () => {
-  const withPanel = (record: string) => GOOD_DISPLAY.replace('F01220019000C8', record.replaceAll(' ', ''));
+  const withPanel = (signature: string) => GOOD_DISPLAY.replace('F01220019000C8', signature.replaceAll(' ', ''));
 
   test('for an unlisted panel gives its code and offers to set it up, with nothing drawn', async () => {
     const rig = rigSaying(SMALL, MONO_SIGN.replace('00800128', '00980128'));
@@ -191,7 +191,7 @@ describe('"Unsupported device"', () => {
     expect(frameFor.mock.calls).toEqual([[findModel(SMALL), expect.anything()]]);
   });
 
-  test('for any panel record offers only a panel of a believable size', async () => {
+  test('for any panel signature offers only a panel of a believable size', async () => {
     const side = fc.oneof(
       fc.nat(0xffff),
       fc.nat(800).map((eighth) => eighth * 8),
@@ -199,8 +199,8 @@ describe('"Unsupported device"', () => {
     const reasons = new Set();
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(0x20, 0x60, 0x30), side, side, async (code, x, y) => {
-        const record = Buffer.of(0x11, 0, code, x >> 8, x, y >> 8, y).toString('hex');
-        const rig = rigSaying('keyring-1.54-color4', withPanel(record));
+        const signature = Buffer.of(0x11, 0, code, x >> 8, x, y >> 8, y).toString('hex');
+        const rig = rigSaying('keyring-1.54-color4', withPanel(signature));
         reasons.add(await rig.cast());
         const { device } = rig.session.failure.tag;
         if (device) expect((x * y) / (code === 0x60 ? 2 : 8)).toBeLessThanOrEqual(512_000);

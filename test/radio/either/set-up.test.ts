@@ -39,12 +39,12 @@ const madeUpPanels = fc
       width: byColumns ? lines : line,
       height: byColumns ? line : lines,
       order: byColumns ? 'columns' : 'rows',
-      record: `F007${kind.hasSides ? `60${hex4(xSide)}` : `20${hex4(xSide * kind.bits)}`}${hex4(ySide)}`,
+      signature: `F007${kind.hasSides ? `60${hex4(xSide)}` : `20${hex4(xSide * kind.bits)}`}${hex4(ySide)}`,
       says: isAlongX === saysTrue ? 'along X' : 'along Y',
       rawOnly: rest.rawOnly && (line * lines * kind.bits) / 8 <= 64_000,
     };
   })
-  .filter(({ record }) => !Object.values(panels).some((listed) => listed.record.slice(4) === record.slice(4)));
+  .filter(({ signature }) => !Object.values(panels).some((listed) => listed.signature.slice(4) === signature.slice(4)));
 
 test('an owner ends with the screen equal to the preview, in at most two cards, and again after a restart', async () => {
   const seen = new Set();
@@ -55,9 +55,9 @@ test('an owner ends with the screen equal to the preview, in at most two cards, 
       expect([await castPicture(rig), tag.screen]).toEqual(['unlisted', null]);
       const { device } = rig.session.failure.tag;
 
-      const sightings = await setUp(panel, device);
-      for (const sighting of sightings) seen.add(sighting);
-      expect(sightings.length).toBeLessThanOrEqual(2);
+      const answers = await setUp(panel, device);
+      for (const orientation of answers) seen.add(orientation);
+      expect(answers.length).toBeLessThanOrEqual(2);
       await expectPreviewOnScreen(panel);
       await restart();
       await expectPreviewOnScreen(panel);
@@ -78,7 +78,7 @@ test('wrong inks or one mistaken answer cost at most two more cards', async () =
       const isRight = ({ palette }) => palette.length === INKS[panel.bits];
       let [step, hasSlipped] = [firstStep(rig.session.failure.tag.device), false];
       for (let cards = 1; ; cards++) {
-        if (step.name === 'no-way') step = firstStep(step.wanted);
+        if (step.name === 'nothing-left') step = firstStep(step.wanted);
         if (step.name === 'inks') {
           const wrong = slip === 'other inks' && !hasSlipped && step.choices.find((inks) => !isRight(inks));
           hasSlipped ||= Boolean(wrong);
@@ -88,7 +88,7 @@ test('wrong inks or one mistaken answer cost at most two more cards', async () =
         expect(cards).toBeLessThanOrEqual(4);
         rig.caster.start(cardJob(step, (next) => (step = next)));
         // Inks that were taken for colour make a mono panel's end too early to believe.
-        if ((await rig.ending()) !== 'done') rig.caster.vouch();
+        if ((await rig.ending()) !== 'done') rig.caster.approveRedraw();
         const isMatch = isRight(step.device.model) && matchOn(tag, step.device.model.palette);
         if (isMatch && (hasSlipped || slip === 'other inks')) return;
         hasSlipped ||= Boolean(isMatch);
@@ -101,7 +101,7 @@ test('wrong inks or one mistaken answer cost at most two more cards', async () =
 
 test('six inks behind a four-colour marker are mended with "Wrong colors"', async () => {
   freshInstall();
-  const panel = { ...panels['tile-1.54-color6'], width: 200, height: 120, record: 'F0072003200078' };
+  const panel = { ...panels['tile-1.54-color6'], width: 200, height: 120, signature: 'F0072003200078' };
   const { rig } = rigFor(panel);
   await castPicture(rig);
   expect(await setUp(panel, rig.session.failure.tag.device)).toEqual(['Wrong colors', 'Upright']);

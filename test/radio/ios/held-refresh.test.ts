@@ -3,8 +3,8 @@ import { ASK_BUSY, CASE, REFRESH, REFUSAL, Rig, shows, SIGN, SMALL } from '../ri
 
 function rigFor(modelId, refreshMs, heldRefresh = {}, acceptMs = 1000) {
   const rig = new Rig(modelId);
-  Object.assign(rig.tag, { refreshMs }).habits.acceptMs = acceptMs;
-  Object.assign(rig.tag.habits.heldRefresh, heldRefresh);
+  Object.assign(rig.tag, { refreshMs }).behaviour.acceptMs = acceptMs;
+  Object.assign(rig.tag.behaviour.heldRefresh, heldRefresh);
   return rig;
 }
 
@@ -23,8 +23,8 @@ test.each([
   ['9000 after 1 s', { isEarly: true }, 1000],
   ['9000 after 6.5 s', { isEarly: true }, 6500],
   ['68CB after 30 s', { status: 0x68cb }, 1000],
-])('%s with nothing drawn is not Done, and keeps no record', async (_, habit, acceptMs) => {
-  const rig = rigFor(CASE, 30_000, { ...habit, draws: false }, acceptMs);
+])('%s with nothing drawn is not Done, and keeps no record', async (_, behaviour, acceptMs) => {
+  const rig = rigFor(CASE, 30_000, { ...behaviour, draws: false }, acceptMs);
   expect([await rig.cast(), rig.records, rig.tag.screen]).toEqual(['redraw-time-limit', [], null]);
   expect(rig.learnedMs).toBeNull();
 });
@@ -45,7 +45,7 @@ test('but not where the polls would be cut off', async () => {
 test('a form that has given a Done is kept through an unconfirmed cast', async () => {
   const rig = rigFor(CASE, 10_000);
   await rig.cast();
-  rig.tag.habits.heldRefresh.data = [1];
+  rig.tag.behaviour.heldRefresh.data = [1];
   expect([await rig.retry(), await rig.retry()]).not.toContain('done');
   expect(rig.refreshForms).toEqual(['held', 'held', 'held']);
 });
@@ -66,7 +66,7 @@ test('a short redraw is polled, since a third of it is no longer than an accepta
 test('a panel that is quicker than listed is Done once its owner has said that it looks right', async () => {
   const rig = rigFor(CASE, 4000);
   expect([await rig.cast(1), shows(rig.tag, 1)]).toEqual(['redraw-time-limit', true]);
-  rig.caster.vouch();
+  rig.caster.approveRedraw();
   expect(rig.learnedMs).toBeCloseTo(4000, -2);
   expect([await rig.cast(2), rig.records.length]).toEqual(['done', 2]);
 });
@@ -74,7 +74,7 @@ test('a panel that is quicker than listed is Done once its owner has said that i
 test('but a mere acceptance teaches nothing, whatever the owner says', async () => {
   const rig = rigFor(SIGN, 25_000, { isEarly: true, draws: false });
   await rig.cast(1);
-  rig.caster.vouch();
+  rig.caster.approveRedraw();
   expect([await rig.cast(2), rig.learnedMs]).toEqual(['redraw-time-limit', null]);
 });
 
@@ -82,7 +82,7 @@ test.each([100, 103, 202])('a phone that cuts it with error %i leaves the owner 
   const rig = new Rig(SIGN, { pendingRefreshSurvives: false, cutCode });
   expect(await rig.cast('noise')).toBe('redraw-time-limit');
   expect(rig.words).toMatch(/^Sent but not confirmed. The iPhone ran out of time. The picture may be half drawn/);
-  rig.caster.vouch();
+  rig.caster.approveRedraw();
   expect([rig.outcome, rig.records.length, rig.learnedMs]).toEqual(['done', 1, null]);
 });
 
@@ -93,7 +93,7 @@ test('a redraw that overruns the 60 s is unconfirmed', async () => {
 
 test('one unanswered poll near the cut does not end a redraw that goes on', async () => {
   const rig = rigFor(CASE, 18_600, { isEarly: true, data: [1] });
-  rig.tag.habits.glitches = [{ answer: 'silence', polls: 1, afterMs: 17_500 }];
+  rig.tag.behaviour.glitches = [{ answer: 'silence', polls: 1, afterMs: 17_500 }];
   expect([await rig.cast(), shows(rig.tag, 1)]).toEqual(['done', true]);
 });
 

@@ -100,7 +100,7 @@ describe("the system's sheet", () => {
     ['unsupported', (rig) => rig.phone.place(foreignTag)],
     ['low-power', (rig) => (rig.tag.hasWeakField = true)],
     ['refresh-refused', (rig) => (rig.phone.onCommand = (command) => (command[1] === REFRESH ? [0x69, 0x86] : null))],
-    ['redraw-weak-contact', (rig) => (rig.tag.habits.glitches = [{ answer: 'silence', polls: 1, afterMs: 4901 }])],
+    ['redraw-weak-contact', (rig) => (rig.tag.behaviour.glitches = [{ answer: 'silence', polls: 1, afterMs: 4901 }])],
     ['redraw-moved-away', (rig) => setTimeout(() => rig.phone.place(null), 3000)],
   ])('closes with the error for %s, and Retry works', async (code, breakIt) => {
     const rig = new Rig();

@@ -1,7 +1,7 @@
 import type { Layout } from '@/features/devices/types';
 
 /** The eight ways that a unit can show a picture. */
-export const SIGHTINGS: readonly { label: string; seen: Layout }[] = [
+export const ORIENTATIONS: readonly { label: string; seen: Layout }[] = [
   { label: 'Upright', seen: { transpose: false, flipX: false, flipY: false } },
   { label: 'Turned right', seen: { transpose: true, flipX: true, flipY: false } },
   { label: 'Upside down', seen: { transpose: false, flipX: true, flipY: true } },

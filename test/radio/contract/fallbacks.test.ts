@@ -1,4 +1,4 @@
-// A tag that refuses one way of casting gets the other, with no Retry.
+// A tag that refuses one form of upload or refresh gets another, with no Retry.
 import { CASE, COMPRESSED, isAndroid, RAW, REFRESH, Rig, shows, SIGN, SMALL, tagOf } from '../rig';
 
 import { PickyTag } from '../picky-tag';
