@@ -8,7 +8,7 @@ interface State {
   failure: { cause: unknown } | null;
 }
 
-/** A screen that throws gives way to this. Its children start again, so the way back leads to Home. */
+/** This replaces a screen that throws. Its children are mounted again, so the owner returns to Home. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   state: State = { failure: null };
 

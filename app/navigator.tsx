@@ -18,7 +18,7 @@ import { SetUpScreen } from './screens/set-up-screen';
 import { SettingsScreen } from './screens/settings-screen';
 import { StoreScreen } from './screens/store-screen';
 
-// The default on phones. Without it, a browser's keyboard still reaches the hidden tabs.
+// Phones do this by default. Without it, a browser's keyboard still reaches the hidden tabs.
 if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();

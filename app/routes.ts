@@ -12,7 +12,7 @@ export type Routes = {
   Tabs: undefined;
   Camera: undefined;
   Preview: Previewed;
-  /** With no device, it is for whichever answers. */
+  /** With no device, the set-up is for whichever answers. */
   SetUp: { device?: WantedDevice };
   DeviceGuide: undefined;
   Recents: undefined;

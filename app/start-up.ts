@@ -22,7 +22,7 @@ async function restoreUntilRead(restore: () => Promise<void>, what: string): Pro
     });
 }
 
-/** All that the first screen needs. It never rejects: the app starts with whatever could be had. */
+/** Loads all that the first screen needs. It never rejects: the app starts with whatever could be loaded. */
 export async function startUp(): Promise<void> {
   void refreshNfcStatus();
   await Promise.allSettled([

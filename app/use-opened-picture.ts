@@ -46,7 +46,7 @@ function release({ uri }: Picture): void {
   void Promise.all([recordsSettled(), savesSettled()]).then(() => deleteTemporary(uri));
 }
 
-/** The one owner of a temporary picture: it deletes the file once its screen has closed or moved on to another. */
+/** Opens a picture, and deletes its temporary file once the screen has closed or moved on to another. */
 export function useOpenedPicture(previewed: Previewed): Omit<Result<OpenedPicture | undefined>, 'fail'> {
   const obtained = useResult(
     useCallback((signal) => obtain(previewed, signal), [previewed]),

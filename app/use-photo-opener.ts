@@ -7,7 +7,7 @@ import { useCallback, useState } from 'react';
 import type { Navigation } from './routes';
 
 interface PhotoOpener {
-  /** From the tap on, since the picker can take long to hand over a photo after it has closed. */
+  /** It is true from the tap on, since the picker can be slow to hand over a photo after it has closed. */
   isOpening: boolean;
   open(photo: Promise<ImageFile | null> | ImageFile): Promise<void>;
 }

@@ -6,7 +6,6 @@ export const MOTION_MS = 200;
 /** A second tap this soon and this near was on its way before the owner could see what the first had done. */
 export const DOUBLE_TAP = { ms: 350, points: 32 };
 
-/** The content of a one-column list. */
 export const COLUMN_LIST = {
   flexGrow: 1,
   alignSelf: 'center',

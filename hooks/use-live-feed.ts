@@ -9,13 +9,13 @@ const SHORTEST_TRY_MS = 600;
 
 export interface LiveFeed<T> extends FeedState<T> {
   isOffline: boolean;
-  /** For a list's pull to refresh, whose spinner shows only when the owner asked. */
+  /** A list's pull to refresh takes these. Its spinner shows only when the owner asked. */
   pull: { refreshing: boolean; onRefresh(): void };
-  /** For a Retry button. */
+  /** A Retry button takes these. */
   retry: { busy: boolean; onPress(): void };
 }
 
-/** The feed, refreshed when its screen is shown and when the connection goes or comes back. */
+/** Refreshes the feed when its screen is shown, and when the connection goes or comes back. */
 export function useLiveFeed<T>({ useFeed, refresh }: Feed<T>): LiveFeed<T> {
   const state = useFeed();
   const isOffline = useIsOffline();

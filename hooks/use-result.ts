@@ -10,12 +10,12 @@ interface Outcome<T> {
 
 export interface Result<T> extends Outcome<T> {
   retry(): void;
-  /** For a value that turned out to be unusable. */
+  /** Call this if the value turns out to be unusable. */
   fail(cause?: unknown): void;
 }
 
 /**
- * The outcome of exactly this `work`, which runs whenever it changes: never an earlier one's. `release` gets each value
+ * Runs `work` whenever it changes, and returns its outcome, never an earlier one's. `release` gets each value
  * once it is no longer wanted, even one that came too late to be shown.
  */
 export function useResult<T>(work: Work<T>, release?: (value: T) => void): Result<T> {

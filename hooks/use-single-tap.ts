@@ -15,7 +15,7 @@ export function useSingleTap(onPress: OnPress | null | undefined, repeats = fals
   return (event) => {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
     if (x !== 0 || y !== 0) {
-      // The touch's own time, since its handler is late by however long the first tap kept the app busy.
+      // It uses the touch's own time, since the handler is late by however long the first tap kept the app busy.
       const at = event.nativeEvent.timestamp ?? event.timeStamp;
       const isSecond = at - last.at < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
       if (isSecond && !(repeats && control === last.control)) return;

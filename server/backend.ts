@@ -14,7 +14,7 @@ export const FOR_GOOD = 'public, max-age=31536000, immutable';
 
 const logBroken = (error: Error): void => console.error(`Broken content: ${error.message}`);
 
-/** Read-only, and it logs nothing about its callers. It resolves once it has read every image, so that no caller waits for that. */
+/** It only reads, and logs nothing about its callers. It reads every image first, so that no caller waits for that. */
 export async function createBackend({
   contentFolder,
   publicUrl,

@@ -12,7 +12,7 @@ export interface FeedFile<T> {
   compare?(a: T, b: T): number;
 }
 
-/** The feed's JSON. Throws an error that names the file, the item and the cause. */
+/** Returns the feed's JSON, or throws an error that names the file, the item and the cause. */
 export async function readFeed<T extends { id: string }>(
   folder: string,
   feed: FeedFile<T>,

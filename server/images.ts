@@ -14,7 +14,7 @@ const IMAGE_TYPES: Partial<Record<string, string>> = {
 interface ContentImage {
   bytes: Buffer<ArrayBuffer>;
   type: string;
-  /** Follows the bytes alone, so that its address can be cached for good and outlasts a redeploy. */
+  /** It follows the bytes alone, so that the address can be cached for good and outlasts a redeploy. */
   version: string;
 }
 
@@ -22,7 +22,7 @@ export function fingerprint(content: Uint8Array | string): string {
   return createHash('sha256').update(content).digest('hex').slice(0, 16);
 }
 
-/** Null unless `path` names an image inside the content folder. Throws if the app would refuse it. */
+/** Returns null unless `path` names an image inside the content folder. It throws if the app would refuse it. */
 export async function readImage(folder: string, path: string): Promise<ContentImage | null> {
   const type = IMAGE_TYPES[extname(path).toLowerCase()];
   if (!type || path.split(/[/\\]/).includes('..')) return null;

@@ -2,9 +2,9 @@ import { join } from 'node:path';
 
 export interface BackendOptions {
   contentFolder: string;
-  /** Where callers reach it, if a proxy or CDN stands in front. */
+  /** Callers reach the server here, if a proxy or CDN stands in front. */
   publicUrl?: string;
-  /** For trying the app against a bad backend. */
+  /** These two are for trying the app against a bad backend. */
   failFeeds?: boolean;
   delayFeedsMs?: number;
 }

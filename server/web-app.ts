@@ -2,7 +2,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { FOR_GOOD } from './backend';
 
-/** The exported web app, which the build has compressed already. */
+/** Serves the exported web app, which the build has compressed already. */
 export function createWebApp(root: string): Hono {
   return new Hono().get(
     '*',

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-/** For a screen reader. Queued, since VoiceOver would cut each brief state short with the next. */
+/** It is queued, since VoiceOver would cut each brief state short with the next. */
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }

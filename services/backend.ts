@@ -19,7 +19,7 @@ export class RefusedError extends Error {
   }
 }
 
-/** Null on a phone build that has no backend. A web build is served by its own. */
+/** Returns null on a phone build that has no backend. A web build is served by its own. */
 export function backendUrl(): string | null {
   const configured = process.env.EXPO_PUBLIC_BACKEND_URL?.replace(/\/+$/, '');
   return configured || (Platform.OS === 'web' ? window.location.origin : null);
@@ -36,7 +36,7 @@ export async function downloadImage(url: string, signal: AbortSignal): Promise<U
   return bytes;
 }
 
-/** The app's only way onto the network: a GET that carries nothing of the owner's. The caller aborts it when done. */
+/** This GET is the app's only use of the network, and carries nothing of the owner's. The caller aborts it when done. */
 function get(url: string, init: RequestInit, signal: AbortSignal): Promise<Response> {
   return withTimeout(SILENCE_MS, fetch(url, { ...init, signal, credentials: 'omit' }), signal);
 }

@@ -7,7 +7,7 @@ const NUMBERED = /^(\d+)\.json$/;
 
 const envelope = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
 
-/** From one format's data to the next's. It may throw on data that it does not recognise. */
+/** It turns one format's data into the next's, and may throw on data that it does not recognise. */
 export type Migration = (data: unknown) => unknown;
 
 interface DocumentOptions<T> {
@@ -16,11 +16,11 @@ interface DocumentOptions<T> {
   folder: string;
   schema: v.GenericSchema<unknown, T>;
   empty: T;
-  /** In order, from format 1. The document's format is one more than their number (docs/stored-data.md). */
+  /** They run in order, from format 1. The document's format is one more than their number (docs/stored-data.md). */
   migrations?: readonly Migration[];
-  /** The sound part of data that fails the schema. */
+  /** Returns the sound part of data that fails the schema. */
   salvage?(data: unknown): T;
-  /** The paths that a value names. They are not set aside with the damage. */
+  /** Returns the paths that a value names. They are not set aside with the damage. */
   filesOf?(value: T): string[];
   /** Without this the document is a cache: it keeps no spare copies, and drops a file that cannot be opened. */
   onSetAside?(): void;
@@ -42,7 +42,7 @@ interface StoredDocument<T> {
 }
 
 /**
- * A JSON value in a folder. A file cannot be replaced atomically, so each version gets a new number: a crash at any step
+ * Keeps a JSON value in a folder. A file cannot be replaced atomically, so each version gets a new number: a crash
  * leaves the old value or the new one. It is written twice, against damage to one file. The version before stays too,
  * since a power cut can leave both new files empty.
  */
@@ -70,7 +70,7 @@ export function openDocument<T>(options: DocumentOptions<T>): StoredDocument<T> 
     }
   }
 
-  /** Newest first. The same text is checked once, however many files and reads hold it. */
+  /** The newest comes first. The same text is checked once, however many files and reads hold it. */
   async function readVersions(): Promise<Version<T>[]> {
     const paths = (await numbersNewestFirst()).map(pathOf);
     const texts = await Promise.all(paths.map(async (path) => new TextDecoder().decode(await files.read(path))));

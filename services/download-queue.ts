@@ -1,7 +1,7 @@
 import { AbortedError } from '@/utils/timing';
 import { onReconnect } from './network';
 
-/** Fewer than a phone's connections to one host, so that a feed never waits for one. */
+/** This is fewer than a phone's connections to one host, so that a feed never waits for one. */
 const THUMBNAILS_AT_ONCE = 3;
 
 /** A picture that the owner `opened` has the link to itself: thumbnails stop for it, and start again afterwards. */
@@ -41,7 +41,7 @@ export function queueDownload<T>(
       signal.removeEventListener('abort', drop);
       job.stop();
       jobs.delete(job);
-      // Later, so that a whole screen of tiles can leave before the next in line is started.
+      // It waits a moment, so that a whole screen of tiles can leave before the next in line is started.
       void Promise.resolve().then(schedule);
       reject(new AbortedError());
     };

@@ -12,9 +12,9 @@ import { createImageCache, type ImageCache } from './image-cache';
 const FEED_MS = 10_000;
 
 export interface FeedState<T> {
-  /** Null until a list has been had, from the cache or the backend. */
+  /** It is null until a list has come from the cache or the backend. */
   items: T[] | null;
-  /** How the last refresh ended. */
+  /** It says how the last refresh ended. */
   status: 'loading' | 'fresh' | 'failed';
   isRefreshing: boolean;
   /** It identifies the cached list, so that an unchanged reply is not parsed, drawn or saved again. */
@@ -30,7 +30,7 @@ export interface Feed<T> {
   clearCache(): Promise<void>;
 }
 
-/** A list from the backend, cached with its images. A bad reply never replaces a good list. */
+/** Keeps a list from the backend, and caches it with its images. A bad reply never replaces a good list. */
 export function createFeed<T extends { id: string }>(name: string, itemSchema: v.GenericSchema<unknown, T>): Feed<T> {
   const useFeed = create<FeedState<T>>(() => ({ items: null, status: 'loading', isRefreshing: false, checksum: null }));
   const images = createImageCache(`${name}-images`);
@@ -44,7 +44,7 @@ export function createFeed<T extends { id: string }>(name: string, itemSchema: v
   });
   let underWay: { controller: AbortController; done: Promise<void> } | null = null;
 
-  /** Null if it has not changed. */
+  /** Returns null if it has not changed. */
   async function fetchList(signal: AbortSignal): Promise<{ checksum: number; items: T[] } | null> {
     const download = (stopped: AbortSignal) => withTimeout(FEED_MS, downloadFeed(name, stopped));
     const bytes = await queueDownload('feed', download, signal);

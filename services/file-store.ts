@@ -1,9 +1,9 @@
-/** Files by path, relative to a root that may move: the app's folder on iOS changes with every update. */
+/** Paths are relative to a root that may move: the app's folder on iOS changes with every update. */
 export interface FileStore {
-  /** The files under a folder, by their paths within it, or none if it is missing. */
+  /** Returns the files under a folder, by their paths within it, or none if it is missing. */
   list(folder: string): Promise<string[]>;
   exists(path: string): Promise<boolean>;
-  /** In bytes. */
+  /** The size is in bytes. */
   sizeOf(path: string): Promise<number>;
   read(path: string): Promise<Uint8Array>;
   write(path: string, content: Uint8Array): Promise<void>;
@@ -12,7 +12,7 @@ export interface FileStore {
   /** The new name must be free. */
   rename(path: string, newPath: string): Promise<void>;
   remove(path: string): Promise<void>;
-  /** An address that an image can show, once the file has been listed, found or written. */
+  /** Returns an address that an image can show, once the file has been listed, found or written. */
   uriOf(path: string): string;
 }
 

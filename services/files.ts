@@ -42,7 +42,7 @@ export const keptFiles: FileStore = storeIn(Paths.document);
 /** The system may empty this when storage runs low. */
 export const cachedFiles: FileStore = storeIn(Paths.cache);
 
-/** Ours, and those that the picker, the camera and the manipulator write into. */
+/** The first is ours. The picker, the camera and the manipulator write into the others. */
 const TEMPORARY_FOLDERS = ['temporary', 'ImagePicker', 'Camera', 'ImageManipulator'];
 
 export async function writeTemporary(png: Uint8Array): Promise<string> {
@@ -55,7 +55,7 @@ export function readTemporary(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes();
 }
 
-/** The same for files with the same content. */
+/** Files with the same content get the same fingerprint. */
 export async function fingerprintOf(uri: string): Promise<string> {
   const { md5 } = new File(uri);
   if (!md5) throw new Error('The file cannot be read');
@@ -76,7 +76,7 @@ export function deleteTemporary(uri: string): void {
   if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
 }
 
-/** For what a crash left behind. Call it before any picture is opened. */
+/** Removes what a crash left behind. Call it before any picture is opened. */
 export async function clearTemporary(): Promise<void> {
   for (const folder of TEMPORARY_FOLDERS) deleteIfPresent(new Directory(Paths.cache, folder));
 }

@@ -7,16 +7,16 @@ import { queueDownload, type Purpose } from './download-queue';
 import { putWhole, removeAllBut } from './file-store';
 import { cachedFiles, writeTemporary } from './files';
 
-/** What is left when room is made, so that the folder is seldom measured. */
+/** Making room trims the cache to this size, so that the folder is seldom measured. */
 const TRIMMED_BYTES = MAX_CACHE_BYTES * 0.75;
 
 export interface ImageCache {
-  /** A local address to show the image from, downloaded if it is not saved. */
+  /** Returns a local address to show the image from, and downloads it first if it is not saved. */
   localUri(url: string, purpose: Purpose, signal: AbortSignal): Promise<string>;
-  /** A temporary copy to decode, which the caller deletes. iOS never loads a path again once it has failed. */
+  /** Returns a temporary copy, which the caller deletes. iOS never loads a path again once it has failed. */
   freshCopy(url: string, signal: AbortSignal): Promise<string>;
   has(url: string): Promise<boolean>;
-  /** For an image that failed to show. It may not be at fault, so it stays until a new download replaces it. */
+  /** An image that failed to show may not be at fault, so it stays until a new download replaces it. */
   markSuspect(url: string): void;
   clear(): Promise<void>;
 }
@@ -26,7 +26,7 @@ export function createImageCache(folder: string): ImageCache {
   const pathOf = (url: string): string => `${folder}/${v5(url, v5.URL)}`;
   const changes = createQueue();
   const suspect = new Set<string>();
-  /** The bytes that are known to fit. */
+  /** This many more bytes are known to fit. */
   let room = 0;
 
   /** The largest go first, which keeps the thumbnails. */

@@ -7,7 +7,7 @@ export function useIsOffline(): boolean {
   return useNetInfo().isConnected === false;
 }
 
-/** Also when the phone moves from one kind of connection to another, such as Wi-Fi to cellular. */
+/** It also fires when the phone moves from one kind of connection to another, such as Wi-Fi to cellular. */
 export function onReconnect(listener: () => void): void {
   let previous: string | undefined;
   NetInfo.addEventListener(({ isConnected, type }) => {

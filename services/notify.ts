@@ -5,7 +5,7 @@ const SHOWN_MS = { success: 2500, error: 6000 };
 
 type Kind = keyof typeof SHOWN_MS;
 
-/** How many screens can show a message. At start-up none can. */
+/** This many screens can show a message. At start-up none can. */
 let hosts = 0;
 let unshown: { type: Kind; text: string } | null = null;
 
@@ -18,7 +18,7 @@ function show(type: Kind, text: string): void {
   announce(text);
 }
 
-/** For as long as a screen shows messages. It first gets whatever is owed. */
+/** A screen calls this while it can show messages. It first gets any that came earlier. */
 export function hostMessages(): () => void {
   hosts += 1;
   if (unshown) show(unshown.type, unshown.text);

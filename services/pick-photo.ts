@@ -6,7 +6,7 @@ import {
 
 type Picked = { uri: string; width: number; height: number } | null;
 
-/** Null if the owner cancels. The system's picker hands over one photo, so it needs no permission. */
+/** Returns null if the owner cancels. The system's picker hands over one photo, so it needs no permission. */
 export async function pickPhoto(): Promise<Picked> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -17,9 +17,9 @@ export async function pickPhoto(): Promise<Picked> {
   return assets?.[0] ?? null;
 }
 
-/** What the owner chose after Android destroyed the activity behind the picker. It does not outlive the process. */
+/** Returns what the owner chose after Android destroyed the activity behind the picker, if the process survived. */
 export async function photoPickedMeanwhile(): Promise<Picked> {
-  // Leave to read it may have lapsed, and the owner then picks it again.
+  // Permission to read it may have lapsed, and the owner then picks it again.
   const result = await getPendingResultAsync().catch(() => null);
   return (result && 'assets' in result && result.assets?.[0]) || null;
 }

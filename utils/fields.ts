@@ -1,4 +1,4 @@
-// The rules that the feeds' and the stored documents' fields share.
+// The feeds and the stored documents share these rules for their fields.
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';

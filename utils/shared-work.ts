@@ -2,7 +2,7 @@ interface Entry<T> {
   key: string;
   result: Promise<T>;
   stopper: AbortController;
-  /** How many callers still want the result. */
+  /** This many callers still want the result. */
   wanted: number;
 }
 

@@ -37,7 +37,7 @@ export function pause(ms: number, signal?: AbortSignal): Promise<void> {
 
 const RETRY_MS = 2000;
 
-/** Gives a way to run `work` in a moment, and again until it succeeds. Asking twice starts one round of tries. */
+/** Returns a function that runs `work` in a moment, and again until it succeeds. A second call restarts the wait. */
 export function retrier(work: () => Promise<unknown>): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return function tryLater() {

@@ -1,4 +1,4 @@
-/** Whether these bytes are an image that runs to its end. A decoder would often draw half of a cut one, and not complain. */
+/** Returns whether an image's file is complete. A decoder would often draw half of a cut one, and not complain. */
 export function isWholeImage(bytes: Uint8Array): boolean {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const textAt = (at: number, length: number): string => String.fromCharCode(...bytes.subarray(at, at + length));

@@ -1,6 +1,6 @@
 import { AbortedError } from './timing';
 
-/** Awaited between pieces of long work. It lets taps through, and throws once the work is no longer wanted. */
+/** Long work awaits this between pieces. It lets taps through, and throws once the work is no longer wanted. */
 export type YieldToUi = () => Promise<void> | void;
 
 const SLICE_MS = 25;

@@ -10,12 +10,12 @@ import { Toasts } from '../ui/toasts';
 interface ScreenProps {
   title: string;
   subtitle?: ReactNode;
-  /** Given on a pushed screen, which has no tabs beneath it. */
+  /** It is given on a pushed screen, which has no tabs beneath it. */
   onBack?(): void;
   action?: ReactNode;
-  /** Covers the screen, and hides it from screen readers. */
+  /** It covers the screen, and hides it from screen readers. */
   sheet?: ReactNode;
-  /** For a screen with controls along the bottom, which messages must then keep clear of. */
+  /** Messages then go to the top, to keep clear of the controls along the bottom. */
   hasFooter?: boolean;
   children: ReactNode;
 }

@@ -31,7 +31,7 @@ interface ButtonProps {
   iconOnly?: boolean;
   disabled?: boolean;
   busy?: boolean;
-  /** For an action that an owner may want twice in quick succession. */
+  /** Both taps of a double tap count, for an action that an owner may want twice. */
   repeats?: boolean;
   className?: string;
 }

@@ -16,7 +16,7 @@ interface CachedImageProps<T> {
   className: string;
 }
 
-/** Decorative: the text beside it names it. A missing image is asked for again after each refresh of its feed. */
+/** The text beside it names it, so it has no label. A missing image is tried again after each refresh of its feed. */
 export function CachedImage<T>({ feed, url, purpose = 'thumbnail', className }: CachedImageProps<T>): ReactElement {
   const load = useCallback((signal: AbortSignal) => feed.images.localUri(url, purpose, signal), [feed, url, purpose]);
   const { value: uri, failure, retry, fail } = useResult(load);

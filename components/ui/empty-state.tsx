@@ -22,7 +22,7 @@ export function EmptyState({ icon, message, children }: EmptyStateProps): ReactE
   );
 }
 
-/** An empty state with no list around it to scroll, which large type needs. */
+/** With no list round it, an empty state must scroll by itself, for large type. */
 export function EmptyScreen(props: EmptyStateProps): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">

@@ -16,7 +16,6 @@ interface MotionProps {
 
 const TRANSITION = { type: 'timing', duration: MOTION_MS } as const;
 
-/** A short fade or slide. */
 export function Motion({ from, to, style, children }: MotionProps): ReactElement {
   const moving = useMotify({ from, animate: to, transition: TRANSITION });
   return <Animated.View style={[style, moving.style]}>{children}</Animated.View>;

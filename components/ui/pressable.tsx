@@ -18,7 +18,7 @@ const Root = forwardRef<View, RootProps>(function Root({ states, className, ...p
 
 const StatefulPressable = createPressable({ Root });
 
-/** At least 44 points square, dimmed while pressed, and deaf to a double tap's second half unless it `repeats`. */
+/** It is at least 44 points square, dims while pressed, and ignores a double tap's second half unless it `repeats`. */
 export function Pressable({
   role = 'button',
   onPress,

@@ -14,18 +14,18 @@ import { Motion } from './motion';
 
 interface SheetProps {
   label: string;
-  /** Names what it shows, if that can change. Each new page starts at its top. */
+  /** It names what the sheet shows, if that can change. Each new page starts at its top. */
   page?: string;
-  /** For a swipe down, the backdrop, and Android's back button. */
+  /** A swipe down, the backdrop and Android's back button all call this. */
   onDismiss(): void;
-  /** True while a stray touch beside the sheet must not close it. */
+  /** It is true while a stray touch beside the sheet must not close it. */
   ignoresBackdrop?: boolean;
   children: ReactNode;
 }
 
 const TIMING = { duration: MOTION_MS };
 
-/** Open for as long as it is mounted. With no closing animation to wait for, it can always reopen at once. */
+/** It is open while it is mounted. With no closing animation to wait for, it can always reopen at once. */
 export function Sheet({ label, page, onDismiss, ignoresBackdrop, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const onBackdrop = useSingleTap(ignoresBackdrop ? undefined : () => onDismiss());

@@ -35,10 +35,9 @@ const config: ToastConfig = {
   error: ({ text1, isVisible }) => <Message icon="alert-circle" text={text1} isHidden={!isVisible} />,
 };
 
-/** A message that follows the owner from screen to screen. Toasts stack beyond it. */
+/** This message follows the owner from screen to screen. Toasts stack beyond it. */
 export const PersistentMessage = createContext<ReactNode>(null);
 
-/** Shows messages at `offset` from one edge of its parent. */
 export function Toasts({ edge, offset }: { edge: 'top' | 'bottom'; offset: number }): ReactElement {
   const [persistent, onLayout] = useMeasuredSize();
   const beyond = offset + (persistent?.height ? persistent.height + 8 : 0);

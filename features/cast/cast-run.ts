@@ -14,7 +14,7 @@ export function isActive(session: CastSession | null): boolean {
   return session !== null && session.state !== 'done' && session.state !== 'failed';
 }
 
-/** Whether ending the session now may leave a picture half drawn. */
+/** Returns whether ending the session now may leave a picture half drawn. */
 export function isRedrawing(session: CastSession | null): boolean {
   return session?.state === 'refreshing';
 }
@@ -24,13 +24,13 @@ function showsAlike(model: DeviceModel, other: DeviceModel | undefined): boolean
   return model.modelId === other?.modelId && model.widthPx === other.widthPx;
 }
 
-/** What a Retry keeps of the session that failed, although the preview has since changed to the device's model. */
+/** A Retry keeps this from the session that failed, although the preview has since changed to the device's model. */
 export interface Adjustment {
   previewed: DeviceModel;
   adjusted: Frame | null;
 }
 
-/** One session, from `waiting` to its end. Once it has ended, it ignores whatever still arrives. */
+/** Runs one session, from `waiting` to its end. Once it has ended, it ignores whatever still arrives. */
 export class CastRun {
   private readonly ending = new AbortController();
   private readonly transport: CastTransport;
@@ -64,13 +64,13 @@ export class CastRun {
     return this.ending.signal.aborted;
   }
 
-  /** Null unless the session has failed. */
+  /** It is null unless the session has failed. */
   get adjustment(): Adjustment | null {
     return this.session.failure && { ...this.earlier, adjusted: this.session.adjusted };
   }
 
   async run(): Promise<void> {
-    // Ahead of the touch. If it fails, the request after the touch reports that.
+    // The frame is prepared before the touch. If that fails, the request after the touch reports it.
     this.job.frameFor(this.job.previewedModel(), this.ending.signal).then(this.driver.prepare, () => {});
     while (!this.isOver) {
       try {

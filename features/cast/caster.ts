@@ -7,7 +7,7 @@ import type { CastJob, CastSession } from './types';
 /** Touching a tag can send an Android app to the background for a moment. */
 const BACKGROUND_GRACE_MS = 1000;
 
-/** The one owner of the radio. It runs a session at a time, and is ready for the next the instant that one ends. */
+/** Only this class uses the radio. It runs one session at a time, and is ready for the next as soon as one ends. */
 export class Caster {
   private job: CastJob | null = null;
   private current: CastRun | null = null;
@@ -29,17 +29,16 @@ export class Caster {
     this.begin(job, null);
   }
 
-  /** Retry, and "Cast again". */
+  /** Retry and "Cast again" both call this. */
   repeat(): void {
     if (this.job) this.begin(this.job, this.current?.adjustment ?? null);
   }
 
-  /** "It looks right". */
   approveRedraw(): void {
     this.current?.approveRedraw();
   }
 
-  /** The owner's way out. It closes the sheet, unless that would hide a redraw that it has cut short. */
+  /** Closes the sheet, unless that would hide a redraw that the cancel has cut short. */
   cancel(): void {
     if (this.current?.isOver === false) this.current.fail(new CastFailure('cancelled'));
     else this.dismiss();

@@ -7,7 +7,7 @@ export type Counts = Pick<CastSession, 'deadlineAt' | 'secondsLeft' | 'bytesSent
 
 const seconds = (ms: number, floor = 1): number => Math.max(floor, Math.ceil(ms / 1000));
 
-/** The figures of one try at a cast, from its search for a tag to the end of its redraw. */
+/** Keeps the figures of one try at a cast, from its search for a tag to the end of its redraw. */
 export class Countdown {
   private latest: { progress: Progress; at: number } | null = null;
   private holdStartedAt: number | null = null;

@@ -7,30 +7,28 @@ export type CastState = 'waiting' | 'connected' | 'transferring' | 'refreshing' 
 
 export interface CastSession {
   state: CastState;
-  /** By `performance.now()`, like the deadline. */
+  /** This and the deadline are on the clock of `performance.now()`. */
   startedAt: number;
-  /** When the present state is expected to end. */
+  /** The present state is expected to end then. */
   deadlineAt: number;
-  /** The countdown to `deadlineAt`. */
   secondsLeft: number;
-  /** Null until it can be told. */
+  /** It is null until the time can be estimated. */
   hold: Hold | null;
-  /** Frame bytes, whether or not the commands are compressed. */
+  /** These count the frame's bytes, whether or not the commands are compressed. */
   bytesTotal: number;
   bytesSent: number;
   deviceModelId: string | null;
-  /** Whether the device that answered is a case, which the sheet then calls it. */
+  /** The sheet then calls the device a case. */
   isCase: boolean;
-  /** The new frame, when the device is not the model that was previewed. */
+  /** The frame is made again if the device is not the model that was previewed. */
   adjusted: Frame | null;
   failure: Failure | null;
 }
 
-/** The whole time until the phone may be lifted. */
+/** This is the whole time until the phone may be lifted. */
 export interface Hold {
   secondsLeft: number;
   totalSeconds: number;
-  /** The part of it that is the redraw. */
   redrawSeconds: number;
   /** The redraw should have ended by now. */
   isOverdue: boolean;
@@ -39,18 +37,18 @@ export interface Hold {
 export interface Failure {
   code: FailureCode;
   tag?: RefusedTag;
-  /** The cast's log, for "Copy details". */
+  /** "Copy details" copies this log of the cast. */
   details: string;
 }
 
-/** What to cast. It is kept for Retry and "Cast again". */
+/** A job says what to cast. It is kept for Retry and "Cast again". */
 export interface CastJob {
   recognise: Recognise;
-  /** The model on show, read when each session starts. */
+  /** It gives the model on show, and is read when each session starts. */
   previewedModel(): DeviceModel;
   /** `signal` aborts as the session ends. */
   frameFor(model: DeviceModel, signal: AbortSignal): Promise<Frame>;
   onIdentified(device: Device): void;
-  /** Called once for each cast that the tag confirms, or that its owner says looks right. */
+  /** It is called once for each cast that the tag confirms, or that its owner says looks right. */
   onDone?(cast: { frame: Frame; device: Device; isApproved: boolean }): void;
 }

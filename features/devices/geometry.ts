@@ -13,7 +13,7 @@ export function withGeometry(model: DeviceModel, { isTall, ...layout }: Geometry
   return { ...model, widthPx: isTall ? short : long, heightPx: isTall ? long : short, layout, isLayoutUnsure: false };
 }
 
-/** The model that draws upright on a unit which shows this model's pictures as `seen`. */
+/** Returns the model that draws upright on a unit which shows this model's pictures as `seen`. */
 export function correctedFor(model: DeviceModel, seen: Layout): DeviceModel {
   const { isTall, transpose, flipX, flipY } = geometryOf(model);
   return withGeometry(model, {
@@ -24,17 +24,17 @@ export function correctedFor(model: DeviceModel, seen: Layout): DeviceModel {
   });
 }
 
-/** The pixels in one line of the stream. */
+/** Returns the pixels in one line of the stream. */
 export function lineLength({ widthPx, heightPx, layout }: DeviceModel): number {
   return layout.transpose ? heightPx : widthPx;
 }
 
-/** Whether each line of the stream is a whole number of bytes. Nobody has published how a tag would pad one. */
+/** Returns whether each line of the stream is a whole number of bytes. Nobody has published how a tag would pad one. */
 export function hasWholeLines(model: DeviceModel): boolean {
   return (lineLength(model) * bitsPerPixel(model.palette.length)) % 8 === 0;
 }
 
-/** The model in plain lines along its other side, if that is another way to draw on it. */
+/** Returns the model with its lines along its other side, unless that changes nothing or cannot be drawn. */
 export function withOtherLines(model: DeviceModel): DeviceModel | undefined {
   const other = withGeometry(model, { ...geometryOf(model), ...(model.layout.transpose ? ROWS : COLUMNS) });
   return model.widthPx !== model.heightPx && !model.hiddenPixels && hasWholeLines(other) ? other : undefined;

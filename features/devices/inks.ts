@@ -5,7 +5,7 @@ export type InkSet = Pick<DeviceModel, 'colorMode' | 'palette' | 'inkCodes'>;
 const grey = (level: number): Rgb => [level, level, level];
 const [BLACK, WHITE] = [grey(0), grey(255)];
 
-// Measured inks, scaled in linear light so that the panel's black is 0 and its white 255 (docs/devices.md).
+// These inks are measured, and scaled in linear light so that black is 0 and white 255 (docs/devices.md).
 // The looks and the dither count on black and white coming first in each colour palette.
 export const twoGreys: InkSet = { colorMode: 'bw_gray', palette: [BLACK, WHITE], inkCodes: [0, 1] };
 export const fourGreys: InkSet = {

@@ -6,14 +6,14 @@ const FUDAN = 0xf0;
 /** No real tag reports this maker, so none can be taken for a demo model. */
 const DEMO_MAKER = 0xee;
 
-/** The colour code of a panel whose X is one side times the bits per pixel. */
+/** With this colour code, X is one side times the bits per pixel. */
 export const ONE_PLANE = 0x20;
-/** The colour code of a panel with six inks, whose X and Y are its sides. */
+/** With this colour code, the panel has six inks, and X and Y are its sides. */
 export const SIX_INKS = 0x60;
 
 export const CHUNK_BYTES = 250;
 
-/** In the order that lists show them: cases first. docs/devices.md gives the evidence for each. */
+/** Lists show the models in this order, cases first. docs/devices.md gives the evidence for each. */
 export const deviceModels: readonly DeviceModel[] = (
   [
     {
@@ -168,12 +168,12 @@ export const deviceModels: readonly DeviceModel[] = (
   ] satisfies Partial<DeviceModel>[]
 ).map((model) => ({ chunkBytes: CHUNK_BYTES, slots: 1, ...model }));
 
-/** Among the bundled models, as they are before any correction. */
+/** It searches only the table, so the model has none of the owner's corrections. */
 export function findModel(modelId: string | null): DeviceModel | undefined {
   return deviceModels.find((model) => model.modelId === modelId);
 }
 
-/** What the preview uses until a model is known, since most owners have a case. */
+/** The preview uses this until a model is known, since most owners have a case. */
 export const defaultModel: DeviceModel = findModel('case-3.7-color4')!;
 
 export function isDemoModel(model: DeviceModel): boolean {

@@ -16,18 +16,18 @@ export function hasSignatureOf(panel: PanelSignature, { signature }: Pick<Device
 }
 
 function isModelOf(report: PanelReport, model: DeviceModel): boolean {
-  // A panel that was set up is known exactly, so another product with its record is not taken for it.
+  // A panel that was set up is known exactly, so another product with its signature is not taken for it.
   if (model.unlisted && model.unlisted.hasMarker !== report.hasMarker) return false;
   return hasSignatureOf(report, model) && suitsInks(report, model);
 }
 
-/** Where the table is unsure of a layout, the tag's own word on its lines outranks it. */
+/** Where the table is unsure of a layout, the direction of lines that the tag reports wins. */
 function withReportedLines(model: DeviceModel, { y, hasLinesAlongY }: PanelReport): DeviceModel {
   const isContradicted = hasLinesAlongY === (lineLength(model) !== y);
   return (model.isLayoutUnsure && isContradicted && withOtherLines(model)) || model;
 }
 
-/** The first of `models` that the tag can be, with the lines, slots and ink codes that the tag itself gives. */
+/** Returns the first of `models` that the tag can be, with the lines, slots and ink codes that the tag itself gives. */
 export function recognise(report: PanelReport, models: readonly DeviceModel[]): DeviceModel | undefined {
   const model = models.find((candidate) => isModelOf(report, candidate));
   return model && { ...withReportedLines(model, report), ...report.inkTable };

@@ -1,4 +1,4 @@
-// The device settings as they are stored, and the models that they make.
+// This file defines the stored device settings, and makes models from them.
 import { wholeNumber } from '@/utils/fields';
 import * as v from 'valibot';
 import { withGeometry } from './geometry';
@@ -19,9 +19,9 @@ const duration = v.nullable(v.pipe(v.number(), v.minValue(1)));
 
 const unitSchema = v.object({
   modelId: v.string(),
-  /** Null in an entry from an older format, which stands for any unit of its model. */
+  /** It is null in an entry from an older format, which stands for any unit of its model. */
   unitId: v.nullable(v.string()),
-  /** What an unlisted panel reports, and the inks that its owner chose. */
+  /** An unlisted panel keeps what it reports, and the inks that its owner chose. */
   panel: v.nullable(v.object({ report: reportSchema, colorMode: v.picklist(colorModes) })),
   /** It replaces the model's, so that a change to the table leaves this unit's picture alone. */
   geometry: v.nullable(
@@ -33,9 +33,9 @@ const unitSchema = v.object({
   isLast: v.boolean(),
   showsTestCard: v.boolean(),
   redraw: v.object({
-    /** How long the last confirmed redraw took. The countdown uses it. */
+    /** The last confirmed redraw took this long. The countdown uses it. */
     lastMs: duration,
-    /** How long a redraw is allowed, where that differs from the model's listed time. */
+    /** A redraw is allowed this long, if that differs from the model's listed time. */
     allowedMs: duration,
     form: v.nullable(v.picklist(refreshForms)),
     /** The form has given a Done, so the unit keeps it. */
@@ -47,7 +47,7 @@ export type RedrawHistory = Unit['redraw'];
 
 export const settingsSchema = v.object({
   lastModelId: v.nullable(v.string()),
-  /** The model that was picked on the chip. It holds until a device connects. */
+  /** The owner picked this model on Preview. It holds until a device connects. */
   chosenModelId: v.nullable(v.string()),
   /** The unit that the owner last gave an answer about comes first. */
   units: v.array(unitSchema),
@@ -57,7 +57,7 @@ export type DeviceSettings = v.InferOutput<typeof settingsSchema>;
 export const emptySettings: DeviceSettings = { lastModelId: null, chosenModelId: null, units: [] };
 export const NO_REDRAWS: RedrawHistory = { lastMs: null, allowedMs: null, form: null, isFormProven: false };
 
-/** The unit's entry, or the one that it would start with. With no `unitId`, it is the model's last unit. */
+/** Returns the unit's entry, or the one that it would start with. With no `unitId`, it is the model's last unit. */
 export function unitOf({ units }: DeviceSettings, modelId: string, unitId?: string): Unit {
   const ofModel = units.filter((unit) => unit.modelId === modelId);
   const own = ofModel.find((unit) => (unitId === undefined ? unit.isLast : unit.unitId === unitId));
@@ -84,7 +84,7 @@ export function modelIn(settings: DeviceSettings, modelId: string | null, unitId
   return modelId === null ? undefined : modelOf(unitOf(settings, modelId, unitId));
 }
 
-/** The owner's panels and then the listed models. Panels with one record can differ in inks, so a unit's own is first. */
+/** The owner's panels come before the table. Panels with one signature can differ in inks, so a unit's own is first. */
 export function modelsOf(settings: DeviceSettings, unitId?: string): DeviceModel[] {
   const panels = settings.units.filter(({ panel }) => panel);
   const ordered = [...panels.filter((unit) => unit.unitId === unitId), ...panels, ...deviceModels];

@@ -3,19 +3,19 @@ export type Rgb = readonly [red: number, green: number, blue: number];
 export const colorModes = ['bw_gray', 'color4', 'color6'] as const;
 export type ColorMode = (typeof colorModes)[number];
 
-/** The order in which a panel stores its pixels: flipped first, then by columns if transposed. */
+/** A panel stores its pixels in this order: flipped first, then by columns if transposed. */
 export interface Layout {
   transpose: boolean;
   flipX: boolean;
   flipY: boolean;
 }
 
-/** All that a test card can settle: the layout, and which of the two sides stands upright. */
+/** A test card settles the layout, and which of the two sides stands upright. */
 export interface Geometry extends Layout {
   isTall: boolean;
 }
 
-/** The device info's panel record, by which a model is known. */
+/** A model is recognised by these values from the `A0` field of the device info. */
 export interface PanelSignature {
   maker: number;
   colorCode: number;
@@ -23,16 +23,14 @@ export interface PanelSignature {
   y: number;
 }
 
-/** All that a tag says of its panel. */
+/** This is all that a tag says of its panel. */
 export interface PanelReport extends PanelSignature {
-  /** Whether a line of the stream is said to run along Y's side, and not X's. Null if it does not say. */
+  /** The tag says that its lines run along Y's side, and not X's. It is null if the tag does not say. */
   hasLinesAlongY: boolean | null;
   hasMarker: boolean;
-  /** Null from a tag that gives no ink table. */
   inkTable: { slots: number; inkCodes: number[] } | null;
 }
 
-/** How much has been published about a model. */
 export type Evidence = 'several-reports' | 'one-report' | 'inferred';
 
 export interface DeviceModel {
@@ -44,29 +42,29 @@ export interface DeviceModel {
   heightPx: number;
   colorMode: ColorMode;
   palette: readonly Rgb[];
-  /** The payload of one upload command. */
+  /** One upload command carries this many bytes. */
   chunkBytes: number;
   refreshSeconds: number;
   layout: Layout;
-  /** The code that the panel takes for each palette entry. */
+  /** The panel takes these codes for the palette's entries. */
   inkCodes: readonly number[];
   /** The frame is uploaded in this many equal parts. */
   slots: number;
-  /** Pixels at the end of the stream that the panel does not show. They are sent white. */
+  /** The panel does not show this many pixels at the end of the stream. They are sent white. */
   hiddenPixels?: number;
   signature: PanelSignature;
   /** It stays on the phone, and so answers before any other device. */
   isCase?: boolean;
-  /** The layout is the table's, and products that report this record may be laid out otherwise. */
+  /** The layout is the table's, and products with this signature may be laid out otherwise. */
   isLayoutUnsure?: boolean;
-  /** For a panel that its owner sets up: what the model was made from. */
+  /** A model that the owner set up was made from this report. */
   unlisted?: PanelReport;
 }
 
-/** One unit that has answered, and the model that draws upright on it. */
+/** A device is one unit that has answered, with the model that draws upright on it. */
 export interface Device {
   model: DeviceModel;
-  /** From its device info. It never leaves the phone. */
+  /** It comes from the device info, and never leaves the phone. */
   unitId: string;
 }
 
@@ -74,8 +72,8 @@ export interface Device {
 export const refreshForms = ['polled', 'held'] as const;
 export type RefreshForm = (typeof refreshForms)[number];
 
-/** The device that a set-up is for. Its inks are open to question only if `unlisted` is given. */
+/** A set-up is for this device. Its inks are open to question only if `unlisted` is given. */
 export interface WantedDevice extends Pick<DeviceModel, 'name' | 'signature' | 'unlisted'> {
-  /** With none, any unit with that record will do. */
+  /** With none, any unit with that signature will do. */
   unitId?: string;
 }

@@ -1,4 +1,4 @@
-// Models for panels that are not in the table, made from what their tags report.
+// This file makes models for panels that are not in the table, from what their tags report.
 import { COLUMNS, hasWholeLines, ROWS } from './geometry';
 import { bitsPerPixel, fourInks, sixInks, twoGreys, type InkSet } from './inks';
 import { CHUNK_BYTES, ONE_PLANE, SIX_INKS } from './models';
@@ -9,7 +9,7 @@ import type { DeviceModel, PanelReport } from './types';
 const [LEAST_SIDE, MOST_SIDE] = [16, 1600];
 const MODEL_ID = /^panel-(\d+)x(\d+)-/;
 
-/** A first guess for each set of inks that the panel may have. None if the app cannot draw on it. */
+/** Returns a first guess for each set of inks that the panel may have, or none if the app cannot draw on it. */
 export function possibleModels(report: PanelReport): DeviceModel[] {
   const inkSets = { [ONE_PLANE]: [twoGreys, fourInks, sixInks], [SIX_INKS]: [sixInks] }[report.colorCode] ?? [];
   return inkSets.filter((inks) => suitsInks(report, inks)).flatMap((inks) => firstGuess(report, inks) ?? []);
@@ -20,7 +20,7 @@ function firstGuess(report: PanelReport, inks: InkSet): DeviceModel | undefined 
   const side = colorCode === SIX_INKS ? x : x / bitsPerPixel(inks.palette.length);
   if (!Number.isInteger(side) || Math.min(side, y) < LEAST_SIDE || Math.max(side, y) > MOST_SIDE) return undefined;
 
-  // Records keep the id, so it holds the name, and stays the same however the panel is turned.
+  // Recent casts keep the id, so it holds the name, and stays the same however the panel is turned.
   const product = `${maker.toString(16)}${colorCode.toString(16)}${hasMarker ? '-marked' : ''}`;
   const model = {
     modelId: `panel-${side}x${y}-${inks.colorMode}-${product}`,

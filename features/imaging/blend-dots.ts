@@ -6,7 +6,7 @@ import type { InkPicture, Pixels, Size } from './types';
 const STEPS = 255;
 const LEVELS = levelsOfLight(STEPS);
 
-/** A dither at a smaller size, its dots mixed in linear light as the eye mixes them. Image scalers darken them. */
+/** Shrinks a dither by mixing its dots in linear light, as the eye does. Image scalers would darken them. */
 export async function blendDots(picture: InkPicture, size: Size, yieldToUi?: YieldToUi): Promise<Pixels> {
   const out = new Int32Array(size.width * size.height);
   const lights = [0, 1, 2].map((channel) => picture.palette.map((ink) => linearOfByte[ink[channel]] * STEPS));

@@ -1,4 +1,4 @@
-// Worklets, so that gestures use the same geometry on the UI thread. A worklet must be declared before its callers.
+// These are worklets, so that gestures use the same geometry on the UI thread. Each must be declared before its callers.
 import type { DeviceModel } from '@/features/devices/types';
 import type { Crop } from './recipe';
 import type { Point, Rect, Size } from './types';
@@ -12,13 +12,13 @@ function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
-/** A size as it lies along the picture's own axes. */
+/** Returns a size as it lies along the picture's own axes. */
 export function beforeTurning({ width, height }: Size, rotation: number): Size {
   'worklet';
   return rotation % 2 === 1 ? { width: height, height: width } : { width, height };
 }
 
-/** Pixels of the picture for each point of `viewport`, when it just fills it and when it just fits inside. */
+/** Returns the picture's pixels for each point of `viewport`, when it just fills that and when it just fits inside. */
 export function fits(picture: Size, viewport: Size, rotation: number): { filling: number; whole: number } {
   'worklet';
   const shape = beforeTurning(viewport, rotation);
@@ -26,7 +26,7 @@ export function fits(picture: Size, viewport: Size, rotation: number): { filling
   return { filling: Math.min(across, down), whole: Math.max(across, down) };
 }
 
-/** From the whole picture up to 8, but a tiny picture always keeps some 16 pixels in view. */
+/** The zoom runs from the whole picture up to 8, but a tiny picture always keeps some 16 pixels in view. */
 function boundedScale({ fit, scale, rotation }: Crop, picture: Size, viewport: Size): number {
   'worklet';
   const { filling, whole } = fits(picture, viewport, rotation);
@@ -37,13 +37,13 @@ function boundedScale({ fit, scale, rotation }: Crop, picture: Size, viewport: S
   );
 }
 
-/** Along one side: inside the picture if there is room, and otherwise centred on it. */
+/** A span stays inside the picture if there is room, and is otherwise centred on it. */
 function spanStart(centre: number, length: number, limit: number): number {
   'worklet';
   return length > limit ? (limit - length) / 2 : clamp(centre * limit - length / 2, 0, limit - length);
 }
 
-/** What `viewport` takes in, in fractional pixels of the picture. Whatever lies past an edge is margin. */
+/** Returns what `viewport` takes in, in fractional pixels of the picture. Whatever lies past an edge is margin. */
 export function visibleRect(crop: Crop, picture: Size, viewport: Size): Rect {
   'worklet';
   const shape = beforeTurning(viewport, crop.rotation);
@@ -59,7 +59,7 @@ export function visibleRect(crop: Crop, picture: Size, viewport: Size): Rect {
   };
 }
 
-/** The part of the picture that is on show, without the margin. */
+/** Returns the part of the picture that is on show, without the margin. */
 export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
   const { left, top, width, height } = visibleRect(crop, picture, viewport);
   return {
@@ -70,7 +70,7 @@ export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
   };
 }
 
-/** The crop with the centre and zoom that are really on show. One that takes in all of the picture and more is whole. */
+/** Returns the crop that is really on show. One that takes in all of the picture and more becomes `whole`. */
 export function constrained(crop: Crop, picture: Size, viewport: Size): Crop {
   'worklet';
   if (crop.fit !== 'cropped') return crop;
@@ -81,13 +81,13 @@ export function constrained(crop: Crop, picture: Size, viewport: Size): Crop {
   return { ...crop, x, y, fit: isWhole ? 'whole' : 'cropped', scale: isWhole ? 1 : scale };
 }
 
-/** Points of `viewport` for each pixel of the picture. */
+/** Returns the points of `viewport` for each pixel of the picture. */
 export function magnification(crop: Crop, picture: Size, viewport: Size): number {
   'worklet';
   return beforeTurning(viewport, crop.rotation).width / visibleRect(crop, picture, viewport).width;
 }
 
-/** The crop with the picture moved by some of its own pixels, along the viewport's axes. It may reach past an edge. */
+/** Moves the picture by some of its own pixels, along the viewport's axes. The crop may then reach past an edge. */
 function moved(crop: Crop, dx: number, dy: number, picture: Size): Crop {
   'worklet';
   const along = [dx, dy, -dx, -dy];
@@ -95,7 +95,7 @@ function moved(crop: Crop, dx: number, dy: number, picture: Size): Crop {
   return { ...crop, x: crop.x - across / picture.width, y: crop.y - down / picture.height };
 }
 
-/** What is on show, as a crop that has been moved by a distance in the viewport. */
+/** Moves what is on show by a distance in the viewport. */
 function shifted(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
   const { left, top, width, height } = visibleRect(crop, picture, viewport);
@@ -134,7 +134,7 @@ export function panelSize({ widthPx, heightPx }: DeviceModel): Size {
   return { width: widthPx, height: heightPx };
 }
 
-/** The largest size of `shape`'s proportions inside `bounds`. */
+/** Returns the largest size of `shape`'s proportions inside `bounds`. */
 export function fitInside(shape: Size, bounds: Size): Size {
   const factor = Math.max(0, Math.min(bounds.width / shape.width, bounds.height / shape.height));
   return { width: shape.width * factor, height: shape.height * factor };

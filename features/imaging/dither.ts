@@ -8,7 +8,7 @@ import type { Pixels } from './types';
 type ErrorRows = Record<'errorY' | 'errorU' | 'errorV', number[]>;
 
 /**
- * Floyd–Steinberg in linear light, in alternating directions: one palette index a pixel, row by row.
+ * Runs Floyd–Steinberg in linear light, in alternating directions, and returns one palette index a pixel.
  * docs/pictures.md gives the rule and its reasons.
  */
 export async function dither(
@@ -47,7 +47,7 @@ function diffuseRow(
   const step = row & 1 ? -1 : 1;
   const last = step > 0 ? width : 1;
   const rowStart = row * width - 1;
-  // The error of the last pixel, and what is owed so far to the cell below it.
+  // These hold the error of the last pixel, and what is owed so far to the cell below it.
   let lastY = 0;
   let lastU = 0;
   let lastV = 0;

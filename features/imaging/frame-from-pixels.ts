@@ -10,7 +10,7 @@ import { withMargin } from './margin';
 import type { Recipe } from './recipe';
 import type { Frame, Pixels } from './types';
 
-/** From an opaque crop at the panel's scale to its frame. A look only prepares pixels for the one dither. */
+/** Makes the frame of an opaque crop at the panel's scale. A look only prepares pixels for the one dither. */
 export async function frameFromPixels(
   crop: Pixels,
   { look, margin }: Pick<Recipe, 'look' | 'margin'>,
@@ -28,7 +28,7 @@ export async function frameFromPixels(
       inks = { ...model, colorMode: 'bw_gray', palette: model.palette.slice(0, 2) };
     pixels = await photoLook(crop, tone, inks, yieldToUi);
   }
-  // Text has no grey to carry on.
+  // Text draws no grey, so a grey margin would not match it.
   const placed = withMargin(pixels, panelSize(model), look === 'text' && margin === 'grey' ? 'white' : margin);
   return makeFrame(await dither(placed, inks, yieldToUi), model, yieldToUi);
 }

@@ -10,11 +10,11 @@ import { readCrop } from './source/read-crop';
 import type { Frame, Picture, Pixels } from './types';
 
 interface FlatCrop extends Pixels {
-  /** Whether the margin's ink shows through any of it. */
+  /** The margin's ink shows through some of it. */
   wasTransparent: boolean;
 }
 
-/** One picture's frames. The preview, the cast and the save all get the very same frame for the same recipe. */
+/** Makes one picture's frames. The preview, the cast and the save all get the very same frame for the same recipe. */
 export class FrameSource {
   private readonly crops = new SharedWork<FlatCrop>();
   private readonly frames = new SharedWork<Frame>();
@@ -32,7 +32,7 @@ export class FrameSource {
     return (await this.crop(recipe, model)).wasTransparent;
   }
 
-  /** Kept apart, so that another look decodes nothing again. */
+  /** Crops are cached apart from frames, so that another look decodes nothing again. */
   private crop(recipe: Recipe, model: DeviceModel, signal?: AbortSignal): Promise<FlatCrop> {
     const work = async (unwanted: AbortSignal) => {
       const yieldToUi = createYieldToUi(unwanted);

@@ -7,7 +7,7 @@ export function frameLength({ widthPx, heightPx, hiddenPixels = 0, palette }: De
   return ((widthPx * heightPx + hiddenPixels) * bitsPerPixel(palette.length)) / 8;
 }
 
-/** The panel's stream as lines of pixels, with where each lies in the upright picture. */
+/** A scan walks the panel's stream in lines, and says where each pixel lies in the upright picture. */
 interface Scan {
   lines: number;
   lineLength: number;
@@ -25,7 +25,7 @@ function scanOf({ widthPx: width, heightPx: height, layout }: DeviceModel): Scan
     : { lines: height, lineLength: width, start, pixelStep: across, lineStep: down };
 }
 
-/** The bytes that the tag stores, first pixel in the highest bits. */
+/** Returns the bytes that the tag stores, first pixel in the highest bits. */
 export function packFrame(indices: Uint8Array, model: DeviceModel): Uint8Array {
   const { lines, lineLength, start, pixelStep, lineStep } = scanOf(model);
   if (indices.length !== lines * lineLength) throw new RangeError(`Expected one index a pixel of ${model.modelId}`);

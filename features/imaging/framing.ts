@@ -1,14 +1,14 @@
-// Which part of a picture each panel gets. docs/pictures.md gives the three rules.
+// This decides which part of a picture each panel gets. docs/pictures.md gives the three rules.
 import { FILLING_CROP, fits, constrained, shownRect, visibleRect } from './crop';
 import type { Crop, Recipe } from './recipe';
 import type { Rect, Size } from './types';
 
-/** The share of a filling picture's spare height that is cut from its top. Heads are high in photos. */
+/** This share of a filling picture's spare height is cut from its top. Heads are high in photos. */
 const SPARE_ABOVE = { top: 0, high: 0.2, centred: 0.5 };
 
 type ShapedCrop = Omit<Recipe, 'look' | 'margin'>;
 
-/** Part of a screenshot, in fractions of it. All of `rect` must show, and nothing above `from` or below `to` may. */
+/** All of `rect` must show, and nothing above `from` or below `to` may. All are fractions of the screenshot. */
 export interface ContentArea {
   rect: Rect;
   from: number;
@@ -16,14 +16,14 @@ export interface ContentArea {
 }
 
 export interface PictureDefaults extends Pick<Recipe, 'look' | 'margin'> {
-  /** How the picture lies on each panel until its owner frames it. */
+  /** The picture lies like this on each panel until its owner frames it. */
   fit: keyof typeof SPARE_ABOVE | 'whole' | 'bordered';
   /** The first of these that suits a panel shows in place of the whole picture. */
   contentAreas?: ContentArea[];
 }
 
 export interface Framing extends PictureDefaults {
-  /** The last crop that the owner made, with the shape that it was made on. */
+  /** This is the last crop that the owner made, with the shape that it was made on. */
   crop?: ShapedCrop;
 }
 
@@ -33,7 +33,7 @@ export function framingOfRecord({ look, margin, ...crop }: Recipe): Framing {
   return { look, margin, fit: crop.fit === 'bordered' ? 'bordered' : 'whole', crop };
 }
 
-/** The closest crop that has all of `rect` in view. */
+/** Returns the closest crop that has all of `rect` in view. */
 function cropAround(rect: Rect, rotation: number, picture: Size, panel: Size): Crop {
   return {
     fit: 'cropped',

@@ -5,19 +5,19 @@ import { linearOfByte } from './srgb';
 const MAX_INKS = 6;
 const PURE_TOLERANCE = 7;
 /**
- * Where the error's red − green rests on four inks. Red is the ink nearest to a dark grey, so from 0 the first dots after
+ * The error's red − green rests here on four inks. Red is the ink nearest to a dark grey, so from 0 the first dots after
  * black, and at every border, would be red.
  */
 const RESTING_U = -0.35;
 const BLACK: Rgb = [0, 0, 0];
 const WHITE: Rgb = [255, 255, 255];
-/** In the order of the colour palettes. */
+/** These are in the order of the colour palettes. */
 const PURE_COLORS: readonly Rgb[] = [BLACK, WHITE, [255, 255, 0], [255, 0, 0], [0, 0, 255], [0, 255, 0]];
 
 export interface InkTables {
   count: number;
   isGrey: boolean;
-  /** The bounds on the error's u, measured from its rest. */
+  /** These bound the error's u, measured from its rest. */
   leastU: number;
   mostU: number;
   inkY: number[];
@@ -29,7 +29,7 @@ export interface InkTables {
    */
   scores: number[];
   /**
-   * For each level of a channel, the inks that it may stand for: bit i if it is ink i's own level, bit 8 + i if it is
+   * Each level of a channel has the inks that it may stand for: bit i if it is ink i's own level, bit 8 + i if it is
    * near that ink's pure colour. A bit left after ANDing the three channels names the pixel's ink.
    */
   snapR: number[];

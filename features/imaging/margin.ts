@@ -6,7 +6,7 @@ import type { Pixels, Size } from './types';
 /** The grey is an ink of the four-grey panels. */
 export const MARGIN_LEVELS: Record<Margin, number> = { white: 255, black: 0, grey: 170 };
 
-/** Lays `pixels` over the margin's ink, in place. True if any of it showed through. */
+/** Lays `pixels` over the margin's ink, in place, and returns whether any of that showed through. */
 export async function flattenOnto(
   { width, height, data }: Pixels,
   margin: Margin,
@@ -35,7 +35,7 @@ function flattenSpan(rgba32: Int32Array, start: number, end: number, behind: num
   return changed;
 }
 
-/** `pixels` in the middle of `size`, with the margin's ink around them. */
+/** Puts `pixels` in the middle of `size`, with the margin's ink around them. */
 export function withMargin(pixels: Pixels, size: Size, margin: Margin): Pixels {
   const { width, height } = pixels;
   if (width === size.width && height === size.height) return pixels;

@@ -19,7 +19,7 @@ const scaled = ({ width, height }: Size, factor: number): Size => ({
   height: Math.round(height * factor),
 });
 
-/** What Original shows, as a temporary PNG: as sharp as the working copy, and never smaller than the panel. */
+/** Writes what Original shows to a temporary PNG, as sharp as the working copy and never smaller than the panel. */
 export async function writeOriginal(frames: FrameSource, recipe: Recipe, model: DeviceModel): Promise<string> {
   const { picture } = frames;
   const panel = panelSize(model);

@@ -1,4 +1,4 @@
-// A word is one RGBA pixel, with red in its lowest byte.
+// A colour is one 32-bit RGBA value, with red in its lowest byte.
 import type { Rgb } from '@/features/devices/types';
 import type { Pixels, Size } from './types';
 
@@ -21,12 +21,12 @@ export function rgbOf(pixel: number): Rgb {
   return [pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255];
 }
 
-/** Rec. 709's weights on the sRGB levels themselves. */
+/** It applies Rec. 709's weights to the sRGB levels themselves. */
 export function lumaOf(pixel: number): number {
   return ((pixel & 255) * 54 + ((pixel >> 8) & 255) * 183 + ((pixel >> 16) & 255) * 19) >> 8;
 }
 
-/** A pixel laid over a grey of the level `behind`. */
+/** Lays a pixel over a grey of the level `behind`. */
 export function flattened(pixel: number, behind: number): number {
   const opacity = (pixel >>> 24) / 255;
   const red = behind + 0.5 - (behind - (pixel & 255)) * opacity;
@@ -44,7 +44,7 @@ export function filledPixels(count: number, pixel: number): Int32Array {
   return rgba32;
 }
 
-/** How unlike two colours look. Two greys are a little further apart than their levels. */
+/** Returns how unlike two colours look. Two greys are a little further apart than their levels. */
 export function distance(a: number, b: number): number {
   const red = (a & 255) - (b & 255);
   const green = ((a >> 8) & 255) - ((b >> 8) & 255);

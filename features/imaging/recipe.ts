@@ -6,22 +6,22 @@ export type Look = (typeof looks)[number];
 const cropSchema = v.object({
   /** `bordered` is the whole picture with margin on all sides. Both it and `whole` keep the crop that Fill returns to. */
   fit: v.picklist(['cropped', 'whole', 'bordered']),
-  /** The centre, as fractions of the picture. */
+  /** The centre is in fractions of the picture. */
   x: v.number(),
   y: v.number(),
-  /** Zoom over a cover fit. Under 1 there is a margin. */
+  /** At 1 the picture just fills the panel. Under 1 there is a margin. */
   scale: v.number(),
-  /** Clockwise quarter turns. */
+  /** It counts clockwise quarter turns. */
   rotation: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(3)),
 });
 
-/** All that decides a picture's frame on a given model. Whatever keeps or compares a recipe goes by this. */
+/** A recipe is all that decides a picture's frame on a given model. Whatever keeps or compares one goes by this. */
 export const recipeSchema = v.object({
   ...cropSchema.entries,
-  /** Width over height of the panel that the crop was made for. */
+  /** The crop was made for a panel with this ratio of width to height. */
   shape: v.pipe(v.number(), v.gtValue(0)),
   look: v.picklist(looks),
-  /** What lies beside the picture, and behind its transparent parts. */
+  /** It lies beside the picture, and behind its transparent parts. */
   margin: v.picklist(['white', 'black', 'grey']),
 });
 
@@ -32,7 +32,7 @@ export type Margin = Recipe['margin'];
 const CROP_FIELDS = Object.keys(cropSchema.entries);
 const RECIPE_FIELDS = Object.keys(recipeSchema.entries);
 
-/** The same for two recipes that cut the same part of a picture. */
+/** Two recipes that cut the same part of a picture have the same key. */
 export function cropKey(crop: Crop): string {
   'worklet';
   return JSON.stringify(crop, CROP_FIELDS);

@@ -1,4 +1,4 @@
-/** Linear light, 0 to 1, of an sRGB value from 0 to 1. */
+/** Both the sRGB value and the light run from 0 to 1. */
 export function toLinear(value: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
@@ -9,6 +9,6 @@ export function fromLinear(light: number): number {
 
 export const linearOfByte: readonly number[] = Array.from({ length: 256 }, (_, level) => toLinear(level / 255));
 
-/** The sRGB level for each of `steps` even steps of light, and for none. */
+/** Returns the sRGB level for each of `steps` even steps of light, and for none. */
 export const levelsOfLight = (steps: number): number[] =>
   Array.from({ length: steps + 1 }, (_, step) => Math.round(fromLinear(step / steps) * 255));

@@ -5,7 +5,7 @@ import type { Frame } from './types';
 
 const LONGEST_SIDE = 256;
 
-/** What the panel shows, seen from further off, as a temporary PNG. */
+/** Writes a temporary PNG of the panel as it looks from further off. */
 export async function writeThumbnail({ shown }: Frame): Promise<string> {
   const dots = Math.max(2, Math.ceil(Math.max(shown.width, shown.height) / LONGEST_SIDE));
   const yieldToUi = createYieldToUi();

@@ -1,9 +1,9 @@
 import { distance, lumaOf, rgbOf, packRgb } from './pixels';
 
 const MOST_SAMPLES = 600;
-/** This share of a picture may be specks or a stray rim. */
+/** This share of a picture may be specks or a stray edge. */
 const STRAY = 0.01;
-/** How far a colour may stray from a mix of the two tones, as a share of the distance between them, and at the least. */
+/** A colour may stray from a mix of the two tones by this share of their distance, and always by the second number. */
 const [NOISE_SHARE, LEAST_NOISE] = [0.08, 12];
 
 /** Steps of the golden ratio cover any width evenly, where a fixed step could keep to a few columns. */
@@ -17,9 +17,9 @@ export function sampleOf(rgba32: Int32Array, count: number): number[] {
 export interface TwoTones {
   darkest: number;
   lightest: number;
-  /** The share of its colours that are no mix of the two. A code or a grey photo has none. */
+  /** This share of its colours is no mix of the two. A code or a grey photo has none. */
   otherShare: number;
-  /** The share that lies in the middle third between them. */
+  /** This share lies in the middle third between them. */
   middleShare: number;
 }
 

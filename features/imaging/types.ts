@@ -16,12 +16,12 @@ export interface Rect extends Size {
   top: number;
 }
 
-/** 8-bit sRGB with alpha, row by row. */
+/** The data is 8-bit sRGB with alpha, row by row. */
 export interface Pixels extends Size {
   data: Uint8Array | Uint8ClampedArray;
 }
 
-/** One palette index a pixel, row by row, as the owner sees it. */
+/** It has one palette index a pixel, row by row, as the owner sees it. */
 export interface InkPicture extends Size {
   indices: Uint8Array;
   palette: readonly Rgb[];
@@ -29,9 +29,9 @@ export interface InkPicture extends Size {
 
 export interface Frame {
   model: DeviceModel;
-  /** What the tag stores. */
+  /** The tag stores these. */
   bytes: Uint8Array;
-  /** Unpacked from `bytes`, so that the preview cannot differ from the cast. */
+  /** It is unpacked from `bytes`, so that the preview cannot differ from the cast. */
   shown: InkPicture;
 }
 
@@ -39,15 +39,14 @@ export interface ImageFile extends Size {
   uri: string;
 }
 
-/** An upright working copy of bounded size. Every crop is cut from it. */
+/** A picture is an upright working copy of bounded size. Every crop is cut from it. */
 export interface Picture extends ImageFile {
   format: 'png' | 'jpeg';
 }
 
-/** One step for the image manipulator, in whole pixels and inside the image, which it does not check itself. */
+/** An edit must be in whole pixels and inside the image, which the image manipulator does not check itself. */
 export type Edit = { crop: Rect } | { resize: Size } | { rotate: number };
 
-/** A picture whose pixels can be read, after some edits. */
 export interface PixelSource extends Size {
   read(edits: Edit[], yieldToUi?: YieldToUi): Promise<Pixels>;
 }

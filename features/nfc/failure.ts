@@ -11,7 +11,7 @@ const REDRAW_FAILURES = [
   'redraw-interrupted',
 ] as const;
 
-/** The one value that says how a cast failed. */
+/** This one value says how a cast failed. */
 export type FailureCode =
   | (typeof REDRAW_FAILURES)[number]
   | 'no-device'
@@ -45,17 +45,17 @@ export function isRedrawFailure(code: FailureCode | undefined): boolean {
   return REDRAW_FAILURES.some((each) => each === code);
 }
 
-/** What a failure is called if it cuts a redraw short. */
+/** Returns what a failure is called if it cuts a redraw short. */
 export function asRedrawFailure(code: FailureCode): FailureCode {
   const own = REDRAW_FAILURES.find((each) => each === code || each === `redraw-${code}`);
   return own ?? 'redraw-interrupted';
 }
 
-/** A tag of the series that answered, and was sent no picture. */
+/** This tag of the series answered, and was sent no picture. */
 export interface RefusedTag {
-  /** Its panel record, which an owner can report. */
+  /** This is its signature in hex, which an owner can report. */
   panelCode?: string;
-  /** Given if its owner can set it up. */
+  /** It is given if its owner can set it up. */
   device?: WantedDevice;
 }
 
@@ -72,7 +72,7 @@ export function isFailure(error: unknown, ...codes: FailureCode[]): boolean {
   return error instanceof CastFailure && codes.includes(error.code);
 }
 
-/** Whether a search for a tag should just go on. */
+/** Returns whether a search for a tag should just go on. */
 export function isLostContact(error: unknown): boolean {
   return isFailure(error, 'moved-away', 'time-limit');
 }

@@ -4,5 +4,5 @@ import type { RadioLink } from './types';
 
 const phoneLink = process.env.EXPO_PUBLIC_DEMO_CASE === '1' ? null : createPhoneLink();
 
-/** The app's one radio: the phone's own, unless this is a browser or a build that asks for the demo case. */
+/** The app uses the phone's own radio, unless this is a browser or a build that asks for the demo case. */
 export const radio: RadioLink = phoneLink ?? new StandInLink();

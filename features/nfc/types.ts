@@ -8,13 +8,13 @@ export type NfcAvailability = 'ready' | 'off' | 'missing';
 /** Adds a line to the cast's log, with the error that it is about. */
 export type Note = (event: string, error?: unknown) => void;
 
-/** The radio of one platform. It knows nothing of the tags' commands. */
+/** A link is the radio of one platform. It knows nothing of the tags' commands. */
 export interface RadioLink {
-  /** True where the link is the stand-in, so that it never poses as a real case. */
+  /** It is true where the link is the stand-in, so that it never poses as a real case. */
   isDemo: boolean;
-  /** One upload command and its reply, as published for this platform. */
+  /** One upload command and its reply take this long, as published for this platform. */
   commandMs: number;
-  /** What to try when a fitted case has not been found. */
+  /** It says what to try when a fitted case has not been found. */
   searchHint?: string;
   /** The stand-in has its own, so that a demo neither uses nor changes a real device's. */
   redraws?: RedrawStore;
@@ -41,7 +41,7 @@ export interface RadioChannel {
   close(ending: Ending, drawingUntil: number): void;
 }
 
-/** For a system that limits a session and covers the app with its own sheet. */
+/** iOS has one: it limits a session, and covers the app with its own sheet. */
 export interface SystemSession {
   limits: TimeLimits;
   timeLeft(): TimeLimits;
@@ -52,13 +52,13 @@ export interface SystemSession {
 
 export interface TimeLimits {
   sessionMs: number;
-  /** Of contact with a tag. A held refresh outlasts it. */
+  /** This limits contact with a tag. A held refresh outlasts it. */
   contactMs: number;
 }
 
 export interface Ending {
   succeeded: boolean;
-  /** For a system sheet. */
+  /** The system's sheet shows this. */
   text: string;
 }
 
@@ -70,19 +70,19 @@ export interface RedrawStore {
 
 export interface Progress {
   phase: 'transferring' | 'refreshing';
-  /** Of the frame's bytes, whether or not the commands are compressed. */
+  /** It counts the frame's bytes, whether or not the commands are compressed. */
   bytesSent: number;
-  /** The time expected until this frame's redraw starts, and then for that redraw. */
+  /** These are the times expected until this frame's redraw starts, and then for that redraw. */
   untilRedrawMs: number;
   redrawMs: number;
-  /** True until this phone's own speed has been measured. */
+  /** It is true until this phone's own speed has been measured. */
   isRough: boolean;
 }
 
-/** The model of the tag that has answered, or none if it is unlisted. It may throw to turn the tag away. */
+/** Returns the model of the tag that has answered, or none if it is unlisted. It may throw to turn the tag away. */
 export type Recognise = (report: PanelReport, unitId: string) => DeviceModel | undefined;
 
-/** All that a session sees of the tags. */
+/** A session sees the tags only through this. */
 export interface CastDriver {
   /** Does ahead of the touch whatever sending this frame will need. */
   prepare(frame: Frame): void;
@@ -91,20 +91,20 @@ export interface CastDriver {
   releaseRadio(): void;
 }
 
-/** One cast's conversation with a tag. `detect` and `draw` may throw `StartOver`. */
+/** A transport carries out one cast. `detect` and `draw` may throw `StartOver`. */
 export interface CastTransport {
   detect(timeoutMs: number, recognise: Recognise): Promise<Device>;
-  /** False if the tag has lost its place, and needs the upload from its first chunk. */
+  /** Returns false if the tag has lost its place, and needs the upload from its first chunk. */
   sendChunk(bytes: Uint8Array): Promise<boolean>;
   /** Resolves only once the tag has confirmed its redraw. */
   draw(frame: Frame, onProgress: (progress: Progress) => void): Promise<void>;
-  /** Whether a refresh was sent and not refused. */
+  /** Returns whether a refresh was sent and not refused. */
   hasStartedRedraw(): boolean;
   /** The owner has seen that an unconfirmed redraw was whole. */
   approveRedraw(): void;
   show(text: string): void;
   note: Note;
-  /** What has passed so far, with nothing of the picture or the tag's identity. */
+  /** Returns what has passed so far, with nothing of the picture or the tag's identity. */
   details(): string;
   close(ending: Ending): void;
 }

@@ -7,16 +7,16 @@ export const castRecordSchema = v.object({
   id: v.string(),
   createdAt: isoTime,
   sourceType: v.picklist(['album', 'camera', 'artwork']),
-  /** An artwork's id. Nothing is kept of where a photo came from. */
+  /** It is an artwork's id. Nothing is kept of where a photo came from. */
   sourceRef: v.nullable(v.string()),
   modelId: v.string(),
   colorMode: v.picklist(colorModes),
   thumbPath: v.string(),
-  /** The working copy, which repeat casts share. */
+  /** This is the working copy, which repeat casts share. */
   imagePath: v.string(),
   imageWidthPx: pixelCount,
   imageHeightPx: pixelCount,
-  /** The whole recipe, under the name that it has always been stored by. */
+  /** This is the whole recipe, under the name that it has always been stored by. */
   cropJson: recipeSchema,
   status: v.picklist(['success', 'failed']),
   errorCode: v.nullable(v.string()),

@@ -1,6 +1,6 @@
 import type { Layout } from '@/features/devices/types';
 
-/** The eight ways that a unit can show a picture. */
+/** A unit can show a picture in these eight orientations. */
 export const ORIENTATIONS: readonly { label: string; seen: Layout }[] = [
   { label: 'Upright', seen: { transpose: false, flipX: false, flipY: false } },
   { label: 'Turned right', seen: { transpose: true, flipX: true, flipY: false } },

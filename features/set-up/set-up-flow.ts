@@ -19,9 +19,9 @@ export interface CardStep {
   name: 'card';
   /** With none, any device that is known may take the card. */
   wanted: WantedDevice | undefined;
-  /** The way to draw it. With none, it is drawn as a picture would be. */
+  /** The card is drawn for this model. With none, it is drawn as a picture would be. */
   model?: DeviceModel;
-  /** The ways that have shown no card. */
+  /** These models were tried, and showed no card. */
   failed: DeviceModel[];
 }
 
@@ -84,7 +84,7 @@ export function cardJob({ wanted, model, failed }: CardStep, onCard: (answer: An
   };
 }
 
-/** These inks with lines of a length that has not failed yet. */
+/** Returns these inks with lines of a length that has not failed yet. */
 function untriedLines(inks: DeviceModel, failed: DeviceModel[]): DeviceModel | undefined {
   const hasFailed = (model: DeviceModel): boolean =>
     failed.some((other) => other.modelId === model.modelId && lineLength(other) === lineLength(model));
@@ -106,7 +106,7 @@ export function afterMiss({ device: { model, unitId }, ...step }: AnswerStep, mi
   return choices.length > 1 ? { name: 'inks', wanted, choices, failed } : { name: 'nothing-left', wanted };
 }
 
-/** The only step that keeps a set-up. It resolves to whether that was stored. */
+/** Only this step stores a set-up. It resolves to whether that succeeded. */
 export function keepOrientation({ device }: AnswerStep, seen: Layout): Promise<boolean> {
   return keepSetUp({ ...device, model: correctedFor(device.model, seen) });
 }

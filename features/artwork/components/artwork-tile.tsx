@@ -12,7 +12,7 @@ const NOT_SAVED = 'Not saved';
 
 interface ArtworkTileProps {
   item: ArtworkItem;
-  /** From the backend, so that only saved artwork opens. */
+  /** The backend cannot be reached, so only saved artwork opens. */
   isUnreachable: boolean;
   onPress(): void;
 }

@@ -7,7 +7,7 @@ import { bundledImages } from '../utils/bundled-images';
 
 const nothingToDo = async (): Promise<void> => {};
 
-/** For a phone build with no backend. */
+/** A phone build with no backend shows the artwork that it bundles. */
 function bundledFeed(): Feed<ArtworkItem> {
   const items = content.filter(({ thumbUrl, fullUrl }) =>
     [thumbUrl, fullUrl].every((url) => url.startsWith('artwork/')),

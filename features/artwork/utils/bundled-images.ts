@@ -10,7 +10,7 @@ export const bundledImages = {
   /** A view can show it, but it is no file: it is Metro's address in a development build, and a resource on Android. */
   localUri: async (path: string): Promise<string> => assetAt(path).uri,
   async freshCopy(path: string): Promise<string> {
-    // A new asset, since the module's own takes an Android resource for a downloaded file.
+    // The asset is made anew, since the module's own takes an Android resource for a downloaded file.
     const { localUri } = await new Asset(assetAt(path)).downloadAsync();
     return writeTemporary(await readTemporary(localUri!));
   },

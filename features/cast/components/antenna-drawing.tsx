@@ -8,7 +8,7 @@ const ANTENNA = Platform.OS === 'ios' ? { y: 16, place: 'top edge' } : { y: 38, 
 
 export const WHERE_TO_TOUCH = `Touch with the phone's ${ANTENNA.place}`;
 
-/** The back of this phone, with the spot that must touch the device. */
+/** Draws the back of this phone, with the spot that must touch the device. */
 export function AntennaDrawing(): ReactElement {
   const { body, muted } = useColors();
   const spot = { cx: 40, cy: ANTENNA.y, stroke: body, strokeWidth: 1.5 };

@@ -15,20 +15,19 @@ export interface SheetButton {
   onPress(): void;
 }
 
-/** What a screen adds to the buttons of its casts. */
+/** A screen adds these to the buttons of its casts. */
 export interface CastSheetOptions {
-  /** For a cast that is done but is only a step: it takes the lead from "Cast again". */
+  /** If a cast is only one step of a task, this becomes the main button in place of "Cast again". */
   nextStep?: SheetButton;
-  /** Asked of a cast that is done, above "Cast again". */
+  /** It is asked when a cast is done, above "Cast again". */
   question?: ReactNode;
   /** It is offered beneath "Cast again". */
   next?: SheetButton;
-  /** How the owner says that an unconfirmed cast was drawn. */
+  /** The owner taps this to say that an unconfirmed cast was drawn. */
   approveLabel?: string;
   onSetUp(device: WantedDevice): void;
 }
 
-/** The buttons of a session that has ended. */
 export function CastActions({ session, ...options }: CastSheetOptions & { session: CastSession }): ReactElement {
   const { failure } = session;
   const { nextStep, question, next, approveLabel = 'It looks right', onSetUp } = options;

@@ -26,7 +26,7 @@ function announceState(session: CastSession): void {
 
 /** A case faces away from its owner, so each state is also felt and heard. */
 export function useCastFeedback(session: CastSession, hint: string | undefined): void {
-  // From the store, since React may never render a state as brief as `connected`.
+  // It listens to the store, since React may never render a state as brief as `connected`.
   useEffect(() => {
     const mark = (current: CastSession | null, previous: CastSession | null): void => {
       if (!current) return;

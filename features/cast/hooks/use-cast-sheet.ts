@@ -6,7 +6,7 @@ import { isActive, isRedrawing } from '../cast-run';
 import { caster, useCastStore } from '../stores/cast-store';
 import { describeLeaving } from '../utils/wording';
 
-/** Whether this screen's Cast sheet is open. Leaving the screen, or the app, ends its session. */
+/** Returns whether this screen's Cast sheet is open. Leaving the screen, or the app, ends its session. */
 export function useCastSheet(): boolean {
   useFocusEffect(
     useCallback(() => {

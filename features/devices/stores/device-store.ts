@@ -7,7 +7,7 @@ import { change, useDeviceStore } from './kept-settings';
 
 export { restoreDeviceSettings, useDeviceStore } from './kept-settings';
 
-/** In place of a chosen model's id: the owner has gone back to "Any device". */
+/** This stands in for a chosen model's id once the owner has gone back to "Any device". */
 const ANY_DEVICE = 'any';
 
 /** The owner need not hear of a failed write when the next cast finds the same thing out again. */
@@ -73,7 +73,7 @@ export function forgetPanel({ modelId }: DeviceModel): void {
   void change((settings) => withUnits(settings, settings.units.filter(isOther)));
 }
 
-/** Every model that can be previewed and cast to: as that unit needs it, or else as its last unit does. */
+/** Returns every model that can be cast to, corrected for that unit, or else for the model's last unit. */
 export function ownersModels(unitId?: string): DeviceModel[] {
   return modelsOf(current(), unitId);
 }
@@ -86,7 +86,7 @@ export function lastModel(settings: DeviceSettings): DeviceModel | undefined {
   return modelIn(settings, settings.lastModelId);
 }
 
-/** Undefined for "Any device". */
+/** Returns undefined for "Any device". */
 export function knownModel(settings: DeviceSettings): DeviceModel | undefined {
   const { chosenModelId } = settings;
   return chosenModelId === ANY_DEVICE ? undefined : (modelIn(settings, chosenModelId) ?? lastModel(settings));

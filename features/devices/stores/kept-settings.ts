@@ -20,7 +20,7 @@ export const useDeviceStore = create<DeviceSettings>(() => emptySettings);
 
 type Edit = (settings: DeviceSettings) => Partial<DeviceSettings>;
 
-/** The edits that are in effect but not yet on the disk, oldest first. */
+/** These edits are in effect but not yet on the disk, oldest first. */
 const unstored = create<{ edits: Edit[] }>(() => ({ edits: [] }));
 const queue = createQueue();
 

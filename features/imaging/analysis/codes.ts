@@ -4,9 +4,9 @@ import { twoTonesOf } from '../tones';
 import type { Pixels } from '../types';
 import { bandsIn, sumOf, type Row } from './rows';
 
-/** In rows. */
+/** A code is at least this many rows high. */
 const LEAST_HEIGHT = 16;
-/** In a row: the sparsest of any code, and the mean of the smallest. */
+/** Each row of a code has at least the first number of flips, and its rows average at least the second. */
 const [LEAST_FLIPS, MEAN_FLIPS] = [3, 5.5];
 const LEAST_ALIGNED = 0.62;
 /** A logo may cover this much of a code. */
@@ -15,12 +15,12 @@ const MOST_OTHER_COLORS = 0.1;
 const MOST_MIDDLE_TONES = 0.38;
 
 export interface Code {
-  /** Its middle row. */
+  /** This is its middle row. */
   row: number;
-  /** Its width and height, as shares of the picture's. */
+  /** Its width and height are shares of the picture's. */
   width: number;
   height: number;
-  /** The share of its flips that the row above has too. */
+  /** The row above has this share of its flips too. */
   aligned: number;
 }
 

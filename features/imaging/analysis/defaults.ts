@@ -16,13 +16,13 @@ import { findContentAreas } from './screenshot';
 
 /** Every measure is of a copy with about this many pixels. */
 const ANALYSIS_PIXELS = 48_000;
-/** The lines that make a picture mostly writing. A photo may have a few as its caption. */
+/** This many lines make a picture mostly writing. A photo may have a few as its caption. */
 const [FEW_LINES, MANY_LINES] = [3, 6];
 /** A soft code is shaded as a photo is, but more regular than any photo of bars or railings. */
 const SURELY_ALIGNED = 0.76;
-/** A drawn scene that Photo would raise by this gain is too dim to show As is. */
+/** A drawn scene that Photo would raise by this gain is too dim for the Drawing look. */
 const DIM_GAIN = 1.15;
-/** Height over width: the range of phones' screens, the tallest that cameras shoot, and a height that no screen has. */
+/** These are heights over widths: the range of phones' screens, the tallest photo, and more than any screen has. */
 const [SHORTEST_SCREEN, TALLEST_SCREEN, TALLEST_PHOTO, SCROLLING] = [1.65, 2.35, 1.9, 2.6];
 
 /** A scrolling screenshot keeps the width of an ordinary one, or its words would blur together. */
@@ -33,7 +33,7 @@ export function analysisSize({ width, height }: Size): Size {
 }
 
 /**
- * How a picture first shows. It is decided once, from all of the picture, so that reframing changes none of it. Any of
+ * Decides how a picture first shows. It looks at all of the picture, so that reframing changes none of it. Any of
  * `models` may have made it, as a saved dither.
  */
 export async function choosePictureDefaults(
@@ -45,7 +45,7 @@ export async function choosePictureDefaults(
   return defaultsFor(small, await isSavedDither(source, models, yieldToUi), yieldToUi);
 }
 
-/** Reduced, its dots would pass for a photograph's grain. */
+/** The analysis would take a reduced dither's dots for a photograph's grain. */
 async function isSavedDither(
   source: PixelSource,
   models: readonly DeviceModel[],
@@ -57,7 +57,7 @@ async function isSavedDither(
   return asRgba32((await source.read([], yieldToUi)).data).every((pixel) => inks.has(pixel));
 }
 
-/** `small` is all of a picture at its survey size. */
+/** `small` is the whole picture at its `analysisSize`. */
 export async function defaultsFor(small: Pixels, isDither: boolean, yieldToUi?: YieldToUi): Promise<PictureDefaults> {
   const behind = backgroundFor(small);
   await flattenOnto(small, behind ?? 'white', yieldToUi);

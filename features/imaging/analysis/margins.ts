@@ -1,4 +1,4 @@
-// Where a picture meets its margin: its four sides, or the outline of what is opaque.
+// The margin is chosen from where the picture meets it: its four sides, or the outline of what is opaque.
 import { distance, lumaOf, rgbOf, asRgba32 } from '../pixels';
 import type { Margin } from '../recipe';
 import { twoTonesOf } from '../tones';
@@ -9,7 +9,7 @@ const LEAST_TRANSPARENT = 0.01;
 /** Less than this share of an outline may be lost in the margin unnoticed. */
 const LEAST_OUTLINE = 0.15;
 const [DARK, PALE] = [60, 200];
-/** The most that JPEG or a scanner varies a plain background by. */
+/** JPEG or a scanner varies a plain background by this much at most. */
 const NOISE = 16;
 
 const shareOf = (rgba32: number[], test: (pixel: number) => boolean): number =>
@@ -27,14 +27,14 @@ function sidesOf({ width, height, data }: Pixels): number[][] {
   ];
 }
 
-/** It carries on the picture's rim, unless that would cut short the white beside a code. */
+/** The margin continues the picture's edges, unless that would cut short the white beside a code. */
 export function marginFor(pixels: Pixels, codeRow?: number): Margin {
   const isDark = (pixel: number): boolean => lumaOf(pixel) < 110;
   if (codeRow !== undefined && !isDark(asRgba32(pixels.data)[codeRow * pixels.width])) return 'white';
   return shareOf(sidesOf(pixels).flat(), isDark) > 1 / 2 ? 'black' : 'white';
 }
 
-/** It carries on a code's own border. With none, the rim is mostly the code's marks, so it takes the other tone. */
+/** The margin continues a code's own border. With no border, the edges are mostly marks, so it takes the other tone. */
 export function marginForCode(pixels: Pixels): Margin {
   const { darkest, lightest } = twoTonesOf(asRgba32(pixels.data));
   const [top, bottom, ...sides] = sidesOf(pixels);
@@ -52,7 +52,7 @@ export function hasPlainBackground(pixels: Pixels): boolean {
 }
 
 /**
- * The background on which a transparent picture shows, or nothing for an opaque one. It goes by the outline: a white shirt
+ * Returns the background for a transparent picture, or nothing for an opaque one. It goes by the outline: a white shirt
  * inside a drawn figure needs no background.
  */
 export function backgroundFor({ data }: Pixels): Margin | undefined {

@@ -2,34 +2,34 @@ import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { asRgba32 } from '../pixels';
 import type { Pixels } from '../types';
 
-/** Steps in level: the least that is an edge and not shading, and the least that stands out as print does. */
+/** A step in level this large is an edge and not shading, and one as large as the second stands out as print does. */
 const [EDGE, STARK] = [24, 100];
 
-/** The edges along a row, rising and falling in turn. */
+/** These count the edges along a row, which rise and fall in turn. */
 export interface Strokes {
   edges: number;
-  /** Those that follow closely on another, as a card's sides do not, and the distance that they cover. */
+  /** These edges follow closely on another, as a card's sides do not. `length` is the distance that they cover. */
   close: number;
   length: number;
 }
 
-/** Where a row crosses the level midway between its darkest and its lightest. */
+/** A flip is where a row crosses the level midway between its darkest and its lightest. */
 export interface Flips {
   count: number;
-  /** Those that the row above has in the same place. */
+  /** The row above has this many in the same place. */
   aligned: number;
   first: number;
   last: number;
-  /** The dark pixels between the first and the last. */
+  /** This many pixels between the first and the last are dark. */
   dark: number;
 }
 
 export interface Row {
   faint: Strokes;
   stark: Strokes;
-  /** Pixels that differ a little both across and down, as shading and grain do and a drawn gradient does not. */
+  /** These pixels differ a little both across and down, as shading and grain do and a drawn gradient does not. */
   shaded: number;
-  /** Pixels at an edge. */
+  /** These pixels lie at an edge. */
   sharp: number;
   flips: Flips;
 }
@@ -37,7 +37,7 @@ export interface Row {
 export interface Measures {
   width: number;
   rows: Row[];
-  /** For each of 16 tones, the pixels that equal their neighbours. */
+  /** For each of 16 tones, it counts the pixels that equal their neighbours. */
   flats: number[];
 }
 
@@ -127,7 +127,7 @@ function flipsIn(row: Uint8Array, above: Uint8Array): Flips {
 export const sumOf = <T>(items: T[], valueOf: (item: T) => number): number =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
 
-/** Runs of rows whose counts are all `least` or more, each as its first row and the one after its last. */
+/** Returns runs of rows whose counts are all `least` or more, each as its first row and the one after its last. */
 export function bandsIn(counts: number[], least: number, leastHeight: number): [number, number][] {
   const bands: [number, number][] = [];
   for (let first = 0, end = 0; first < counts.length; first = end + 1) {

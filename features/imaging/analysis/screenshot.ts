@@ -1,4 +1,4 @@
-// Where a phone's screenshot has its content. All lengths are shares of its width, which the system's bars scale with.
+// This finds the content of a phone's screenshot. Lengths are shares of its width, which the system's bars scale with.
 import type { ContentArea } from '../framing';
 import { distance, asRgba32 } from '../pixels';
 import type { Pixels } from '../types';
@@ -10,7 +10,7 @@ const LEAST_STEP = 12;
 const [BAR_DEPTH, ICON_HEIGHT] = [0.13, 0.055];
 /** A screenshot may have rounded corners. */
 const CORNER = 0.04;
-/** What is left round the content. A code needs more, to scan. */
+/** This much is left round the content. A code needs more, to scan. */
 const PADDING = { words: 0.012, code: 0.07 };
 
 /** A clock and a battery are at the ends of the status bar, and nothing is in its middle. */
@@ -18,16 +18,16 @@ function isStatusBar(marks: number[]): boolean {
   return marks.some((x) => x > 0.85) && !marks.some((x) => x > 0.42 && x < 0.55);
 }
 
-/** A home indicator or three buttons: wide, centred, and with few edges. */
+/** A home indicator or a row of three buttons is wide and centred, and has few edges. */
 function isNavigationBar(marks: number[], mostInRow: number): boolean {
   const [left, right] = [Math.min(...marks), Math.max(...marks)];
   return Math.abs(left + right - 1) < 0.06 && left < 0.42 && mostInRow <= (left > 0.12 ? 24 : 12);
 }
 
-/** The content between both bars, and then with the lower bar too, for a panel that is too tall for the first. */
+/** Returns the content between both bars, and then with the lower bar too, for a panel too tall for the first. */
 export function findContentAreas({ width, height, data }: Pixels, hasCode: boolean): ContentArea[] {
   const rgba32 = asRgba32(data);
-  // The places in each row where an edge starts or ends. Dense print is one long edge.
+  // It notes where each edge starts and ends, since dense print is one long edge.
   const marks = Array.from({ length: height }, (_, y) => {
     const edges: number[] = [];
     const corner = Math.min(y, height - 1 - y) < BAR_DEPTH * width ? Math.ceil(CORNER * width) : 0;

@@ -1,22 +1,22 @@
-// What a picture holds. docs/pictures.md gives each measure's reason.
+// This says what a picture holds. docs/pictures.md gives each measure's reason.
 import { bandsIn, sumOf, type Measures, type Row } from './rows';
 
-/** In a row: about three letters. */
+/** A row through about three letters has this many edges. */
 const LEAST_EDGES = 9;
-/** In rows. */
+/** A line of writing is between these heights, in rows. */
 const [LEAST_LINE, MOST_LINE] = [3, 30];
 
 export interface PictureTraits {
-  /** Not photographed or painted: it has flat areas, as grass has not, and little shading. */
+  /** It has flat areas, as grass has not, and little shading, so it was not photographed or painted. */
   isDrawn: boolean;
   /** Much of it is one tone, as a screen is round its photos. */
   hasPage: boolean;
   isBlank: boolean;
-  /** Its flat areas have two tones at most, and for the second flag, much of each. */
+  /** Its flat areas have two tones at most. `hasBothTones` adds that it has much of each. */
   isTwoToned: boolean;
   hasBothTones: boolean;
   lines: number;
-  /** A line that stands out even from a photograph. */
+  /** It has a line of writing that stands out even from a photograph. */
   hasCaption: boolean;
 }
 

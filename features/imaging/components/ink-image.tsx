@@ -20,7 +20,7 @@ interface InkImageProps {
   onError?(): void;
 }
 
-/** A size that layout will not round, wherever the view lies. */
+/** Returns a size that layout will not round, wherever the view lies. */
 export function onWholePixels({ width, height }: Size): Size {
   const [across, down] = [width, height].map((side) => PixelRatio.roundToNearestPixel(Math.max(1, side)));
   return { width: across, height: down };
@@ -37,7 +37,7 @@ async function draw(picture: InkPicture, pixels: Size, signal: AbortSignal): Pro
   );
 }
 
-/** Square dots in the inks' own colours. It shows nothing rather than an earlier picture. */
+/** Shows square dots in the inks' own colours. It shows nothing rather than an earlier picture. */
 export function InkImage({ picture, size: wanted, label, isThumbnail, testID, onError }: InkImageProps): ReactElement {
   const size = onWholePixels(wanted);
   const [width, height] =

@@ -1,4 +1,4 @@
-// What a photo's colours become on a panel's inks. docs/pictures.md gives the reasons.
+// This maps a photo's colours to those that a panel's inks can mix. docs/pictures.md gives the reasons.
 import type { InkSet } from '@/features/devices/inks';
 import { OPAQUE } from '../pixels';
 import { levelsOfLight, linearOfByte } from '../srgb';
@@ -24,7 +24,7 @@ const unchanged: Recolor = (r, g, b) => OPAQUE | (b << 16) | (g << 8) | r;
 const ofLight: Recolor = (r, g, b) =>
   unchanged(LEVELS[(r * STEPS + 0.5) | 0], LEVELS[(g * STEPS + 0.5) | 0], LEVELS[(b * STEPS + 0.5) | 0]);
 
-/** A warm colour as shares of white, yellow and red dots, with no more of them than fit. */
+/** Splits a warm colour into shares of white, yellow and red dots, with no more of them than fit. */
 function warmMixer({ palette, colorMode }: InkSet): Recolor {
   const [[yellowR, yellowG], [redR, redG]] = [2, 3].map((ink) => palette[ink].map((level) => linearOfByte[level]));
   const [yellowLight, redLight] = [0.2126 * yellowR + 0.7152 * yellowG, 0.2126 * redR + 0.7152 * redG];
@@ -51,7 +51,7 @@ function warmMixer({ palette, colorMode }: InkSet): Recolor {
       yellow *= more * ramp((white + lost + colored) / yellowLight, NO_DOTS, ENOUGH_DOTS);
       red *= more;
     }
-    // Too bright for the inks: a red darkens. Others keep their light, a strong colour by yellow and a soft one by white.
+    // If it is too bright for the inks, a red darkens. Others keep their light, a strong one by yellow, a soft one by white.
     const all = white + yellow + red;
     if (all > 1) {
       const light = white + yellow * yellowLight + red * redLight;
@@ -93,7 +93,7 @@ function recolorFor(inks: InkSet): Recolor {
   };
 }
 
-/** By colour, at five bits a channel with red lowest. It is filled as colours turn up, since a photo holds few of them. */
+/** It is indexed by colour, five bits a channel with red lowest, and filled as colours turn up, since a photo has few. */
 export interface ColorTable {
   known: Int32Array;
   learn(color: number): number;

@@ -7,27 +7,27 @@ const LIFTS = {
   photo: { gainAim: 0.46, mostGain: 2.5, gammaAim: 0.32, leastGamma: 0.62, mostGamma: 1 },
   brighter: { gainAim: 0.52, mostGain: 5, gammaAim: 0.5, leastGamma: 0.5, mostGamma: 0.7 },
 };
-/** The share of a picture that the gain may take to full brightness. */
+/** The gain may take this share of a picture to full brightness. */
 const CLIPPED = 0.01;
 /** A lamp is burnt out already, and covers at most this share. Its glow covers as much again. */
 const LAMP = { level: 230, mostShare: 0.08 };
 /** Without its lamp, a dim photo has nothing brighter than this. */
 const DIM_LEVEL = 150;
 const SAMPLES = 1500;
-/** The most colour that a grey photo shows, from compression or a scanner's tint. */
+/** A grey photo shows this much colour at most, from compression or a scanner's tint. */
 const GREY_CHROMA = 10;
 
 export type PhotoLook = keyof typeof LIFTS;
 
 export interface Tone {
   gain: number;
-  /** By a colour's highest channel, so that none is clipped and every hue holds: its new level, and the factor for its chroma. */
+  /** These give a new level and a factor for chroma. They go by the highest channel, so that none clips and hues hold. */
   levels: number[];
   chromas: number[];
   isGrey: boolean;
 }
 
-/** The level above which `share` of a histogram lies. */
+/** Returns the level above which `share` of a histogram lies. */
 function topOf(counts: number[], share: number): number {
   let below = SAMPLES * (1 - share);
   return counts.findIndex((count) => (below -= count) < 0);

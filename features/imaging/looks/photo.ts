@@ -6,12 +6,12 @@ import type { Pixels } from '../types';
 import { colorTableFor, type ColorTable } from './photo-colors';
 import type { Tone } from './photo-tone';
 
-/** How much of a pixel's difference from its surroundings is added. */
+/** This much of a pixel's difference from its surroundings is added. */
 const CONTRAST = 0.8;
-/** How many levels past all its neighbours a pixel may go. Any further draws a halo or an outline. */
+/** A pixel may go this many levels past all its neighbours. Any further draws a halo or an outline. */
 const SLACK = 8;
 
-/** Local contrast, then tone, then only colours that the inks can make. docs/pictures.md gives the reasons. */
+/** Raises local contrast and tone, then keeps to colours that the inks can mix. docs/pictures.md gives the reasons. */
 export async function photoLook(source: Pixels, tone: Tone, inks: InkSet, yieldToUi?: YieldToUi): Promise<Pixels> {
   const { width, height } = source;
   const rgba32 = asRgba32(source.data);
@@ -45,7 +45,7 @@ function developRow(
   const last = out.length - 1;
   const contrast = CONTRAST;
   const slack = SLACK / gain;
-  // The mean green of the two far rows, halved, from two columns back to one ahead.
+  // These hold the mean green of the two far rows, halved, from two columns back to one ahead.
   let back2 = ((farAbove[0] & 0xff00) + (farBelow[0] & 0xff00)) / 1024;
   let back1 = back2;
   let here = back2;

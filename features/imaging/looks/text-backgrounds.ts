@@ -1,4 +1,4 @@
-// Each region's ink. What is written on a region decides it, and a bare one contrasts with the region that it lies on.
+// What is written on a region decides its ink, and a bare region contrasts with the one that it lies on.
 import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { distance, lumaOf } from '../pixels';
 import { GAP_WORK, type Contrasts } from './text-gaps';
@@ -11,14 +11,14 @@ const LIGHTNESS_NOISE = 24;
 /** A scanner needs the middle of a QR code's finder pattern solid, so decorative cracks up to this strength are closed. */
 const FINDER_CRACKS = 0.67;
 
-/** What the gaps show of one group of regions. */
+/** The gaps show this of one group of regions. */
 interface Surroundings {
-  /** Each mark on it: its lightness, the group's own lightness there, and how many gaps cross it. */
+  /** Each mark on it has its lightness, the group's own lightness there, and the number of gaps that cross it. */
   marks: [mark: number, beneath: number, crossings: number][];
-  /** How many gaps lead from it to each region whose group has a larger box. */
+  /** This many gaps lead from it to each region whose group has a larger box. */
   contacts: Map<Region, number>;
   background?: Region;
-  /** Any group that it meets, to be compared with if nothing else decides. */
+  /** It is compared with this group, which it meets, if nothing else decides. */
   neighbour?: Region;
 }
 
@@ -100,7 +100,7 @@ function takesLightInk(group: Region, { marks, background, neighbour }: Surround
   return written.beneath - written.mark > (128 - written.beneath) / 2;
 }
 
-/** Whether two groups are squares, or circles, with the proportions of a QR code's finder pattern. */
+/** Returns whether two groups are squares, or circles, with the proportions of a QR code's finder pattern. */
 function isCentredIn(inner: Region, outer: Region | undefined): boolean {
   if (!outer) return false;
   const side = outer.right - outer.left;

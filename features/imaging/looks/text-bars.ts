@@ -7,7 +7,7 @@ import { VISIBLE } from './text-regions';
 const [LENGTH, LEAST_EDGES, WIDEST] = [16, 20, 20];
 /** The light on each side of a barcode is part of it. */
 const QUIET_ZONE = 8;
-/** For four dots along a bar. */
+/** Four dots in turn along a bar take these thresholds. */
 const THRESHOLDS = [0.17, 0.6, 0.4, 0.83];
 
 export function drawBarcodes(rgba32: Int32Array, width: number, out: Int32Array): void {

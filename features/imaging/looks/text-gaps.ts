@@ -10,9 +10,9 @@ export const GAP_WORK = 20;
 const SOFT_STEP = 0.4;
 
 export interface Contrasts {
-  /** For each pixel of a gap, how far its colour is from the nearer of the gap's two regions. */
+  /** It holds how far each pixel's colour is from the nearer of its gap's two regions. */
   contrasts: Int16Array;
-  /** For each pixel of a gap, 1 if that region is the one after the gap. */
+  /** It holds 1 for each pixel whose nearer region is the one after its gap. */
   isAfter: Uint8Array;
   /** The picture is blurred or enlarged, so that no stroke rises steeply from its background. */
   isSoft: boolean;

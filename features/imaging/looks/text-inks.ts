@@ -4,7 +4,7 @@ import { packRgb } from '../pixels';
 export const BLACK = packRgb([0, 0, 0]);
 export const WHITE = packRgb([255, 255, 255]);
 
-/** The hues, in degrees from red, that each colour ink stands for, in the order of the palettes. */
+/** Each colour ink stands for this range of hues, in degrees from red and in the order of the palettes. */
 const HUES = [
   [36, 66],
   [-22, 22],
@@ -13,9 +13,9 @@ const HUES = [
 ];
 const LEAST_SATURATION = 0.55;
 
-/** Each takes a colour, whatever is in its top byte, and gives an ink's word. */
+/** Each takes a colour, whatever is in its top byte, and gives an ink's colour. */
 export interface TextInks {
-  /** For what must stand out from a light background. */
+  /** It gives an ink that stands out from a light background. */
   dark(color: number): number;
   light(color: number): number;
   isLight(ink: number): boolean;
@@ -25,7 +25,7 @@ export function textInksOf({ colorMode, palette }: InkSet): TextInks {
   const colors = colorMode === 'bw_gray' ? [] : palette.slice(2).map(packRgb);
   const [yellow] = colors;
 
-  /** From −60°. */
+  /** Its first entry is for −60°. */
   const byHue = new Array<number>(361).fill(0);
   colors.forEach((ink, at) => byHue.fill(ink, HUES[at][0] + 60, HUES[at][1] + 60));
 

@@ -4,20 +4,20 @@ import { twoTonesOf } from '../tones';
 import { BLACK, WHITE } from './text-inks';
 import type { Page } from './text-regions';
 
-/** The label of a pixel that has been drawn as part of a photo. */
+/** A pixel that has been drawn as part of a photo gets this label. */
 export const PHOTO = -1;
 /** A photo is at least this wide and high. A stroke that is as thick has a region of its own. */
 const LEAST_SIDE = 20;
 /** A grainy region that covers this share of the picture is a page all the same. */
 const PAGE_SHARE = 0.03;
 const MOST_GRAIN = 0.4;
-/** A step in lightness that may be the edge of a word. */
+/** A step in lightness this large may be the edge of a word. */
 const STARK = 80;
 const SAMPLES = 128;
 /** A photo has at least this share of colours that are no mix of two tones. Soft lettering and codes have none. */
 const LEAST_OTHER_COLORS = 0.05;
 
-/** Part of a row or a column: its first pixel, and the one after its last. */
+/** A run is part of a row or a column: its first pixel, and the one after its last. */
 type Run = [start: number, end: number];
 
 export async function drawPhotos(page: Page, out: Int32Array, yieldToUi?: YieldToUi): Promise<void> {
@@ -57,7 +57,7 @@ export async function drawPhotos(page: Page, out: Int32Array, yieldToUi?: YieldT
   }
 }
 
-/** The runs along one line, of at least a photo's side, whose values are all `wanted`. */
+/** Returns the runs along one line, of at least a photo's side, whose values are all `wanted`. */
 function runsIn(values: Int32Array | Uint8Array, wanted: boolean[], first: number, step: number, end: number): Run[] {
   const runs: Run[] = [];
   // Every run that is long enough has one of the pixels that are tried.

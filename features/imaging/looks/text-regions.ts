@@ -2,7 +2,7 @@
 import type { YieldToUi } from '@/utils/yield-to-ui';
 import { distance } from '../pixels';
 
-/** Colours this far apart are two to the eye. */
+/** The eye can tell apart colours that differ by this much. */
 export const VISIBLE = 22;
 /** A region takes in colours this close to its first pixel's, which allows for grain and compression. */
 const TOLERANCE = 9;
@@ -15,7 +15,7 @@ export class Region {
   group: Region = this;
   members: Region[] = [this];
   size = 0;
-  /** How many of its pixels differ from the one before. Few do in a drawn region, and most do in a photographed one. */
+  /** This many of its pixels differ from the one before. Few do in a drawn region, and most do in a photographed one. */
   grain = 0;
   left = Infinity;
   top = Infinity;
@@ -45,17 +45,17 @@ export class Region {
   }
 }
 
-/** A run of pixels along a row or a column, between two regions or two parts of one. It crosses strokes or an edge. */
+/** A gap is a run along a row or a column, between two regions or two parts of one. It crosses strokes or an edge. */
 export interface Gap {
   start: number;
-  /** From one of its pixels to the next: 1 along a row, and the picture's width down a column. */
+  /** It is 1 along a row, and the picture's width down a column. */
   step: number;
   end: number;
   before: Region;
   after: Region;
-  /** The contrast between those two. */
+  /** This is the contrast between those two. */
   edge: number;
-  /** Of the pixels that it decides, the one with the most contrast, or −1 if it decides none. */
+  /** This pixel has the most contrast of those that the gap decides. It is −1 if the gap decides none. */
   peak: number;
 }
 
@@ -64,10 +64,10 @@ export interface Page {
   rgba32: Int32Array;
   /** The first stands in where a whole row and column have none. */
   regions: Region[];
-  /** For each pixel, its region's place in `regions`, or 0. */
+  /** It holds each pixel's place in `regions`, or 0. */
   labels: Int32Array;
   gaps: Gap[];
-  /** For each pixel, the gap that decides it, counted from 1. */
+  /** It holds the number of the gap that decides each pixel, counted from 1. */
   gapNumbers: Int32Array;
 }
 

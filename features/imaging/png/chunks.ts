@@ -5,14 +5,14 @@ export interface PngParts {
   height: number;
   depth: number;
   colorType: number;
-  /** A zlib stream. */
+  /** It is a zlib stream. */
   imageData: Uint8Array;
-  /** Every other chunk, by its four-letter name. */
+  /** It holds every other chunk, by its four-letter name. */
   chunks: Partial<Record<string, Uint8Array>>;
 }
 
 export const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
-/** The colour type of a PNG with a palette. */
+/** A PNG with a palette has this colour type. */
 export const INDEXED = 3;
 
 export function viewOf(bytes: Uint8Array): DataView {

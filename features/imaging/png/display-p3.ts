@@ -5,7 +5,7 @@ import { viewOf, type PngParts } from './chunks';
 
 const CICP_P3 = 12;
 const ICC_RED_ENTRY = 0x7258595a;
-/** The X of the red primary in an ICC profile: 0.436 for sRGB. */
+/** P3's red primary has this X in an ICC profile, where sRGB's has 0.436. */
 const P3_RED_X = 0.515;
 
 /** iPhones draw in Display P3. Read as sRGB, those numbers give dull colours and impure inks. */

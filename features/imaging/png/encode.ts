@@ -8,7 +8,7 @@ import { INDEXED, SIGNATURE, viewOf } from './chunks';
 
 const RGBA = 6;
 
-/** An indexed PNG of `size`, each pixel taking its nearest dot. */
+/** Makes an indexed PNG of `size`, in which each pixel takes its nearest dot. */
 export function encodeInkPng(picture: InkPicture, size: Size = picture, yieldToUi?: YieldToUi): Promise<Uint8Array> {
   const depth = bitsPerPixel(picture.palette.length);
   const dotAt = (dots: number, pixels: number) => new Uint16Array(pixels).map((_, at) => ((at + 0.5) * dots) / pixels);
@@ -39,7 +39,7 @@ function header({ width, height }: Size, depth: number, colorType: number): Uint
 }
 
 /**
- * Left uncompressed, since deflating would take longer than the dither. Each row from `rowsOf` starts with a zero, for
+ * It does not compress, since that would take longer than the dither. Each row from `rowsOf` starts with a zero, for
  * "no filter".
  */
 async function encode(

@@ -26,7 +26,7 @@ export function createRowReader(png: PngParts): RowReader {
     samples.forEach((sample, channel) => copyChannel(row, (sample * depth) / 8, row.length / width, rgba, channel, 4));
 }
 
-/** For a palette, or greys of under 8 bits. */
+/** It reads a palette, or greys of under 8 bits. */
 function createLookupReader({ colorType, depth, width, chunks }: PngParts): RowReader {
   const top = (1 << depth) - 1;
   const colors = new Uint8Array((top + 1) * 4);

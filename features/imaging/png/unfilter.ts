@@ -31,7 +31,7 @@ export function copyChannel(
   for (const length = from.length; at < length; at += step, out += outStep) to[out] = from[at];
 }
 
-/** One word of every pixel. `row` comes holding the row above, and no carry passes from one byte into the next. */
+/** Unfilters one word of every pixel. `row` holds the row above at first. No carry passes from one byte to the next. */
 function unfilterLane(
   filter: number,
   changes: Int32Array,

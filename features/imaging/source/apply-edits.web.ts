@@ -1,4 +1,4 @@
-// On the browser's own bitmaps, since the manipulator would resize in JavaScript and hold up the page.
+// This works on the browser's own bitmaps, since the manipulator would resize in JavaScript and hold up the page.
 import { beforeTurning } from '../crop';
 import type { Edit, ImageFile, Picture, Size } from '../types';
 import { JPEG_QUALITY } from './edit-plan';

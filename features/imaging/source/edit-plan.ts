@@ -3,28 +3,28 @@ import type { Crop } from '../recipe';
 import type { Edit, Rect, Size } from '../types';
 
 export const JPEG_QUALITY = 0.95;
-/** 8 MP, so that the usual 12 MP photo is halved once and a panorama keeps its height. */
+/** At 8 MP, the usual 12 MP photo is halved once and a panorama keeps its height. */
 export const WORKING_PIXELS = 8_000_000;
-/** The longest side that phones can show as one texture. */
+/** Phones can show no longer side as one texture. */
 const LONGEST_SIDE = 16_000;
 
 const isSameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
 
-/** The power of two that brings a picture within `pixels`. Exact halves average every pixel, so nothing aliases. */
+/** Returns the power of two that brings a picture within `pixels`. Exact halves average every pixel, so nothing aliases. */
 export function reductionFor({ width, height }: Size, pixels: number): number {
   let divisor = 1;
   while ((width * height) / divisor ** 2 > pixels || Math.max(width, height) / divisor > LONGEST_SIDE) divisor *= 2;
   return divisor;
 }
 
-/** From `divisor` times `target` down to it, by at most half at a step, since Android aliases otherwise. */
+/** Shrinks from `divisor` times the size down to it, by at most half at a step, since Android aliases otherwise. */
 function halvings({ width, height }: Size, divisor: number): Edit[] {
   return divisor > 1
     ? [...halvings({ width: width * 2, height: height * 2 }, divisor / 2), { resize: { width, height } }]
     : [];
 }
 
-/** From a decoded picture to its working copy. It is first trimmed to a size that halves exactly. */
+/** A decoded picture is first trimmed to a size that halves exactly. */
 export function planWorkingCopy(picture: Size): Edit[] {
   const divisor = reductionFor(picture, WORKING_PIXELS);
   const [width, height] = [picture.width, picture.height].map((side) => side - (side % divisor) || side);
@@ -68,7 +68,7 @@ function enlarge(rect: Rect, factor: number, target: Size): Edit[] {
   return [{ crop: { left, top, width, height } }, { resize: large }, { crop: exact }];
 }
 
-/** The size of what `viewport` shows of a picture, before any turn. */
+/** Returns the size of what `viewport` shows of a picture, before any turn. */
 export function cutSize(picture: Size, crop: Crop, viewport: Size): Size {
   const rect = shownRect(crop, picture, viewport);
   const factor = magnification(crop, picture, viewport);
@@ -77,7 +77,7 @@ export function cutSize(picture: Size, crop: Crop, viewport: Size): Size {
 }
 
 /**
- * From a picture to the part of it that `viewport` shows, which is smaller than `viewport` by any margin. A picture
+ * Plans the cut of what `viewport` shows, which is smaller than `viewport` by any margin. A picture
  * that already has that size needs no step.
  */
 export function planCrop(picture: Size, crop: Crop, viewport: Size): Edit[] {

@@ -16,7 +16,7 @@ const HEIC = /^[^]{4}ftyphei[cx]/;
 
 /** Its message is for the owner. */
 export class PictureError extends Error {}
-/** For a picture that no retry can bring. */
+/** No retry can bring this picture back. */
 export class GoneError extends PictureError {}
 
 export function describePictureError(error: unknown): string {
@@ -62,7 +62,7 @@ export async function importPicture(file: ImageFile): Promise<Picture> {
   return { format, ...copy };
 }
 
-/** For a file from the picker or the camera, which is deleted once it has been read. */
+/** It deletes the picker's or the camera's file once that has been read. */
 export function importPhoto(file: ImageFile): Promise<Picture> {
   return importPicture(file).finally(() => deleteTemporary(file.uri));
 }

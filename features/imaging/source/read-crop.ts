@@ -8,7 +8,7 @@ import { enlargeSharply, readSmallDrawing } from './small-drawing';
 /** Below this, doubling some pixels and not others would change a barcode's widths. */
 const LEAST_SHARP_ZOOM = 1.5;
 
-/** The part of a picture that `viewport` shows, at its scale and without any margin. */
+/** Reads the part of a picture that `viewport` shows, at its scale and without any margin. */
 export async function readCrop(
   source: PixelSource,
   crop: Crop,

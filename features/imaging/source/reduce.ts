@@ -8,13 +8,13 @@ import { planWorkingCopy, reductionFor, WORKING_PIXELS } from './edit-plan';
 
 /** Android skips pixels when it decodes a PNG small, which aliases, so those are decoded larger and then halved. */
 const LOSSLESS_DECODE_PIXELS = 16_000_000;
-/** The bound on a picture that needs no reducing, in case its stated size is wrong or missing. */
+/** This bounds a picture that needs no reducing, in case its stated size is wrong or missing. */
 const UNREDUCED_SIDE = 4096;
 
-/** An upright copy within the working size. The manipulator alone would decode every pixel of a 48 MP photo. */
+/** Makes an upright copy within the working size. The manipulator alone would decode every pixel of a 48 MP photo. */
 export async function reduce(file: ImageFile, format: Picture['format']): Promise<ImageFile> {
   const divisor = reductionFor(file, format === 'jpeg' ? WORKING_PIXELS : LOSSLESS_DECODE_PIXELS);
-  // Square, since the stated size may be sideways.
+  // The bound is square, since the stated size may be sideways.
   const longest = Math.max(file.width, file.height);
   const side = divisor === 1 ? Math.max(longest, UNREDUCED_SIDE) : Math.ceil(longest / divisor);
   const decoded = await Image.loadAsync({ uri: file.uri }, { maxWidth: side, maxHeight: side });

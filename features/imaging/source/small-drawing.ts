@@ -1,4 +1,4 @@
-// Pixel art, icons and tiny codes. Phones only enlarge smoothly, which would blur them.
+// Phones only enlarge smoothly, which would blur pixel art, icons and tiny codes.
 import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { beforeTurning, shownRect } from '../crop';
 import { pixelsOf, asRgba32 } from '../pixels';
@@ -7,14 +7,14 @@ import type { Pixels, PixelSource, Size } from '../types';
 import { cutSize } from './edit-plan';
 
 const MOST_PIXELS = 320 * 240;
-/** The share of a drawing's pixels that repeat the one to their left or above. Few of a photo's do. */
+/** At least this share of a drawing's pixels repeat the one to their left or above. Few of a photo's do. */
 const LEAST_REPEATED = 0.6;
-/** The share of its steps in tone that carry on from the step before. More are soft edges, which would become terraces. */
+/** If more of its steps in tone continue the step before, its edges are soft, and would become terraces. */
 const MOST_SLOPES = 0.3;
 /** A smaller step may be a scaler's ringing. */
 const LEAST_STEP = 16;
 
-/** All of a picture, if it is such a drawing. */
+/** Returns all of a picture, if it is such a drawing. */
 export async function readSmallDrawing(source: PixelSource, yieldToUi?: YieldToUi): Promise<Pixels | undefined> {
   const { width, height } = source;
   const count = width * height;
@@ -32,7 +32,7 @@ export async function readSmallDrawing(source: PixelSource, yieldToUi?: YieldToU
   return repeated >= count * LEAST_REPEATED && slopes <= steps * MOST_SLOPES ? pixels : undefined;
 }
 
-/** What `viewport` shows of a drawing, each pixel taking its nearest. */
+/** Enlarges what `viewport` shows of a drawing, each pixel taking its nearest. */
 export async function enlargeSharply(
   drawing: Pixels,
   crop: Crop,

@@ -4,7 +4,7 @@ import { encodeColorPng } from '../png/encode';
 import type { Pixels } from '../types';
 import { applyEdits } from './apply-edits';
 
-/** A temporary PNG that is worth keeping. The system compresses it, far faster than JavaScript could. */
+/** Writes a temporary PNG that is small enough to keep. The system compresses it, far faster than JavaScript could. */
 export async function writePixels(pixels: Pixels, yieldToUi: YieldToUi): Promise<string> {
   const uncompressed = await writeTemporary(await encodeColorPng(pixels, yieldToUi));
   return (await applyEdits(uncompressed, []).finally(() => deleteTemporary(uncompressed))).uri;

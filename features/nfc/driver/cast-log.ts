@@ -15,11 +15,11 @@ interface Entry {
   endedAt: number;
 }
 
-/** What passed in one cast, for an owner's report. Nothing of the picture or the tag's identity ever enters it. */
+/** Logs one cast, for an owner's report. Nothing of the picture or the tag's identity ever enters it. */
 export class CastLog {
   private readonly startedAt = performance.now();
   private readonly entries: Entry[] = [];
-  /** The command that has no reply yet. */
+  /** This command has no reply yet. */
   private pending: { command: Uint8Array; sentAt: number } | null = null;
 
   note(event: string, error?: unknown): void {
@@ -40,7 +40,7 @@ export class CastLog {
     this.add({ kind: `${command[1]} ${answer}`, text: `${header} > ${answer}`, lastHeader: header, startedAt: sentAt });
   }
 
-  /** A line for each run: when it began and how long it took, in milliseconds, then how many it holds. */
+  /** Returns a line for each run: when it began and how long it took, in milliseconds, then how many it holds. */
   finish(): string {
     this.answered('silent');
     return this.entries
@@ -60,7 +60,7 @@ export class CastLog {
   }
 }
 
-/** The status word, and of the data only what is known to say nothing of the unit. */
+/** Gives the status word, and only such data as is known to say nothing of the unit. */
 function describeReply(command: Uint8Array, bytes: Uint8Array): string {
   if (bytes.length < 2) return 'no status';
   const reply = parseReply(bytes);

@@ -3,7 +3,7 @@ const ENOUGH = 6;
 /** A command that takes longer has timed out, which says nothing of the next. */
 const STALL_MS = 1000;
 
-/** How long an upload command takes on this phone: as published, until it has been measured. */
+/** Estimates the time of an upload command on this phone: as published, until it has been measured. */
 export class CommandTime {
   private totalMs = 0;
   private count = 0;
@@ -18,7 +18,7 @@ export class CommandTime {
     return this.isMeasured ? this.totalMs / this.count : this.publishedMs;
   }
 
-  /** The least that an upload command can be expected to take. */
+  /** No upload command is expected to take less than this. */
   get bestMs(): number {
     return Math.min(this.ms, this.publishedMs);
   }

@@ -10,7 +10,7 @@ export const RETRIES = 3;
 /** Android checks for a tag after 125 ms of quiet, and drops one that is redrawing. */
 const POLL_MS = 100;
 
-/** Commands and replies on one channel, with the retries that are safe before a refresh. */
+/** Exchanges commands and replies on one channel, with the retries that are safe before a refresh. */
 export class Conversation {
   private hasResumed = false;
   private lastSentAt = 0;
@@ -31,14 +31,14 @@ export class Conversation {
     return parseReply(reply);
   }
 
-  /** As `send`, but a poll's interval after the last command. */
+  /** Sends a command one poll's interval after the last. */
   async poll(command: Uint8Array): Promise<Reply> {
     const waitMs = this.lastSentAt + POLL_MS - performance.now();
     if (waitMs > 0) await pause(waitMs, this.signal);
     return this.send(command);
   }
 
-  /** The device info of the first tag that answers. */
+  /** Returns the device info of the first tag that answers. */
   async firstAnswer(): Promise<Reply> {
     for (;;) {
       await this.channel.find();

@@ -13,7 +13,7 @@ export interface IdentifiedTag extends Device {
   compression: boolean;
 }
 
-/** From a tag's device info to its model, unlocked and ready for an upload. One serves a whole cast. */
+/** Finds a tag's model from its device info, and unlocks it for an upload. One instance serves a whole cast. */
 export class Identifier {
   /** An unlock that was refused or unanswered is not sent again, on any connection: the tag may count attempts. */
   private unlockReply: Reply | null = null;

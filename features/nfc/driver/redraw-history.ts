@@ -1,4 +1,4 @@
-// What a unit's earlier redraws mean for its next one.
+// This decides what a unit's earlier redraws mean for its next one.
 import type { RedrawHistory } from '@/features/devices/settings';
 import type { DeviceModel, RefreshForm } from '@/features/devices/types';
 import { LEAST_REDRAW_SHARE, GRACE_MS, type Redraw } from './redraw';

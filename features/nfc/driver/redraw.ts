@@ -4,19 +4,19 @@ import { ASK_BUSY, REFRESH_ANSWER_AT_END, REFRESH_ANSWER_AT_ONCE } from '../prot
 import { isSilence, panelActivity, type Reply } from '../protocol/replies';
 import type { Conversation } from './conversation';
 
-/** How long a tag may take to accept a refresh, and how long it may be out of reach. */
+/** A tag may take this long to accept a refresh, and may be out of reach for this long. */
 export const GRACE_MS = 3000;
 /** Tags have reported an end with nothing drawn, so one is believed only after this share of the allowed time. */
 export const LEAST_REDRAW_SHARE = 1 / 3;
 const IDLES_IN_A_ROW = 3;
 
 /**
- * One refresh, followed to its end by the rule in docs/radio.md. A tag says busy even when nothing is drawing, so only
+ * Follows one refresh to its end, by the rule in docs/radio.md. A tag says busy even when nothing is drawing, so only
  * a change from busy to idle counts as an end.
  */
 export class Redraw {
   isRefused = false;
-  /** When the tag last said that it had finished. */
+  /** The tag last said that it had finished this long after the refresh. */
   cleanEndMs: number | null = null;
   hasBeenSilent = false;
   /** Until this time, a panel that keeps its power may still be drawing. */
@@ -24,7 +24,7 @@ export class Redraw {
   private readonly sentAt = performance.now();
   private readonly limitMs: number;
   private lackedPower = false;
-  /** The idles since the last busy. After any other reply, they may come from a tag that lost power half drawn. */
+  /** It counts the idles since the last busy. After any other reply, they may come from a tag that lost power. */
   private idles: number | null = null;
   private quietFromMs: number | null = null;
   private lostFromMs: number | null = null;

@@ -3,7 +3,7 @@ import { CommandTime } from './command-time';
 import { TagTransport, type DriverMemory } from './transport';
 import { uploadsFor } from './upload-plan';
 
-/** The one driver for the series. It owns all that is the tag's. */
+/** Only this driver knows the tags' commands. A link only carries them. */
 export function createDriver(link: RadioLink, redraws: RedrawStore): CastDriver {
   const memory: DriverMemory = {
     commandTime: new CommandTime(link.commandMs),

@@ -18,15 +18,15 @@ const UPLOAD_RESTARTS = 3;
 
 const isRefusal = ({ status }: Reply): boolean => status === 'refused';
 
-/** What one cast leaves for the next. */
+/** One cast leaves this for the next. */
 export interface DriverMemory {
   commandTime: CommandTime;
   redraws: RedrawStore;
-  /** By unit, the forms of upload that it has refused since the app started, in order. */
+  /** It lists, in order, the forms of upload that each unit has refused since the app started. */
   refusedUploads: Map<string, UploadForm[]>;
 }
 
-/** One cast, over any link. */
+/** Carries out one cast, over any link. */
 export class TagTransport implements CastTransport {
   private readonly log = new CastLog();
   readonly note: Note = (event, error) => this.log.note(event, error);
@@ -36,7 +36,7 @@ export class TagTransport implements CastTransport {
   private readonly budget: TimeBudget | undefined;
   /** This cast does not try these again, on a new connection either. */
   private readonly refused = new Set<UploadForm | 'held'>();
-  /** The packets at which the tag has lost its place. Twice at the same one is no accident. */
+  /** The tag has lost its place at these packets. Twice at the same one is no accident. */
   private restartedAt: number[] = [];
   private device!: IdentifiedTag;
   private redraw: Redraw | null = null;
@@ -143,7 +143,7 @@ export class TagTransport implements CastTransport {
     this.channel.close(ending, this.redraw?.drawingUntil ?? 0);
   }
 
-  /** False if the tag keeps refusing it. */
+  /** Returns false if the tag keeps refusing it. */
   private async upload(commands: Uint8Array[], onSent: (count: number) => void): Promise<boolean> {
     const { commandTime } = this.memory;
     commandTime.startUpload();
@@ -165,7 +165,7 @@ export class TagTransport implements CastTransport {
     }
   }
 
-  /** False if the held form was refused, so that the polled one should follow. */
+  /** Returns false if the held form was refused, so that the polled one should follow. */
   private async refresh(redraw: Redraw): Promise<boolean> {
     const { redraws } = this.memory;
     const history = redraws.read(this.device);

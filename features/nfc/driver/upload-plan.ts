@@ -14,7 +14,7 @@ export function uploadsFor(frame: Frame, compression = true): Promise<Upload[]> 
   return plan;
 }
 
-/** The first of `uploads` that a unit has never refused, or else the one that it refused longest ago. */
+/** Returns the first of `uploads` that a unit has never refused, or else the one that it refused longest ago. */
 export function preferredUpload(uploads: Upload[], refusals: UploadForm[]): Upload | undefined {
   const rank = ({ form }: Upload): number => refusals.lastIndexOf(form);
   return uploads.find((upload) => uploads.every((other) => rank(upload) <= rank(other)));

@@ -18,7 +18,7 @@ const READER_MODE = {
 };
 
 /**
- * Android's one reader. We own the registration and never call `requestTechnology`: its cancel sleeps for a second
+ * Android has one reader. We register it ourselves and never call `requestTechnology`: its cancel sleeps for a second
  * and then unregisters whichever session has come next.
  */
 export class AndroidReader {
@@ -48,7 +48,7 @@ export class AndroidReader {
     await withTimeout(CALL_LIMIT_MS, NfcManager.goToNfcSetting());
   }
 
-  /** False if it was on already. */
+  /** Returns false if it was on already. */
   async turnOn(signal: AbortSignal): Promise<boolean> {
     if (!(await this.call(() => NfcManager.isEnabled(), signal))) {
       this.isArmed = false;
@@ -65,7 +65,7 @@ export class AndroidReader {
     return true;
   }
 
-  /** Off and on in one turn: if JavaScript were busy in between, the system would find the tag first. */
+  /** Both calls go in one turn: if JavaScript were busy in between, the system would find the tag first. */
   async cycle(signal: AbortSignal): Promise<void> {
     await this.call(
       () => Promise.all([NfcManager.unregisterTagEvent(), NfcManager.registerTagEvent(READER_MODE)]),
@@ -127,7 +127,7 @@ export class AndroidReader {
     });
   }
 
-  /** For a call that nothing waits on. If it fails, so will the next that needed it. */
+  /** Nothing waits on this call. If it fails, so will the next that needed it. */
   private tidy(native: () => Promise<unknown>): void {
     this.call(native).catch((error: unknown) => this.note?.('tidying failed', nameOf(error)));
   }

@@ -12,10 +12,10 @@ const LOST_SESSION = [
   NfcError.Unexpected,
   NfcError.SystemBusy,
 ];
-/** The library's own words for a session or a connection that has gone. */
+/** The library uses these words for a session or a connection that has gone. */
 const GONE = ['Not even registered', 'No active registration', 'Not connected'];
 
-/** Null for an error that no tag or session explains. */
+/** Returns null for an error that no tag or session explains. */
 export function whatWasLost(error: unknown): 'tag' | 'session' | null {
   if (LOST_TAG.some((kind) => error instanceof kind)) return 'tag';
   return LOST_SESSION.some((kind) => error instanceof kind) || GONE.includes(nameOf(error)) ? 'session' : null;
@@ -25,7 +25,7 @@ export function isLastStillOpen(error: unknown): boolean {
   return nameOf(error) === 'Duplicated registration';
 }
 
-/** What to throw for an error that ends a session, or keeps one from starting. */
+/** Returns what to throw for an error that ends a session, or keeps one from starting. */
 export function failureOf(error: unknown): unknown {
   if (error instanceof NfcError.UserCancel) return new CastFailure('cancelled');
   if (error instanceof NfcError.Timeout) return new CastFailure('time-limit');

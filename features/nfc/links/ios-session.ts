@@ -10,15 +10,15 @@ export const LIMITS: TimeLimits = { sessionMs: 60_000, contactMs: 20_000 };
 /** The limit on contact is only roughly known. */
 const CONTACT_CUT_MS = { from: 18_000, to: 23_000 };
 export const CALL_LIMIT_MS = 5000;
-/** How long a command's error waits for the event that may carry its true reason. */
+/** A command's error waits this long for the event that may carry its true reason. */
 const REASON_WAIT_MS = { tag: 150, session: 3500 };
 
-/** One showing of the system's NFC sheet. */
+/** A session is one showing of the system's NFC sheet. */
 export class IosSession {
   private readonly startedAt = performance.now();
   private contact: { first: number; last: number } | null = null;
   private end: { reason: unknown; at: number } | null = null;
-  /** Why the tag has not answered, ever since it last did. */
+  /** It says why the tag has not answered, ever since it last did. */
   private silence: Silence | null = null;
   private announceEnd = () => {};
   private readonly ended = new Promise<void>((resolve) => (this.announceEnd = resolve));
@@ -28,7 +28,7 @@ export class IosSession {
     private readonly note: Note,
   ) {}
 
-  /** None once a limit has ended the session. It throws if anything else has. */
+  /** No time is left once a limit has ended the session. It throws if anything else has. */
   timeLeft(): TimeLimits {
     const now = performance.now();
     const failure = this.end && this.failureAt(this.end.at);
@@ -46,7 +46,7 @@ export class IosSession {
     this.noteContact(await withTimeout(LIMITS.sessionMs, request, this.signal));
   }
 
-  /** False if no tag comes in time. */
+  /** Returns false if no tag comes in time. */
   async pollAgain(limitMs: number): Promise<boolean> {
     this.assertOpen();
     this.note('polling again');

@@ -1,7 +1,7 @@
 import { TimeoutError } from '@/utils/timing';
 import { NfcError } from 'react-native-nfc-manager';
 
-/** Whether the phone's radio refused a call or never answered it, as against a fault in our own code. */
+/** Returns whether the phone's radio refused a call or never answered it, as against a fault in our own code. */
 export function isRadioError(error: unknown): boolean {
   return error instanceof NfcError.NfcErrorBase || error instanceof TimeoutError;
 }

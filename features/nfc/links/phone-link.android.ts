@@ -3,7 +3,7 @@ import { CastFailure } from '../failure';
 import type { Note, RadioChannel, RadioLink } from '../types';
 import { AndroidReader } from './android-reader';
 
-/** How often the remembered tag is tried while none is announced. */
+/** The remembered tag is tried this often while none is announced. */
 const RETRY_MS = 500;
 /**
  * A fitted case is not announced while the system holds it, but turning the reader off drops it, and it is found
@@ -31,7 +31,7 @@ function openChannel(reader: AndroidReader, signal: AbortSignal, note: Note): Ra
   let cycleWaits = [CYCLE_WAITS_MS[0], CYCLE_WAITS_MS[1] + drawingMs()];
   let cycleAt: number | null = null;
   let hasConnected = false;
-  /** Since the last try at connecting. */
+  /** This kind of tag has been announced since the last try at connecting. */
   let announced: 'iso-dep' | 'other' | null = null;
   let wake = () => {};
 

@@ -1,4 +1,4 @@
 import type { RadioLink } from '../types';
 
-/** Null in a browser. */
+/** Returns null in a browser. */
 export function createPhoneLink(): RadioLink | null;

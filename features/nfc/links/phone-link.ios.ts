@@ -14,7 +14,7 @@ const RECONNECT_MS = 2000;
 interface SharedRadio {
   session: IosSession | null;
   released: Promise<unknown>;
-  /** Whether the last cast failed because the system stayed busy. */
+  /** The last cast failed because the system stayed busy. */
   wasBusy: boolean;
 }
 

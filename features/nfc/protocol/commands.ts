@@ -1,4 +1,4 @@
-// Every command that the app can send. F0 DB, F0 DA and F0 D7 must never join them: they overwrite the factory's
+// The app sends only these commands. F0 DB, F0 DA and F0 D7 must never join them: they overwrite the factory's
 // panel program, and the device would never redraw again.
 
 export const DEVICE_INFO = Uint8Array.of(0x00, 0xd1, 0x00, 0x00, 0x00);

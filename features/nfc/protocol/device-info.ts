@@ -8,13 +8,13 @@ const SERIAL_FIELD = 0xc0;
 const UID_FIELD = 0xc1;
 const FEATURES_FIELD = 0xd1;
 const INKS_FIELD = 0xe0;
-/** The ink table's numbers for black, white, yellow, red, blue and green, which is the palettes' order. */
+/** The ink table has these numbers for black, white, yellow, red, blue and green, which is the palettes' order. */
 const INK_NUMBERS = [0, 1, 3, 2, 7, 5];
-/** Set in the code of an ink that is one packed pixel's value. */
+/** It is set in the code of an ink that is one packed pixel's value. */
 const PACKED = 0x80;
 /** By ISO 14443-3, such a UID is different at each touch. */
 const RANDOM_UID = /^08.{6}$/;
-/** The records that describe the product and not the unit, each with the most bytes that it has been seen to hold. */
+/** These fields describe the product and not the unit. Each has the most bytes that it has been seen to hold. */
 const PRODUCT_FIELDS: Partial<Record<number, number>> = {
   0xa0: 7,
   0xa1: 7,
@@ -26,20 +26,20 @@ const PRODUCT_FIELDS: Partial<Record<number, number>> = {
 };
 
 interface DeviceInfo {
-  /** Null if the reply is cut short, or its ink table cannot be used. */
+  /** It is null if the reply is cut short, or its ink table cannot be used. */
   panel: Omit<PanelReport, 'hasMarker'> | null;
-  /** The panel record in hex, which an owner can report to have the device added. */
+  /** This is the signature in hex, which an owner can report to have the device added. */
   panelCode: string;
-  /** In hex, without the serial or the UID. */
+  /** They are in hex, without the serial or the UID. */
   productFields: string[];
-  /** The serial and the UID, since either may be missing or shared. */
+  /** It joins the serial and the UID, since either may be missing or shared. */
   unitId: string;
   compression: boolean;
-  /** Whether the published unlock code is meant for this tag. A wrong one may count towards a lock-out. */
+  /** The published unlock code is meant for this tag. A wrong one may count towards a lock-out. */
   takesUnlock: boolean;
 }
 
-/** Null for a tag that is not of the series. */
+/** Returns null for a tag that is not of the series. */
 export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
   const { fields, isWhole } = splitFields(data);
   const panel = fields.get(PANEL_FIELD);
@@ -65,7 +65,7 @@ export function parseDeviceInfo({ status, data }: Reply): DeviceInfo | null {
   };
 }
 
-/** Undefined unless it gives the first inks of the palettes, each with a packed code of its own. */
+/** Returns undefined unless it gives the first inks of the palettes, each with a packed code of its own. */
 function parseInkTable(field: Uint8Array): PanelReport['inkTable'] | undefined {
   const [slots, count] = [field[0] >> 4, field[0] & 15];
   const codeOfInk = new Map<number, number>();

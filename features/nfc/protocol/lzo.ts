@@ -4,7 +4,7 @@ export const BLOCK_BYTES = 2000;
 const MIN_MATCH = 3;
 /** Up to this length a match takes two bytes; longer ones take three or more. */
 const SHORT_MATCH = 8;
-/** How many earlier places are tried for a match. More gains little, and costs time on Hermes. */
+/** This many earlier places are tried for a match. More gains little, and costs time on Hermes. */
 const SEARCH_DEPTH = 32;
 const HASH_PRIME = 8191;
 
@@ -49,7 +49,7 @@ export function compressBlock(block: Uint8Array): Uint8Array {
   return endStream(out, writeLiterals(out, written, block, literalStart, size));
 }
 
-/** The plainest LZO1X stream of a block, which any decoder should take. */
+/** Returns the plainest LZO1X stream of a block, which any decoder should take. */
 export function literalBlock(block: Uint8Array): Uint8Array {
   const out = roomFor(block);
   return endStream(out, writeLiterals(out, 0, block, 0, block.length));
@@ -64,7 +64,7 @@ function endStream(out: Uint8Array, at: number): Uint8Array {
   return out.subarray(0, at + 3);
 }
 
-/** For each place, 1 + the last place before it whose three bytes hash alike, or 0. */
+/** Gives each place 1 + the last place before it whose three bytes hash alike, or 0. */
 function linkRepeats(block: Uint8Array): Uint16Array {
   const size = block.length;
   const prime = HASH_PRIME;

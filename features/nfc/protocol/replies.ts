@@ -1,4 +1,4 @@
-/** No reply. It is `maybe-cut` when the system's limit on contact is the likely reason. */
+/** A missing reply is `maybe-cut` when the system's limit on contact is the likely reason. */
 export type Silence = 'silent' | 'maybe-cut';
 
 export type Status = 'ok' | 'locked' | 'low-power' | 'out-of-step' | 'refused' | Silence;

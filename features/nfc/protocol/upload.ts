@@ -14,7 +14,7 @@ export interface Upload {
 }
 
 interface UploadOptions {
-  /** Whether the tag takes compressed packets. */
+  /** The tag takes compressed packets. */
   compression: boolean;
   /** The frame goes in this many equal parts, each like a frame of its own. */
   slots?: number;
@@ -26,7 +26,7 @@ export function canUpload(frameBytes: number, options: UploadOptions): boolean {
   return frameBytes % slots === 0 && frameBytes / slots <= NUMBERS * (compression ? BLOCK_BYTES : chunkBytes);
 }
 
-/** Each form that the frame can go in, the best first. */
+/** Returns each form that the frame can go in, the best first. */
 export async function planUpload(frame: Uint8Array, options: UploadOptions, yieldToUi?: YieldToUi): Promise<Upload[]> {
   const { compression, slots = 1, chunkBytes = CHUNK_BYTES } = options;
   if (!canUpload(frame.length, options)) {

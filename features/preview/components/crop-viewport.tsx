@@ -28,10 +28,10 @@ const STEP_ACTIONS = {
 
 interface CropViewportProps {
   picture: Picture;
-  /** Where on the stage the device's picture lies. */
+  /** The device's picture lies here on the stage. */
   frame: Rect;
   editor: FramingEditor;
-  /** The dither of the editor's recipe, to show over the original. */
+  /** This dither of the editor's recipe shows over the original. */
   effect: Frame | undefined;
   onEffectError(): void;
 }
@@ -61,7 +61,7 @@ export function CropViewport({ picture, frame, editor, effect, onEffectError }: 
     reframe(dragged(zoomed(liveCrop.get(), factor, centre, source, size), dx, dy, source, size));
   }
 
-  // Laid out at about the viewport's size and centred in it, so that the transforms turn about the viewport's centre.
+  // It has about the viewport's size and is centred in it, so that the transforms turn about the viewport's centre.
   const base = Math.max(size.width / picture.width, size.height / picture.height);
   const layout = { width: picture.width * base, height: picture.height * base };
   const placement = useAnimatedStyle(() => {

@@ -17,7 +17,7 @@ import { View } from 'react-native';
 import { useNamedModel } from '../hooks/use-named-model';
 
 interface ModelSheetProps {
-  /** With no device, for whichever answers. */
+  /** With no device, the set-up is for whichever answers. */
   onSetUp(device?: WantedDevice): void;
   onClose(): void;
 }
@@ -27,7 +27,7 @@ export function ModelSheet({ onSetUp, onClose }: ModelSheetProps): ReactElement 
   const offered = modelsOf(settings).filter((model) => radio.isDemo || !isDemoModel(model));
   const current = useNamedModel();
   const canCast = useCanCast();
-  // The one in use comes first, so that the way to mend it needs no scrolling.
+  // The model in use comes first, so that its test card needs no scrolling.
   const rows = [...new Set([current, ...(canCast ? [undefined] : []), ...offered])];
   const [unwanted, setUnwanted] = useState<DeviceModel | null>(null);
 

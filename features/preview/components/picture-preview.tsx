@@ -33,7 +33,7 @@ const VIEWS = [
 interface PicturePreviewProps {
   picture: Picture;
   initialFraming: Framing;
-  /** True while another picture opens, whose arrival would cut a cast of this one. */
+  /** Another picture is opening, and its arrival would cut a cast of this one. */
   isBeingReplaced: boolean;
   /** It is offered when a cast is done. */
   afterCast: SheetButton;

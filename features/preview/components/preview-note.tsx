@@ -5,7 +5,7 @@ import type { Look } from '@/features/imaging/recipe';
 import { useCanCast } from '@/features/nfc/stores/nfc-status-store';
 import type { ReactElement } from 'react';
 
-/** The line under the picture: a warning if one is due, and otherwise a hint. */
+/** The line under the picture is a warning if one is due, and otherwise a hint. */
 export function PreviewNote({ look }: { look: Look }): ReactElement {
   const model = useDeviceStore(targetModel);
   const last = useDeviceStore(lastModel);

@@ -12,14 +12,14 @@ import { ActivityIndicator, View } from 'react-native';
 import type { FramingEditor } from '../hooks/use-framing';
 import { CropViewport } from './crop-viewport';
 
-/** What is left round the frame: at the least, and where the tools lie. */
+/** At least this much is left round the frame, and the tools lie there. */
 const [PADDING, TOOL_ROOM] = [6, 64];
 
 interface PreviewStageProps {
   picture: Picture;
   panel: Size;
   editor: FramingEditor;
-  /** The dither to show over the original. */
+  /** This dither shows over the original. */
   effect: Frame | undefined;
   isPreparing: boolean;
   onEffectError(): void;

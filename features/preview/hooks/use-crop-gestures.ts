@@ -11,7 +11,7 @@ import { useWheelZoom } from './use-wheel-zoom';
 /** Phones give a pinch's focus within the view, and browsers within the window. */
 const IS_FOCUS_IN_WINDOW = Platform.OS === 'web';
 
-/** Drag, pinch and double tap, anywhere on `stage`. `frame` is the part of it that the device will show. */
+/** Drag, pinch and double tap work anywhere on `stage`. `frame` is the part of it that the device will show. */
 export function useCropGestures(
   stage: RefObject<View | null>,
   frame: Rect,

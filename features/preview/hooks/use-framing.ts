@@ -13,9 +13,9 @@ const DOUBLE_TAP_ZOOM = 2.5;
 const ZOOMED_IN = 1.25;
 
 export interface FramingEditor {
-  /** The recipe for the model on show. */
+  /** It is the recipe for the model on show. */
   recipe: Recipe;
-  /** The crop on screen, which gestures change on the UI thread. */
+  /** Gestures change this crop on the UI thread. */
   live: SharedValue<Crop>;
   reframe(crop: Crop): void;
   /** Zooms in on a spot of the viewport, or goes back if the picture is zoomed in already. */

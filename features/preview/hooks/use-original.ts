@@ -21,7 +21,7 @@ async function writeSharpCopy(picture: Picture, signal: AbortSignal): Promise<st
   return writeTemporary(await encodeColorPng(large, yieldToUi));
 }
 
-/** The address to show as the original: the picture's own, or an enlarged copy's if it is a small drawing. */
+/** Returns the picture's own address, or an enlarged copy's if it is a small drawing. */
 export function useOriginal(picture: Picture): string {
   const copy = useResult(
     useCallback((signal) => writeSharpCopy(picture, signal), [picture]),

@@ -22,7 +22,7 @@ interface PictureCastOptions {
 
 interface PictureCast {
   start(picture: { frameFor: CastJob['frameFor']; onDone(sent: Frame): void }): void;
-  /** Null while it is closed. */
+  /** It is null while it is closed. */
   sheet: ReactElement | null;
 }
 

@@ -14,7 +14,7 @@ export function describeRecord({ modelId, createdAt }: CastRecord): { model: str
   return { model, date: format(createdAt, 'd MMM yyyy, HH:mm') };
 }
 
-/** In the shape of the panel that it was cast to. */
+/** It has the shape of the panel that it was cast to. */
 export function RecordThumb({ record, bounds }: { record: CastRecord; bounds: Size }): ReactElement {
   return (
     <TrueColors>

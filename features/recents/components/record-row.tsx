@@ -35,7 +35,7 @@ export function RecordRow({ record, onOpen }: { record: CastRecord; onOpen(recor
       renderRightActions={DeleteBackdrop}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      // As the finger lifts: the slide that follows never ends if the owner goes back.
+      // It deletes as the finger lifts, since the slide that follows never ends if the owner goes back.
       onSwipeableWillOpen={remove}
     >
       <View className="flex-row items-center bg-card pr-1">

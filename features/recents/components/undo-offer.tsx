@@ -6,7 +6,7 @@ import { notify } from '@/services/notify';
 import { useEffect, type ReactElement } from 'react';
 import { undoDeletions, useRecentsStore } from '../stores/recents-store';
 
-/** Not a toast: the next message would replace it, and a toast's swipe cancels a tap that slips. */
+/** It is not a toast: the next message would replace it, and a toast's swipe cancels a tap that slips. */
 export function UndoOffer(): ReactElement | null {
   const count = useRecentsStore((store) => store.undoable.length);
   const text = count === 1 ? 'Cast deleted' : `${count} casts deleted`;

@@ -23,9 +23,9 @@ import {
 const UNDO_MS = 6000;
 
 interface Recents {
-  /** Newest first. */
+  /** The newest comes first. */
   records: CastRecord[];
-  /** Deleted just now. These are what the offer counts, and what Undo brings back. */
+  /** These were deleted just now. The offer counts them, and Undo brings them back. */
   undoable: CastRecord[];
 }
 

@@ -1,4 +1,4 @@
-// The records as they lie on the disk. One stands while it is listed, has its thumbnail, and is not marked as deleted.
+// A record on the disk stands while it is listed, has its thumbnail, and is not marked as deleted.
 // So each change takes effect by one file operation, and an older list cannot bring a deleted record back.
 import { openDocument } from '@/services/document';
 import { putWhole, removeAllBut } from '@/services/file-store';

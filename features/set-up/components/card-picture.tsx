@@ -7,11 +7,11 @@ import { View } from 'react-native';
 interface CardPictureProps {
   palette: readonly Rgb[];
   seen: Layout;
-  /** A whole number of points, so that no seam shows between cells. */
+  /** It is a whole number of points, so that no seam shows between cells. */
   cell: number;
 }
 
-/** The test card's marks, for a white background. */
+/** Draws the test card's marks. Its parent must be white. */
 export function CardPicture({ palette, seen, cell }: CardPictureProps): ReactElement {
   const { width, height, indices } = seenAs(cardCells(palette), seen);
   const white = whiteOf(palette);

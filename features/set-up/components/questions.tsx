@@ -23,7 +23,7 @@ export function Prompt({ title, detail }: { title: string; detail: string }): Re
 
 interface InksQuestionProps {
   choices: DeviceModel[];
-  /** After other inks have shown no card. */
+  /** Other inks have been tried, and showed no card. */
   isAskedAgain: boolean;
   onChoose(model: DeviceModel): void;
 }

@@ -17,7 +17,7 @@ export function ProductDetail({ id }: { id: string }): ReactElement {
   const isStale = isOffline || status === 'failed';
   if (!product) return <EmptyScreen icon="shopping-bag" message="This product is no longer on sale." />;
 
-  // React Native's `Linking`, since Expo's would replace the app's own page in a browser.
+  // This is React Native's `Linking`, since Expo's would replace the app's own page in a browser.
   const buy = () =>
     Linking.openURL(product.checkoutUrl).catch(() => notify.problem('No browser could open the checkout.'));
   return (

@@ -1,4 +1,4 @@
-// ISO 4217's minor units. `Intl` follows everyday use instead, which would misprice IDR, IQD and others a hundredfold.
+// These are ISO 4217's minor units. `Intl` follows everyday use, which would misprice IDR, IQD and others a hundredfold.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 

@@ -30,7 +30,7 @@ async function expectGoodCast(rig: Rig, step: number) {
 }
 
 describe('a fault at every step, then a good cast', () => {
-  test.each(['cancel', 'dismiss'])('a %s during each native call', async (method) => {
+  test.each(['cancel', 'dismiss'])('a %s during each native call', async (ending) => {
     const { calls } = await cleanCast();
     const steps = calls.findLastIndex((method) => /transceive|APDU/.test(method)) + 1;
     expect(steps).toBeGreaterThan(10);
@@ -38,8 +38,8 @@ describe('a fault at every step, then a good cast', () => {
       const rig = quickRig();
       rig.start(1);
       await advance(60_000, () => rig.phone.calls.length >= step);
-      const expected = method === 'cancel' && rig.outcome === 'refreshing' ? 'redraw-cancelled' : 'closed';
-      rig.caster[method]();
+      const expected = ending === 'cancel' && rig.outcome === 'refreshing' ? 'redraw-cancelled' : 'closed';
+      rig.caster[ending]();
       expect([step, rig.outcome, rig.records.length]).toEqual([step, expected, 0]);
       await expectGoodCast(rig, step);
     }
