@@ -118,7 +118,7 @@ describe('an unlisted panel', () => {
   });
 
   test('costs two more cards after a mistaken "Stripes or noise"', async () => {
-    const tag = placeDevice('unlisted-color4', { width: 32, height: 16, record: 'EE072000400010', order: 'rows' });
+    const tag = placeDevice('unlisted-color4', { width: 32, height: 16, signature: 'EE072000400010', order: 'rows' });
     await startSetUp();
     await press('4-color');
     for (let card = 0; card < 2; card++) {

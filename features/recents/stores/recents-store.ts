@@ -116,10 +116,13 @@ export function undoDeletions(): Promise<void> {
   const counted = useRecentsStore.getState().undoable;
   clearTimeout(offerEnds);
   return change(async ({ undoable }) => {
+    // The stored list gives the order, since the clock may have been set back.
+    const listed = await loadRecords(undoable);
     for (const record of undoable.filter((each) => counted.includes(each))) {
       await unmark(record);
-      const records = await loadRecords();
-      useRecentsStore.setState((now) => ({ records, undoable: now.undoable.filter((each) => each !== record) }));
+      const deleted = useRecentsStore.getState().undoable.filter((each) => each !== record);
+      const records = listed.filter(({ id }) => !deleted.some((each) => each.id === id));
+      useRecentsStore.setState({ records, undoable: deleted });
     }
   });
 }

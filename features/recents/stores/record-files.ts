@@ -31,8 +31,8 @@ async function standing(listed: CastRecord[], undoable: CastRecord[] = []): Prom
   return listed.filter((record) => paths.has(record.thumbPath) && !paths.has(markOf(record)));
 }
 
-export async function loadRecords(): Promise<CastRecord[]> {
-  return standing(await stored.load());
+export async function loadRecords(undoable?: CastRecord[]): Promise<CastRecord[]> {
+  return standing(await stored.load(), undoable);
 }
 
 /** `make` writes the record's images, before the list that names them. */
