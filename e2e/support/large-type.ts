@@ -12,6 +12,7 @@ const STYLES = [
   ['[role=tab] .text-xs', 12, 16, 1.4],
   ['[data-testid=crop-stage] .text-xs', 12, 16, 1.3],
   ['[role=timer] .text-3xl', 30, 36, 1.2],
+  ['[role=timer] svg + div .text-xs', 12, 16, 1.2],
 ] as const;
 
 export function enlargeType(page: Page) {

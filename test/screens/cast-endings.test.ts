@@ -64,7 +64,7 @@ test("the time to hold stands beside the transfer's, and is the device's own aft
   await press('Cast Now');
   await screen.findByLabelText(/^1[01] seconds left to hold$/);
   expect(screen.getByText('Transferring')).toBeOnTheScreen();
-  expect(screen.getByText('Step 1 of 2 · sent in 1 s')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 2 · 1 s to send')).toBeOnTheScreen();
   expect(screen.getByLabelText('Picture sent')).toBeOnTheScreen();
   await press('Cancel');
 });

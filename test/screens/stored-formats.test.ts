@@ -1,5 +1,6 @@
 // Phones hold data like these fixtures. If a change breaks these tests, write a migration and leave the fixtures alone.
 import { findModel } from '@/features/devices/models';
+import { unitOf } from '@/features/devices/settings';
 import {
   isInDoubt,
   ownersModels,
@@ -164,6 +165,28 @@ test('the scales that meant "whole" and "bordered" in format 3 open as those fit
   const withScale = (record, scale) => ({ ...record, cropJson: { ...record.cropJson, scale } });
   store('recents/4.json', 2, [withScale(first, 0), withScale(second, -1)]);
   expect((await launch()).records.map(({ cropJson }) => cropJson.fit)).toEqual(['whole', 'bordered']);
+});
+
+test('format 4 opens whole, with each fit and all that is known of each unit, and no file changes', async () => {
+  restoreFixture('format-4');
+  const { records, told, changed } = await launch();
+  expect(records).toMatchObject(dataIn('recents/8.json'));
+  expect(records.map(({ cropJson }) => cropJson.fit)).toEqual(['cropped', 'bordered', 'whole', 'whole']);
+  expect(await Promise.all(records.map(openRecord))).toHaveLength(4);
+
+  const settings = useDeviceStore.getState();
+  expect(targetModel()).toMatchObject({ name: 'Panel 296×152', widthPx: 296, layout: { transpose: true } });
+  const units = ['A5', 'A6'].map((ending) => {
+    const unitId = `534541423030303030315A3CC3${ending}`;
+    const device = { unitId, model: ownersModels(unitId).find(({ name }) => name === 'Keyring 1.54″') };
+    return [device.model.layout.flipX, isInDoubt(settings, device), redrawHistoryOf(device)];
+  });
+  expect(units).toMatchObject([
+    [false, false, { lastMs: 26_400, allowedMs: 26_400, form: 'held', isFormProven: true }],
+    [true, true, { form: null }],
+  ]);
+  expect(unitOf(settings, 'keyring-1.54-color4').showsTestCard).toBe(true);
+  expect([told, changed]).toEqual([[], []]);
 });
 
 test('a cast to the photo frame from when it had 304 columns opens with all that it showed', async () => {

@@ -63,7 +63,7 @@ function HoldGauge({ session }: { session: CastSession }): ReactElement {
         <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
       </View>
       <Text kind="caption" tone="muted" className="text-center">
-        {isRefreshing ? 'Step 2 of 2' : `Step 1 of 2${state === 'transferring' ? ` · sent in ${secondsLeft} s` : ''}`}
+        {isRefreshing ? 'Step 2 of 2' : `Step 1 of 2${state === 'transferring' ? ` · ${secondsLeft} s to send` : ''}`}
       </Text>
     </View>
   );

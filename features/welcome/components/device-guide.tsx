@@ -14,7 +14,7 @@ const GROUPS: [Evidence, title: string, detail: string][] = [
 
 const UNSUPPORTED = [
   'Huawei Nova cases',
-  'Waveshare’s NFC displays, apart from the 2.9″ G',
+  'Some Waveshare NFC displays, though not the 2.9″ G',
   'Screens with three colors, such as black, white and red',
   'Cases that accept only their maker’s app, by encryption',
 ];
