@@ -59,7 +59,7 @@ export const deviceModels: readonly DeviceModel[] = (
     {
       modelId: 'sign-2.9-color4',
       name: 'Sign 2.9″',
-      soldAs: 'Santek EZ Sign 2.9″, color, and Waveshare 2.9″ G',
+      soldAs: 'Santek EZ Sign 2.9″, color, and probably Waveshare 2.9″ G',
       evidence: 'several-reports',
       widthPx: 296,
       heightPx: 128,
