@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { View } from 'react-native';
 
 /** An iPhone's Smart Invert leaves this view alone. React Native would otherwise flatten it, and lose that setting. */
-export function TrueColors(props: ViewProps): ReactElement {
+export function TrueColors(props: ComponentPropsWithRef<typeof View>): ReactElement {
   return <View collapsable={false} accessibilityIgnoresInvertColors {...props} />;
 }

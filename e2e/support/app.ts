@@ -20,12 +20,12 @@ function findChromium(): string {
 }
 
 /** A copy of dist/, run from another folder. */
-export async function startServer(env: Record<string, string> = {}) {
+async function startServer() {
   const folder = mkdtempSync(join(tmpdir(), 'e-ink-dist-'));
   cpSync('dist', folder, { recursive: true });
   const child = spawn(process.execPath, [join(folder, 'server.js')], {
     cwd: tmpdir(),
-    env: { ...process.env, PORT: '0', ...env },
+    env: { ...process.env, PORT: '0' },
   });
   const [line] = await once(child.stdout, 'data');
   return {

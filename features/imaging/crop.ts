@@ -70,15 +70,20 @@ export function shownRect(crop: Crop, picture: Size, viewport: Size): Rect {
   };
 }
 
+/** Returns the middle of `rect` as a crop gives it, in fractions of the picture. */
+export function centreOf({ left, top, width, height }: Rect, picture: Size): Point {
+  'worklet';
+  return { x: (left + width / 2) / picture.width, y: (top + height / 2) / picture.height };
+}
+
 /** Returns the crop that is really on show. One that takes in all of the picture and more becomes `whole`. */
 export function constrained(crop: Crop, picture: Size, viewport: Size): Crop {
   'worklet';
   if (crop.fit !== 'cropped') return crop;
-  const { left, top, width, height } = visibleRect(crop, picture, viewport);
+  const visible = visibleRect(crop, picture, viewport);
   const scale = boundedScale(crop, picture, viewport);
-  const isWhole = scale < 1 && width > picture.width - 1e-6 && height > picture.height - 1e-6;
-  const [x, y] = [(left + width / 2) / picture.width, (top + height / 2) / picture.height];
-  return { ...crop, x, y, fit: isWhole ? 'whole' : 'cropped', scale: isWhole ? 1 : scale };
+  const isWhole = scale < 1 && visible.width > picture.width - 1e-6 && visible.height > picture.height - 1e-6;
+  return { ...crop, ...centreOf(visible, picture), fit: isWhole ? 'whole' : 'cropped', scale: isWhole ? 1 : scale };
 }
 
 /** Returns the points of `viewport` for each pixel of the picture. */
@@ -98,9 +103,8 @@ function moved(crop: Crop, dx: number, dy: number, picture: Size): Crop {
 /** Moves what is on show by a distance in the viewport. */
 function shifted(crop: Crop, dx: number, dy: number, picture: Size, viewport: Size): Crop {
   'worklet';
-  const { left, top, width, height } = visibleRect(crop, picture, viewport);
   const points = magnification(crop, picture, viewport);
-  const centre = { x: (left + width / 2) / picture.width, y: (top + height / 2) / picture.height };
+  const centre = centreOf(visibleRect(crop, picture, viewport), picture);
   return moved({ ...crop, ...centre }, dx / points, dy / points, picture);
 }
 

@@ -1,5 +1,5 @@
 // This decides which part of a picture each panel gets. docs/pictures.md gives the three rules.
-import { FILLING_CROP, fits, constrained, shownRect, visibleRect } from './crop';
+import { centreOf, FILLING_CROP, fits, constrained, shownRect, visibleRect } from './crop';
 import type { Crop, Recipe } from './recipe';
 import type { Rect, Size } from './types';
 
@@ -37,8 +37,7 @@ export function framingOfRecord({ look, margin, ...crop }: Recipe): Framing {
 function cropAround(rect: Rect, rotation: number, picture: Size, panel: Size): Crop {
   return {
     fit: 'cropped',
-    x: (rect.left + rect.width / 2) / picture.width,
-    y: (rect.top + rect.height / 2) / picture.height,
+    ...centreOf(rect, picture),
     scale: fits(picture, panel, rotation).filling / fits(rect, panel, rotation).whole,
     rotation,
   };

@@ -1,8 +1,9 @@
 // A code is a band of rows that flip often between two tones, mostly at the same places as the row above.
+import { sumOf } from '@/utils/sum-of';
 import { asRgba32 } from '../pixels';
 import { twoTonesOf } from '../tones';
 import type { Pixels } from '../types';
-import { bandsIn, sumOf, type Row } from './rows';
+import { bandsIn, type Row } from './rows';
 
 /** A code is at least this many rows high. */
 const LEAST_HEIGHT = 16;
@@ -38,11 +39,11 @@ export function findCodes({ width, height, data }: Pixels, rows: Row[]): Code[] 
     );
     const darkShare = sumOf(band, (flips) => flips.dark) / band.length / (right - left);
     const aligned = sumOf(band, (flips) => flips.aligned) / count;
+    if (count < band.length * MEAN_FLIPS || aligned < LEAST_ALIGNED || Math.abs(darkShare - 0.5) > 0.2) return [];
     const area = Int32Array.from(
       { length: (right - left) * band.length },
       (_, at) => rgba32[(first + (at % band.length)) * width + left + Math.floor(at / band.length)],
     );
-    if (count < band.length * MEAN_FLIPS || aligned < LEAST_ALIGNED || Math.abs(darkShare - 0.5) > 0.2) return [];
     const { otherShare, middleShare } = twoTonesOf(area);
     if (otherShare > MOST_OTHER_COLORS || middleShare > MOST_MIDDLE_TONES) return [];
     return { row: (first + end) >> 1, width: (right - left) / width, height: band.length / height, aligned };

@@ -1,4 +1,5 @@
 import type { DeviceModel } from '@/features/devices/types';
+import { sumOf } from '@/utils/sum-of';
 import type { YieldToUi } from '@/utils/yield-to-ui';
 import { FILLING_CROP } from '../crop';
 import type { PictureDefaults } from '../framing';
@@ -11,7 +12,7 @@ import { twoTonesOf } from '../tones';
 import { findCodes } from './codes';
 import { traitsOf } from './traits';
 import { backgroundFor, hasPlainBackground, marginFor, marginForCode } from './margins';
-import { measureRows, sumOf } from './rows';
+import { measureRows } from './rows';
 import { findContentAreas } from './screenshot';
 
 /** Every measure is of a copy with about this many pixels. */

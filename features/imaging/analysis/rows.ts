@@ -5,10 +5,9 @@ import type { Pixels } from '../types';
 /** A step in level this large is an edge and not shading, and one as large as the second stands out as print does. */
 const [EDGE, STARK] = [24, 100];
 
-/** These count the edges along a row, which rise and fall in turn. */
+/** Strokes are edges along a row that rise and fall in turn. */
 export interface Strokes {
-  edges: number;
-  /** These edges follow closely on another, as a card's sides do not. `length` is the distance that they cover. */
+  /** This many follow closely on another, as a card's sides do not. `length` is the distance that they cover. */
   close: number;
   length: number;
 }
@@ -72,14 +71,13 @@ function levelsOf(rgba32: Int32Array): Uint8Array {
 
 function strokesIn(row: Uint8Array, least: number): Strokes {
   const gap = row.length / 16;
-  let [edges, close, length, lastRise, lastAt, left, further] = [0, 0, 0, 0, -gap, row[0], row[0]];
+  let [close, length, lastRise, lastAt, left, further] = [0, 0, 0, -gap, row[0], row[0]];
   for (let x = 1, width = row.length; x < width; x++) {
     const level = row[x];
     // Reducing a picture spreads an edge over two pixels.
     let rise = level - left;
     if (rise < least && rise > -least) rise = level - further;
     if ((rise >= least || rise <= -least) && rise * lastRise <= 0) {
-      edges += 1;
       if (x - lastAt <= gap) {
         close += 1;
         length += x - lastAt;
@@ -90,7 +88,7 @@ function strokesIn(row: Uint8Array, least: number): Strokes {
     further = left;
     left = level;
   }
-  return { edges, close, length };
+  return { close, length };
 }
 
 function textureOf(row: Uint8Array, above: Uint8Array, flats: number[]): Pick<Row, 'shaded' | 'sharp'> {
@@ -123,9 +121,6 @@ function flipsIn(row: Uint8Array, above: Uint8Array): Flips {
   }
   return flips;
 }
-
-export const sumOf = <T>(items: T[], valueOf: (item: T) => number): number =>
-  items.reduce((sum, item) => sum + valueOf(item), 0);
 
 /** Returns runs of rows whose counts are all `least` or more, each as its first row and the one after its last. */
 export function bandsIn(counts: number[], least: number, leastHeight: number): [number, number][] {

@@ -1,5 +1,6 @@
 // This says what a picture holds. docs/pictures.md gives each measure's reason.
-import { bandsIn, sumOf, type Measures, type Row } from './rows';
+import { sumOf } from '@/utils/sum-of';
+import { bandsIn, type Measures, type Row } from './rows';
 
 /** A row through about three letters has this many edges. */
 const LEAST_EDGES = 9;
@@ -44,12 +45,13 @@ export function traitsOf({ width, rows, flats }: Measures): PictureTraits {
   const [shaded, sharp] = [sumOf(rows, (row) => row.shaded), sumOf(rows, (row) => row.sharp)];
   const [pixels, flat] = [width * rows.length, sumOf(flats, Number)];
   const [commonest, next] = [...flats].sort((a, b) => b - a);
+  const isTwoToned = commonest + next >= flat * 0.95;
   return {
     isDrawn: flat > pixels / 10 && shaded <= Math.min((pixels - flat) * 0.4, sharp * 2),
     hasPage: commonest > pixels / 3,
     isBlank: sharp === 0,
-    isTwoToned: commonest + next >= flat * 0.95,
-    hasBothTones: commonest + next >= flat * 0.95 && next > pixels / 50,
+    isTwoToned,
+    hasBothTones: isTwoToned && next > pixels / 50,
     lines: countLines(rows, 'faint'),
     hasCaption: countLines(rows, 'stark') > 0,
   };

@@ -1,4 +1,5 @@
 // What is written on a region decides its ink, and a bare region contrasts with the one that it lies on.
+import { sumOf } from '@/utils/sum-of';
 import { forEachBand, type YieldToUi } from '@/utils/yield-to-ui';
 import { distance, lumaOf } from '../pixels';
 import { GAP_WORK, type Contrasts } from './text-gaps';
@@ -80,9 +81,9 @@ function backgroundOf({ left, top, right, bottom }: Region, { contacts }: Surrou
 }
 
 function totalOf(marks: Surroundings['marks']): { crossings: number; mark: number; beneath: number } {
-  const sumOf = (part: number): number => marks.reduce((sum, each) => sum + (part < 2 ? each[part] : 1) * each[2], 0);
-  const crossings = sumOf(2);
-  return { crossings, mark: sumOf(0) / crossings, beneath: sumOf(1) / crossings };
+  const crossings = sumOf(marks, (each) => each[2]);
+  const meanOf = (part: 0 | 1): number => sumOf(marks, (each) => each[part] * each[2]) / crossings;
+  return { crossings, mark: meanOf(0), beneath: meanOf(1) };
 }
 
 function takesLightInk(group: Region, { marks, background, neighbour }: Surroundings, inks: TextInks): boolean {

@@ -119,7 +119,7 @@ function fill(page: Page, spans: number[]): number {
   const distanceOf = distance;
   let work = 0;
   while (spans.length > 0 && work < PIXELS_BETWEEN_PAUSES) {
-    const nextStep = spans.pop()!;
+    const direction = spans.pop()!;
     const last = spans.pop()!;
     const first = spans.pop()!;
     if (first < 0 || first >= count) continue;
@@ -147,10 +147,10 @@ function fill(page: Page, spans: number[]): number {
       if (start > rowStart && labels[start - 1] !== 0) touch(page, start - 1, region);
       if (at < rowEnd && labels[at] !== 0) touch(page, at, region);
       // The row that led here has been filled already, but for where this run reaches past it.
-      const step = nextStep || width;
+      const step = direction || width;
       spans.push(start + step, at - 1 + step, step);
-      if (start < first || !nextStep) spans.push(start - step, (nextStep ? first : at) - 1 - step, -step);
-      if (at - 1 > last && nextStep) spans.push(last + 1 - step, at - 1 - step, -step);
+      if (start < first || !direction) spans.push(start - step, (direction ? first : at) - 1 - step, -step);
+      if (at - 1 > last && direction) spans.push(last + 1 - step, at - 1 - step, -step);
       region.group.grain += grain;
       region.group.cover(start - rowStart, rowStart / width, at - rowStart, rowStart / width + 1, at - start);
       work += at - start + 8;

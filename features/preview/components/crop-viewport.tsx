@@ -1,3 +1,4 @@
+import { TrueColors } from '@/components/ui/true-colors';
 import { InkImage } from '@/features/imaging/components/ink-image';
 import { dragged, magnification, visibleRect, zoomed } from '@/features/imaging/crop';
 import { MARGIN_LEVELS } from '@/features/imaging/margin';
@@ -87,7 +88,7 @@ export function CropViewport({ picture, frame, editor, effect, onEffectError }: 
 
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={stage} collapsable={false} accessibilityIgnoresInvertColors style={styles.stage}>
+      <TrueColors ref={stage} style={styles.stage}>
         <View
           testID="crop-margin"
           style={[styles.layer, frame, { backgroundColor: `rgb(${background}, ${background}, ${background})` }]}
@@ -120,7 +121,7 @@ export function CropViewport({ picture, frame, editor, effect, onEffectError }: 
             )}
           </Animated.View>
         </View>
-      </View>
+      </TrueColors>
     </GestureDetector>
   );
 }
